@@ -1,0 +1,42 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from starlette.types import Lifespan
+
+from hoistbook.adapters import Adapters
+from hoistbook.context import ServerContext
+from hoistbook.database import create_database_engine, create_session_factory
+from hoistbook.error_handlers import register_error_handlers
+from hoistbook.routes import api_router
+from hoistbook.settings import Settings
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Create the routes alone, which is enough to generate the OpenAPI document."""
+    api = FastAPI(
+        title="Hoistbook", version="1", docs_url=None, redoc_url=None, lifespan=lifespan
+    )
+    api.include_router(api_router)
+    return api
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    engine = create_database_engine(settings.database_url.get_secret_value())
+
+    @asynccontextmanager
+    async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        adapters.event_publisher.close()
+        engine.dispose()
+
+    app = create_api(lifespan)
+    app.state.context = ServerContext(
+        settings=settings,
+        adapters=adapters,
+        session_factory=create_session_factory(engine),
+    )
+    app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
+    register_error_handlers(app)
+    return app

@@ -1,0 +1,79 @@
+"""Authenticates a request. Session, membership and role come from the database."""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import select
+
+from hoistbook.auth.models import DeviceSession
+from hoistbook.auth.session_tokens import decode_session_token
+from hoistbook.dependencies import Context
+from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.members.models import Member, MemberStatus, Role
+
+
+@dataclass(frozen=True)
+class AuthenticatedMember:
+    id: UUID
+    shop_id: UUID
+    role: Role
+    device_session_id: UUID
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    id: UUID
+    device_session_id: UUID
+    member: AuthenticatedMember | None
+
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def authenticate_user(context: Context, bearer: BearerCredentials) -> AuthenticatedUser:
+    if bearer is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "Missing bearer token")
+    device_session_id = decode_session_token(
+        bearer.credentials, context.settings.session_secret
+    )
+    query = (
+        select(DeviceSession.user_id, Member.id, Member.shop_id, Member.role)
+        .outerjoin(
+            Member,
+            (Member.user_id == DeviceSession.user_id)
+            & (Member.status == MemberStatus.ACTIVE),
+        )
+        .where(
+            DeviceSession.id == device_session_id,
+            DeviceSession.expires_at > context.adapters.clock(),
+        )
+    )
+    with context.session_factory() as session:
+        row = session.execute(query).one_or_none()
+    if row is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session is expired or revoked")
+    user_id, member_id, shop_id, role = row
+    member = (
+        AuthenticatedMember(member_id, shop_id, role, device_session_id)
+        if member_id
+        else None
+    )
+    return AuthenticatedUser(user_id, device_session_id, member)
+
+
+CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_user)]
+
+
+async def require_membership(user: CurrentUser) -> AuthenticatedMember:
+    if user.member is None:
+        message = f"user_id={user.id} is not an active member of a shop"
+        raise ApiError(ErrorCode.NOT_A_MEMBER, message)
+    return user.member
+
+
+CurrentMember = Annotated[AuthenticatedMember, Depends(require_membership)]

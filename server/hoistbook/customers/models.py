@@ -1,0 +1,12 @@
+from sqlalchemy.orm import Mapped
+
+from hoistbook.sync.models import SyncedModel
+
+
+class Customer(SyncedModel):
+    __tablename__ = "customers"
+
+    name: Mapped[str]
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    address: Mapped[str | None]

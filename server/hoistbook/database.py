@@ -1,0 +1,63 @@
+import enum
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Numeric,
+    Text,
+    create_engine,
+    make_url,
+)
+from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
+
+SessionFactory = sessionmaker[Session]
+
+
+def list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text(),
+            datetime: DateTime(timezone=True),
+            Decimal: Numeric(),
+            enum.StrEnum: Enum(
+                enum.StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=list_enum_values,
+            ),
+        },
+    )
+
+
+def create_database_engine(database_url: str) -> Engine:
+    url = make_url(database_url).set(drivername="postgresql+psycopg")
+    return create_engine(
+        url,
+        pool_pre_ping=True,
+        pool_size=10,
+        max_overflow=10,
+        # Keeps customers' data out of exception messages and logs.
+        hide_parameters=True,
+        # Arithmetic on datetimes in a zone with daylight saving can be an hour out.
+        connect_args={"options": "-c TimeZone=UTC"},
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)

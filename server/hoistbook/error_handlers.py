@@ -1,0 +1,54 @@
+"""Converts every failure to an `ErrorBody` response."""
+
+from collections.abc import Iterable
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from hoistbook.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorBody, ErrorCode
+
+
+def describe_validation_errors(errors: Iterable[ErrorDetails]) -> ErrorBody:
+    """Name each invalid field. `ascii` escapes lone surrogates echoed from input."""
+    message = "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['msg']}" for error in errors
+    )
+    return ErrorBody(code=ErrorCode.INVALID_REQUEST, message=ascii(message)[1:-1])
+
+
+def create_error_response(body: ErrorBody, status: int | None = None) -> JSONResponse:
+    return JSONResponse(body.model_dump(), status or STATUS_BY_ERROR_CODE[body.code])
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error.body)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        return create_error_response(describe_validation_errors(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        body = ErrorBody(code=code, message=error.detail)
+        return create_error_response(body, error.status_code)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(_: Request, __: OperationalError) -> JSONResponse:
+        code = ErrorCode.SERVICE_UNAVAILABLE
+        return create_error_response(ErrorBody(code=code, message="Database error"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        code = ErrorCode.INTERNAL_ERROR
+        return create_error_response(ErrorBody(code=code, message="Unexpected error"))

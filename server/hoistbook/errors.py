@@ -1,0 +1,60 @@
+"""The one error shape of the API, and the HTTP status of each error code."""
+
+from enum import StrEnum, auto
+from http import HTTPStatus
+
+from hoistbook.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    INVALID_REQUEST = auto()
+    UNAUTHENTICATED = auto()
+    INVALID_IDENTITY_TOKEN = auto()
+    FORBIDDEN = auto()
+    NOT_A_MEMBER = auto()
+    PRO_PLAN_REQUIRED = auto()
+    JOB_LIMIT_REACHED = auto()
+    NOT_FOUND = auto()
+    ALREADY_EXISTS = auto()
+    ALREADY_A_MEMBER = auto()
+    RECORD_DELETED = auto()
+    JOB_INVOICED = auto()
+    SYNC_RESET_REQUIRED = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    INTERNAL_ERROR = auto()
+    SERVICE_UNAVAILABLE = auto()
+
+
+STATUS_BY_ERROR_CODE = {
+    ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.UNAUTHENTICATED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.INVALID_IDENTITY_TOKEN: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
+    ErrorCode.NOT_A_MEMBER: HTTPStatus.FORBIDDEN,
+    ErrorCode.PRO_PLAN_REQUIRED: HTTPStatus.PAYMENT_REQUIRED,
+    ErrorCode.JOB_LIMIT_REACHED: HTTPStatus.PAYMENT_REQUIRED,
+    ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.ALREADY_EXISTS: HTTPStatus.CONFLICT,
+    ErrorCode.ALREADY_A_MEMBER: HTTPStatus.CONFLICT,
+    ErrorCode.RECORD_DELETED: HTTPStatus.CONFLICT,
+    ErrorCode.JOB_INVOICED: HTTPStatus.CONFLICT,
+    ErrorCode.SYNC_RESET_REQUIRED: HTTPStatus.GONE,
+    ErrorCode.PAYLOAD_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
+    ErrorCode.SERVICE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+}
+
+
+class ErrorBody(ApiModel):
+    """Clients branch on `code`; `message` is for developers and is never shown."""
+
+    code: ErrorCode
+    message: str
+
+
+class ApiError(Exception):
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.body = ErrorBody(code=code, message=message)

@@ -1,0 +1,31 @@
+"""The production entry point, for `uvicorn --factory`."""
+
+from fastapi import FastAPI
+
+from hoistbook.adapters import Adapters
+from hoistbook.adapters.apple_identity import APPLE_ISSUER, AppleIdentityVerifier
+from hoistbook.adapters.apple_keys import AppleKeySource, AppleSettings
+from hoistbook.adapters.mosquitto import MosquittoAccessControl
+from hoistbook.adapters.mqtt_client import MqttSettings
+from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
+from hoistbook.app import create_app
+from hoistbook.clock import get_system_time
+from hoistbook.settings import Settings
+
+
+def create_production_adapters() -> Adapters:
+    apple_settings = AppleSettings()
+    mqtt_settings = MqttSettings()
+    return Adapters(
+        clock=get_system_time,
+        identity_verifier=AppleIdentityVerifier(
+            key_source=AppleKeySource(base_url=APPLE_ISSUER, clock=get_system_time),
+            audiences=[apple_settings.apple_bundle_id],
+        ),
+        event_publisher=MqttEventPublisher(mqtt_settings),
+        broker_access_control=MosquittoAccessControl(mqtt_settings),
+    )
+
+
+def create_production_app() -> FastAPI:
+    return create_app(Settings(), create_production_adapters())

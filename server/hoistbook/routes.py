@@ -1,0 +1,24 @@
+from fastapi import APIRouter
+from fastapi.routing import APIRoute
+
+from hoistbook.auth.router import router as auth_router
+from hoistbook.errors import ErrorBody
+from hoistbook.health.router import router as health_router
+from hoistbook.live_updates.router import router as live_updates_router
+from hoistbook.shops.router import router as shops_router
+from hoistbook.sync.router import router as sync_router
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+api_router = APIRouter(
+    responses={"default": {"model": ErrorBody, "description": "Any error"}},
+    generate_unique_id_function=get_operation_id,
+)
+api_router.include_router(sync_router)
+api_router.include_router(auth_router)
+api_router.include_router(health_router)
+api_router.include_router(live_updates_router)
+api_router.include_router(shops_router)

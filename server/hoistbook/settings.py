@@ -1,0 +1,17 @@
+"""Configuration read from environment variables. Each adapter declares its own."""
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: SecretStr
+
+
+class Settings(DatabaseSettings):
+    session_secret: SecretStr = Field(min_length=32)
+    mqtt_public_url: str = Field(pattern=r"^wss?://")

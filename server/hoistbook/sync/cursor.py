@@ -1,0 +1,28 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.members.models import Role
+
+
+@dataclass(frozen=True)
+class Cursor:
+    """A device's position in the change log, valid for one epoch and one role."""
+
+    epoch: UUID
+    role: Role
+    sync_version: int
+    record_id: UUID
+
+
+def encode_cursor(cursor: Cursor) -> str:
+    return f"{cursor.epoch}.{cursor.role}.{cursor.sync_version}.{cursor.record_id}"
+
+
+def decode_cursor(text: str) -> Cursor:
+    try:
+        epoch, role, sync_version, record_id = text.split(".")
+        return Cursor(UUID(epoch), Role(role), int(sync_version), UUID(record_id))
+    except ValueError as error:
+        message = "since is not a cursor that this server issued"
+        raise ApiError(ErrorCode.SYNC_RESET_REQUIRED, message) from error

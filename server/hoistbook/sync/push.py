@@ -1,0 +1,103 @@
+"""Applies a device's queued mutations in order, each exactly once."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import insert, select
+
+from hoistbook.errors import ApiError, ErrorBody
+from hoistbook.sync.models import MutationReceipt
+from hoistbook.sync.mutations import Mutation, apply_mutation
+from hoistbook.sync.schemas import InvalidMutation, MutationResult, PushedMutation
+from hoistbook.sync.transaction import ShopTransaction
+
+
+def apply_mutations(
+    transaction: ShopTransaction, mutations: Sequence[PushedMutation]
+) -> list[MutationResult]:
+    """Return one result per mutation. A resent mutation gets its stored result."""
+    # A member removed while waiting for the lock fails the whole request.
+    transaction.get_actor()
+    valid_mutations = [
+        mutation for mutation in mutations if not isinstance(mutation, InvalidMutation)
+    ]
+    results_by_id = apply_valid_mutations(transaction, valid_mutations)
+    return [
+        MutationResult(
+            mutation_id=mutation.id,
+            sync_version=transaction.sync_version,
+            error=mutation.error,
+        )
+        if isinstance(mutation, InvalidMutation)
+        else results_by_id[mutation.id]
+        for mutation in mutations
+    ]
+
+
+def apply_valid_mutations(
+    transaction: ShopTransaction, mutations: Sequence[Mutation]
+) -> dict[UUID, MutationResult]:
+    stored_results = load_receipts(transaction, [mutation.id for mutation in mutations])
+    transaction.cache.preload_records([mutation.record_id for mutation in mutations])
+    new_results: dict[UUID, MutationResult] = {}
+    for mutation in mutations:
+        if mutation.id not in stored_results and mutation.id not in new_results:
+            new_results[mutation.id] = attempt_mutation(transaction, mutation)
+    save_receipts(transaction, new_results.values())
+    return stored_results | new_results
+
+
+def attempt_mutation(
+    transaction: ShopTransaction, mutation: Mutation
+) -> MutationResult:
+    # Clamping stops a device with a fast clock from winning every later conflict.
+    transaction.changed_at = min(mutation.updated_at, transaction.now)
+    error_body = None
+    try:
+        apply_mutation(transaction, mutation)
+    except ApiError as error:
+        error_body = error.body
+    return MutationResult(
+        mutation_id=mutation.id, sync_version=transaction.sync_version, error=error_body
+    )
+
+
+def load_receipts(
+    transaction: ShopTransaction, mutation_ids: Collection[UUID]
+) -> dict[UUID, MutationResult]:
+    receipts = transaction.session.scalars(
+        select(MutationReceipt).where(
+            MutationReceipt.shop_id == transaction.shop_id,
+            MutationReceipt.id.in_(mutation_ids),
+        )
+    )
+    return {receipt.id: convert_receipt_to_result(receipt) for receipt in receipts}
+
+
+def convert_receipt_to_result(receipt: MutationReceipt) -> MutationResult:
+    error = None
+    if receipt.error_code and receipt.error_message:
+        error = ErrorBody(code=receipt.error_code, message=receipt.error_message)
+    return MutationResult(
+        mutation_id=receipt.id, sync_version=receipt.sync_version, error=error
+    )
+
+
+def save_receipts(
+    transaction: ShopTransaction, results: Collection[MutationResult]
+) -> None:
+    if not results:
+        return
+    transaction.session.execute(
+        insert(MutationReceipt),
+        [
+            {
+                "shop_id": transaction.shop_id,
+                "id": result.mutation_id,
+                "sync_version": result.sync_version,
+                "error_code": result.error and result.error.code,
+                "error_message": result.error and result.error.message,
+            }
+            for result in results
+        ],
+    )

@@ -1,0 +1,45 @@
+"""The record types that devices pull."""
+
+from hoistbook.customers.models import Customer
+from hoistbook.customers.schemas import CustomerRecord
+from hoistbook.jobs.models import Job
+from hoistbook.jobs.schemas import JobRecord
+from hoistbook.labour.models import LabourEntry
+from hoistbook.labour.schemas import LabourEntryRecord
+from hoistbook.members.models import Member
+from hoistbook.members.schemas import MemberRecord
+from hoistbook.notes.models import Note
+from hoistbook.notes.schemas import NoteRecord
+from hoistbook.parts.models import PartLine
+from hoistbook.parts.schemas import PartLineRecord
+from hoistbook.schemas import ApiModel
+from hoistbook.shops.models import Shop
+from hoistbook.shops.schemas import ShopRecord
+from hoistbook.sync.models import SyncedModel
+from hoistbook.vehicles.models import Vehicle
+from hoistbook.vehicles.schemas import VehicleRecord
+
+SYNCED_MODELS: list[type[SyncedModel]] = [
+    Customer,
+    Job,
+    LabourEntry,
+    Member,
+    Note,
+    PartLine,
+    Shop,
+    Vehicle,
+]
+MODELS_BY_TABLE_NAME = {model.__tablename__: model for model in SYNCED_MODELS}
+
+
+class ChangedRecords(ApiModel):
+    """One list per synced table, tombstones included."""
+
+    customers: list[CustomerRecord]
+    jobs: list[JobRecord]
+    labour_entries: list[LabourEntryRecord]
+    members: list[MemberRecord]
+    notes: list[NoteRecord]
+    part_lines: list[PartLineRecord]
+    shops: list[ShopRecord]
+    vehicles: list[VehicleRecord]

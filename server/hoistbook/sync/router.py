@@ -1,0 +1,70 @@
+from collections.abc import Iterable
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from hoistbook.auth.dependencies import CurrentMember
+from hoistbook.dependencies import Context
+from hoistbook.errors import ErrorCode
+from hoistbook.sync.pull import read_change_page
+from hoistbook.sync.push import apply_mutations
+from hoistbook.sync.schemas import (
+    MutationResult,
+    PullResponse,
+    PushRequest,
+    PushResponse,
+)
+from hoistbook.sync.transaction import open_shop_transaction
+
+MAX_PAGE_SIZE = 2000
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+def get_push_status(results: Iterable[MutationResult]) -> HTTPStatus:
+    error_codes = {result.error.code for result in results if result.error}
+    if ErrorCode.JOB_INVOICED in error_codes:
+        return HTTPStatus.CONFLICT
+    if ErrorCode.FORBIDDEN in error_codes:
+        return HTTPStatus.FORBIDDEN
+    return HTTPStatus.OK
+
+
+@router.post(
+    "/push",
+    responses={
+        403: {"model": PushResponse, "description": "A result is `forbidden`"},
+        409: {"model": PushResponse, "description": "A result is `job_invoiced`"},
+    },
+)
+def push_mutations(
+    context: Context, member: CurrentMember, body: PushRequest, response: Response
+) -> PushResponse:
+    """Apply queued mutations in order. A rejected one does not affect the others."""
+    with open_shop_transaction(
+        context, shop_id=member.shop_id, actor_id=member.id
+    ) as transaction:
+        results = apply_mutations(transaction, body.mutations)
+    response.status_code = get_push_status(results)
+    return PushResponse(results=results)
+
+
+@router.get("/pull")
+def pull_changes(
+    context: Context,
+    member: CurrentMember,
+    since: str | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
+) -> PullResponse:
+    """Return the records changed after the cursor `since`, or all without one."""
+    with context.session_factory() as session:
+        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        return read_change_page(
+            session,
+            shop_id=member.shop_id,
+            role=member.role,
+            since=since,
+            limit=limit,
+            now=context.adapters.clock(),
+        )
