@@ -1,0 +1,110 @@
+import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
+import type { AxiosAdapter } from "axios";
+import type { ComponentType } from "react";
+
+import type { BrokerCredentials } from "./api";
+
+export type Unsubscribe = () => void;
+
+export interface ApiConfig {
+  baseUrl: string;
+  /** Replaces axios's network transport. */
+  transport?: AxiosAdapter;
+  /** The period of the pull that recovers lost events; null disables it. */
+  pullIntervalMs: number | null;
+}
+
+export interface AppleCredential {
+  identityToken: string;
+  fullName: string | null;
+}
+
+export interface AppleSignIn {
+  Button: ComponentType<{ onPress: () => void }>;
+  /** Resolves to null if the user cancels. */
+  requestCredential(nonce: string): Promise<AppleCredential | null>;
+}
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type KeyValueStore = Pick<
+  AsyncStorageStatic,
+  | "getItem"
+  | "setItem"
+  | "removeItem"
+  | "getAllKeys"
+  | "multiGet"
+  | "multiSet"
+  | "multiRemove"
+>;
+
+export type SqlValue = string | number | null;
+
+export interface SqliteConnection {
+  /** Runs one statement and resolves to its rows. */
+  executeQuery(sql: string, parameters: SqlValue[]): Promise<unknown[]>;
+  close(): Promise<void>;
+}
+
+export interface Sqlite {
+  openDatabase(name: string): Promise<SqliteConnection>;
+  deleteDatabase(name: string): Promise<void>;
+}
+
+export interface LiveUpdateListener {
+  onSubscribe(): void;
+  onEvent(syncVersion: number): void;
+  /** The connection has ended, and the adapter does not reconnect. */
+  onClose(reason: "credentialsRefused" | "connectionLost"): void;
+}
+
+export interface LiveUpdates {
+  openConnection(
+    credentials: BrokerCredentials,
+    listener: LiveUpdateListener,
+  ): Unsubscribe;
+}
+
+export interface Haptics {
+  playFeedback(kind: "selection" | "impact" | "success" | "error"): void;
+}
+
+export interface Device {
+  /** A BCP 47 language tag. */
+  locale: string;
+  /** An ISO 3166-1 alpha-2 code. */
+  regionCode: string | null;
+  /** An IANA time zone name. */
+  timeZone: string;
+  getTimeMs(): number;
+  generateUuid(): string;
+  onForeground(listener: () => void): Unsubscribe;
+  openUrl(url: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  accessibilityLabel: string;
+  mode: "date" | "time";
+  value: Date;
+  /** The IANA time zone in which `value` is shown and edited. */
+  timeZone: string;
+  onChange(value: Date): void;
+}
+
+/** Everything that an entry point hands to `App`. */
+export interface Adapters {
+  api: ApiConfig;
+  appleSignIn: AppleSignIn;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  device: Device;
+  haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  liveUpdates: LiveUpdates;
+  secureStore: SecureStore;
+  sqlite: Sqlite;
+}
