@@ -46,7 +46,10 @@ export type SqlValue = string | number | null;
 
 export interface SqliteConnection {
   /** Runs one statement and resolves to its rows. */
-  executeQuery(sql: string, parameters: SqlValue[]): Promise<unknown[]>;
+  executeQuery(
+    sql: string,
+    parameters: SqlValue[],
+  ): Promise<Record<string, unknown>[]>;
   close(): Promise<void>;
 }
 

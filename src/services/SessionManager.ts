@@ -1,0 +1,109 @@
+import type { Adapters } from "../types/adapters";
+import type { Account } from "../types/api";
+import type { HttpRequestError } from "../types/HttpRequestError";
+import { EventChannel } from "../utils/EventChannel";
+import { fetchAccount, revokeSession } from "./api/accountApi";
+import { createHttpClient, type HttpClient } from "./api/httpClient";
+import { logUnexpectedError } from "./logUnexpectedError";
+import {
+  deleteSession,
+  loadSession,
+  saveSession,
+  type Session,
+  signInWithApple,
+} from "./sessionService";
+
+export interface SignedInState extends Session {
+  status: "signedIn";
+  http: HttpClient;
+}
+
+export type SessionState =
+  | { status: "loading" }
+  | { status: "signedOut"; isExpired: boolean }
+  | SignedInState;
+
+/** Holds who is signed in. Ending a session never deletes that user's queued changes. */
+export class SessionManager {
+  readonly stateChanges = new EventChannel();
+  private state: SessionState = { status: "loading" };
+
+  constructor(private readonly adapters: Adapters) {}
+
+  readonly getState = (): SessionState => this.state;
+
+  /** Resumes the stored session without waiting for the network. */
+  async restoreSession(): Promise<void> {
+    const session = await loadSession(this.adapters.secureStore).catch(
+      logUnexpectedError,
+    );
+    if (!session)
+      return this.setState({ status: "signedOut", isExpired: false });
+    this.startSession(session);
+    await this.refreshAccount().catch(logUnexpectedError);
+  }
+
+  async signIn(): Promise<void> {
+    const session = await signInWithApple(this.adapters);
+    if (!session) return;
+    await saveSession(this.adapters.secureStore, session);
+    this.startSession(session);
+  }
+
+  /** Works offline too; the server's session then lasts until it expires. */
+  async signOut(): Promise<void> {
+    if (this.state.status !== "signedIn") return;
+    const { http } = this.state;
+    await this.endSession({ isExpired: false });
+    await revokeSession(http).catch(logUnexpectedError);
+  }
+
+  async updateAccount(account: Account): Promise<void> {
+    if (
+      this.state.status !== "signedIn" ||
+      this.state.account.userId !== account.userId
+    )
+      return;
+    const { sessionToken } = this.state;
+    this.setState({ ...this.state, account });
+    await saveSession(this.adapters.secureStore, { sessionToken, account });
+  }
+
+  async refreshAccount(): Promise<void> {
+    if (this.state.status !== "signedIn") return;
+    await this.updateAccount(await fetchAccount(this.state.http));
+  }
+
+  private startSession(session: Session): void {
+    const http = createHttpClient(this.adapters.api, {
+      sessionToken: session.sessionToken,
+      onError: (error) => {
+        const isCurrentSession =
+          this.state.status === "signedIn" && this.state.http === http;
+        if (isCurrentSession)
+          this.handleRequestError(error).catch(logUnexpectedError);
+      },
+    });
+    this.setState({ status: "signedIn", ...session, http });
+  }
+
+  private async handleRequestError({ code }: HttpRequestError): Promise<void> {
+    if (code === "unauthenticated") await this.endSession({ isExpired: true });
+    if (code === "not_a_member" || code === "already_a_member")
+      await this.refreshAccount();
+  }
+
+  private async endSession({
+    isExpired,
+  }: {
+    isExpired: boolean;
+  }): Promise<void> {
+    await deleteSession(this.adapters.secureStore);
+    this.setState({ status: "signedOut", isExpired });
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.stateChanges.emitEvent();
+  }
+}

@@ -1,0 +1,35 @@
+import type { Account, Schemas } from "../../types/api";
+import type { HttpClient } from "./httpClient";
+
+export async function requestNonce(http: HttpClient): Promise<string> {
+  const { data } = await http.post<Schemas["NonceResponse"]>("/auth/nonce");
+  return data.nonce;
+}
+
+export async function exchangeIdentityToken(
+  http: HttpClient,
+  request: Schemas["AppleSignInRequest"],
+): Promise<Schemas["SignInResponse"]> {
+  const { data } = await http.post<Schemas["SignInResponse"]>(
+    "/auth/apple",
+    request,
+  );
+  return data;
+}
+
+export async function fetchAccount(http: HttpClient): Promise<Account> {
+  const { data } = await http.get<Account>("/auth/account");
+  return data;
+}
+
+export async function revokeSession(http: HttpClient): Promise<void> {
+  await http.delete("/auth/session");
+}
+
+export async function createShop(
+  http: HttpClient,
+  request: Schemas["CreateShopRequest"],
+): Promise<Account> {
+  const { data } = await http.post<Account>("/shops", request);
+  return data;
+}

@@ -1,0 +1,56 @@
+import type { SqliteConnection } from "../../types/adapters";
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  sql,
+} from "./kysely";
+import { MIGRATIONS } from "./migrations";
+import type { Database, DatabaseSchema } from "./schema";
+import { SqliteDriver } from "./SqliteDriver";
+import { clearSyncedRecords } from "./syncedRecords";
+
+/** Wraps `connection` in Kysely and applies any outstanding migrations. */
+export async function openDatabase(
+  connection: SqliteConnection,
+  generateUuid: () => string,
+): Promise<Database> {
+  const database = new Kysely<DatabaseSchema>({
+    dialect: {
+      createAdapter: () => new SqliteAdapter(),
+      createDriver: () => new SqliteDriver(connection),
+      createIntrospector: (instance) => new SqliteIntrospector(instance),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
+  await sql`PRAGMA journal_mode = WAL`.execute(database);
+  // A commit must survive power loss, because the cursor saved after it will.
+  await sql`PRAGMA synchronous = FULL`.execute(database);
+  await database
+    .transaction()
+    .execute((transaction) => applyMigrations(transaction, generateUuid));
+  return database;
+}
+
+async function applyMigrations(
+  transaction: Database,
+  generateUuid: () => string,
+): Promise<void> {
+  const { rows } = await sql<{
+    user_version: number;
+  }>`PRAGMA user_version`.execute(transaction);
+  const migrations = MIGRATIONS.slice(rows[0]?.user_version);
+  if (migrations.length === 0) return;
+  for (const statement of migrations.flatMap(
+    (migration) => migration.statements,
+  )) {
+    await sql.raw(statement).execute(transaction);
+  }
+  if (migrations.some((migration) => migration.requiresFullSync)) {
+    await clearSyncedRecords(transaction, generateUuid());
+  }
+  await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(
+    transaction,
+  );
+}

@@ -1,0 +1,62 @@
+import type { Kysely } from "kysely";
+
+import type {
+  ErrorCode,
+  Mutation,
+  SyncedRecord,
+  SyncedTableName,
+} from "../../types/api";
+
+/** The server's last copy of a record that has queued mutations. */
+export interface ServerCopy {
+  recordId: string;
+  tableName: SyncedTableName;
+  jobId: string | null;
+  /** Null if the record exists only on this device. */
+  record: SyncedRecord | null;
+}
+
+export interface RejectedMutation {
+  id: string;
+  jobId: string | null;
+  errorCode: ErrorCode;
+  mutation: Mutation;
+  /** The record as its user last saw it. */
+  record: SyncedRecord | null;
+}
+
+/** The only row of its table. */
+export interface SyncState {
+  databaseId: string;
+  isInitialSyncComplete: boolean;
+}
+
+type SyncedTables = { [Table in SyncedTableName]: SyncedRecord<Table> };
+
+export interface DatabaseSchema extends SyncedTables {
+  customers: SyncedTables["customers"] & { searchText: string };
+  rejectedMutations: RejectedMutation;
+  serverCopies: ServerCopy;
+  syncState: SyncState;
+}
+
+export type Database = Kysely<DatabaseSchema>;
+
+export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
+  "customers",
+  "jobs",
+  "labourEntries",
+  "members",
+  "notes",
+  "partLines",
+  "shops",
+  "vehicles",
+];
+
+// SQLite has neither type, so the driver decodes result columns with these names.
+export const JSON_COLUMN_NAMES = ["lockedTotals", "mutation", "record"];
+export const BOOLEAN_COLUMN_NAMES = [
+  "isInitialSyncComplete",
+  "isPending",
+  "smsAddon",
+];

@@ -1,0 +1,189 @@
+import type { Adapters, Unsubscribe } from "../../types/adapters";
+import type { Mutation, PullResponse } from "../../types/api";
+import { hasFailureCode, HttpRequestError } from "../../types/HttpRequestError";
+import { EventChannel } from "../../utils/EventChannel";
+import type { HttpClient } from "../api/httpClient";
+import { fetchChangePage, pushMutations } from "../api/syncApi";
+import { LiveSubscription } from "./LiveSubscription";
+import type { LocalReplica } from "./LocalReplica";
+import type { MutationQueue } from "./MutationQueue";
+import { RetryingTask } from "./RetryingTask";
+import type { ServerClock } from "./ServerClock";
+
+const PUSH_BATCH_SIZE = 250;
+
+export interface SyncStatus {
+  /** The outcome of the latest request to the server. */
+  connection: "connecting" | "online" | "offline";
+  pendingCount: number;
+  /** Present between the pages of a pull. */
+  pullProgress: { loadedCount: number; remainingCount: number } | null;
+}
+
+interface SyncEngineDependencies {
+  adapters: Adapters;
+  http: HttpClient;
+  replica: LocalReplica;
+  queue: MutationQueue;
+  clock: ServerClock;
+}
+
+/** Decides when to push and pull. `LocalReplica` stores the results. */
+export class SyncEngine {
+  readonly statusChanges = new EventChannel();
+  private status: SyncStatus;
+  private readonly pushTask = this.createTask(() =>
+    this.pushPendingMutations(),
+  );
+  private readonly pullTask = this.createTask(() => this.pullChanges());
+  private readonly subscription: LiveSubscription;
+  /** The sync version of each accepted mutation. After a restart, a resend returns it again. */
+  private readonly acceptedVersions = new Map<string, number>();
+  private pulledSyncVersion = 0;
+  private cleanups: Unsubscribe[] = [];
+
+  constructor(private readonly dependencies: SyncEngineDependencies) {
+    const { adapters, http, queue } = dependencies;
+    this.status = {
+      connection: "connecting",
+      pendingCount: queue.size,
+      pullProgress: null,
+    };
+    this.subscription = new LiveSubscription(adapters.liveUpdates, http, {
+      onInterruption: () => this.pullTask.schedule(),
+      onEvent: (syncVersion) => {
+        if (syncVersion !== this.pulledSyncVersion) this.pullTask.schedule();
+      },
+    });
+    queue.changes.addListener(() =>
+      this.updateStatus({ pendingCount: queue.size }),
+    );
+  }
+
+  readonly getStatus = (): SyncStatus => this.status;
+
+  start(): void {
+    const { adapters, queue } = this.dependencies;
+    this.cleanups = [
+      queue.changes.addListener(() => this.pushTask.schedule()),
+      adapters.device.onForeground(() => this.scheduleSync()),
+    ];
+    if (adapters.api.pullIntervalMs !== null) {
+      const interval = setInterval(
+        () => this.pullTask.schedule(),
+        adapters.api.pullIntervalMs,
+      );
+      this.cleanups.push(() => clearInterval(interval));
+    }
+    this.scheduleSync();
+  }
+
+  stop(): void {
+    this.cleanups.forEach((cleanup) => cleanup());
+    this.pushTask.stop();
+    this.pullTask.stop();
+    this.subscription.stop();
+  }
+
+  /** Pushes the queue, then pulls. Rejects if the server cannot be reached. */
+  async syncNow(): Promise<void> {
+    await this.pushTask.run();
+    await this.pullTask.run();
+  }
+
+  private scheduleSync(): void {
+    this.pushTask.schedule();
+    this.pullTask.schedule();
+    this.subscription.ensureConnected();
+  }
+
+  private createTask(operation: () => Promise<void>): RetryingTask {
+    return new RetryingTask(async () => {
+      try {
+        await operation();
+      } catch (error) {
+        if (error instanceof HttpRequestError)
+          this.updateStatus({ connection: "offline" });
+        throw error;
+      }
+    });
+  }
+
+  private async pushPendingMutations(): Promise<void> {
+    const { http, replica } = this.dependencies;
+    for (
+      let batch = this.getNextBatch();
+      batch.length > 0;
+      batch = this.getNextBatch()
+    ) {
+      const results = await pushMutations(http, batch);
+      for (const { mutationId, syncVersion, error } of results) {
+        if (mutationId && !error)
+          this.acceptedVersions.set(mutationId, syncVersion);
+      }
+      this.pullTask.schedule();
+      await replica.rejectMutations(results);
+    }
+  }
+
+  private getNextBatch(): Mutation[] {
+    return this.dependencies.queue
+      .listMutations()
+      .filter((mutation) => !this.acceptedVersions.has(mutation.id))
+      .slice(0, PUSH_BATCH_SIZE);
+  }
+
+  private async pullChanges(): Promise<void> {
+    const wasOffline = this.status.connection === "offline";
+    let loadedCount = 0;
+    let page: PullResponse;
+    do {
+      page = await this.fetchNextPage();
+      await this.dependencies.replica.applyPage(page);
+      loadedCount += Object.values(page.changes).flat().length;
+      const { remainingCount } = page;
+      const pullProgress =
+        remainingCount > 0 ? { loadedCount, remainingCount } : null;
+      this.updateStatus({ connection: "online", pullProgress });
+    } while (page.remainingCount > 0);
+    this.pulledSyncVersion = page.syncVersion;
+    await this.dequeuePulledMutations();
+    // The connection is back, so the queue need not wait for its backoff.
+    if (wasOffline) this.pushTask.schedule();
+  }
+
+  private async fetchNextPage(): Promise<PullResponse> {
+    const { adapters, http, replica, clock } = this.dependencies;
+    const cursor = await replica.loadCursor();
+    const deviceTimeAtRequestMs = adapters.device.getTimeMs();
+    try {
+      const page = await fetchChangePage(http, cursor);
+      await clock.observeServerTime(page.serverTime, deviceTimeAtRequestMs);
+      return page;
+    } catch (error) {
+      if (cursor === null || !hasFailureCode(error, "sync_reset_required"))
+        throw error;
+      await replica.resetRecords();
+      // A restored server may have lost accepted mutations, so send them again.
+      this.acceptedVersions.clear();
+      this.pushTask.schedule();
+      return this.fetchNextPage();
+    }
+  }
+
+  /** Dequeuing a mutation before a pull has delivered its effect would briefly undo it. */
+  private async dequeuePulledMutations(): Promise<void> {
+    const mutationIds = [...this.acceptedVersions]
+      .filter(([, syncVersion]) => syncVersion <= this.pulledSyncVersion)
+      .map(([mutationId]) => mutationId);
+    await this.dependencies.replica.dequeueMutations(mutationIds);
+    mutationIds.forEach((mutationId) =>
+      this.acceptedVersions.delete(mutationId),
+    );
+  }
+
+  private updateStatus(changes: Partial<SyncStatus>): void {
+    this.status = { ...this.status, ...changes };
+    this.statusChanges.emitEvent();
+  }
+}

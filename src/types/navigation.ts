@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRouteParams = {
+  Jobs: undefined;
+  Profile: undefined;
+};
+
+export type AppRouteParams = {
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  JobCard: { jobId: string };
+  NewJob: undefined;
+  RejectedMutations: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof AppRouteParams> =
+  NativeStackScreenProps<AppRouteParams, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+    interface RootParamList extends AppRouteParams {}
+  }
+}

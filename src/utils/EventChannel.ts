@@ -1,0 +1,15 @@
+import type { Unsubscribe } from "../types/adapters";
+
+/** A typed list of listeners for one kind of event. */
+export class EventChannel<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  readonly addListener = (listener: (event: Event) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  emitEvent(event: Event): void {
+    this.listeners.forEach((listener) => listener(event));
+  }
+}

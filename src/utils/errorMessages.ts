@@ -1,0 +1,40 @@
+import { type FailureCode, HttpRequestError } from "../types/HttpRequestError";
+
+const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
+
+const MESSAGES_BY_CODE: Record<FailureCode, string> = {
+  already_a_member: "You already belong to a shop.",
+  already_exists: "This was already saved.",
+  forbidden: "You don’t have permission to do that. Ask your shop’s admin.",
+  internal_error: UNEXPECTED_ERROR_MESSAGE,
+  invalid_identity_token:
+    "Apple couldn’t confirm your sign-in. Please try again.",
+  invalid_request:
+    "Some of these details weren’t accepted. Check them and try again.",
+  job_invoiced: "Job was invoiced; your change was not saved.",
+  job_limit_reached:
+    "All 5 free job slots are in use. Free one up, then try again.",
+  not_a_member: "You’re no longer a member of this shop.",
+  not_found: "This belongs to something that wasn’t saved.",
+  payload_too_large: "That is too large to send.",
+  pro_plan_required: "This needs the Pro plan.",
+  rate_limited: "Too many attempts. Wait a few minutes, then try again.",
+  record_deleted:
+    "This was deleted on another device; your change was not saved.",
+  service_unavailable: "Hoistbook is unavailable right now. Try again shortly.",
+  sync_reset_required: UNEXPECTED_ERROR_MESSAGE,
+  unauthenticated:
+    "Please sign in again. Your unsent changes are safe on this device.",
+  unreachable: "Can’t reach Hoistbook. Check your connection and try again.",
+};
+
+/** A newer server may send a code that this version of the app does not know. */
+export function getFailureMessage(code: FailureCode): string {
+  return MESSAGES_BY_CODE[code] ?? UNEXPECTED_ERROR_MESSAGE;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof HttpRequestError
+    ? getFailureMessage(error.code)
+    : UNEXPECTED_ERROR_MESSAGE;
+}
