@@ -1,0 +1,16 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createElement } from "react";
+
+import { App } from "./App";
+import { createDeviceAdapters } from "./src/adapters/createDeviceAdapters";
+
+const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+if (typeof apiBaseUrl !== "string") {
+  throw new Error(
+    "extra.apiBaseUrl is missing; build with HOISTBOOK_API_URL set",
+  );
+}
+const adapters = createDeviceAdapters(apiBaseUrl);
+
+registerRootComponent(() => createElement(App, { adapters }));

@@ -1,0 +1,63 @@
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
+  signInAsync,
+} from "expo-apple-authentication";
+import { StyleSheet } from "react-native";
+
+import { radii, sizes } from "../theme/tokens";
+import type { AppleCredential, AppleSignIn } from "../types/adapters";
+
+function AppleSignInButton({ onPress }: { onPress: () => void }) {
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.SIGN_IN}
+      buttonStyle={AppleAuthenticationButtonStyle.WHITE}
+      cornerRadius={radii.button}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+}
+
+function isCancellation(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    "code" in error &&
+    error.code === "ERR_REQUEST_CANCELED"
+  );
+}
+
+async function requestCredential(
+  nonce: string,
+): Promise<AppleCredential | null> {
+  try {
+    const { identityToken, fullName } = await signInAsync({
+      nonce,
+      requestedScopes: [
+        AppleAuthenticationScope.FULL_NAME,
+        AppleAuthenticationScope.EMAIL,
+      ],
+    });
+    if (!identityToken)
+      throw new Error("signInAsync returned no identityToken");
+    const name = [fullName?.givenName, fullName?.familyName]
+      .filter(Boolean)
+      .join(" ");
+    return { identityToken, fullName: name || null };
+  } catch (error) {
+    if (isCancellation(error)) return null;
+    throw error;
+  }
+}
+
+export const appleSignIn: AppleSignIn = {
+  Button: AppleSignInButton,
+  requestCredential,
+};
+
+const styles = StyleSheet.create({
+  button: { height: sizes.mainAction },
+});

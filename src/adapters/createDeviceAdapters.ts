@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Adapters } from "../types/adapters";
+import { appleSignIn } from "./appleSignIn";
+import { DateTimePicker } from "./DateTimePicker";
+import { createDevice } from "./device";
+import { haptics } from "./haptics";
+import { mqttLiveUpdates } from "./mqttLiveUpdates";
+import { secureStore } from "./secureStore";
+import { sqlite } from "./sqlite";
+
+const PULL_INTERVAL_MS = 30_000;
+
+export function createDeviceAdapters(apiBaseUrl: string): Adapters {
+  return {
+    api: { baseUrl: apiBaseUrl, pullIntervalMs: PULL_INTERVAL_MS },
+    appleSignIn,
+    DateTimePicker,
+    device: createDevice(),
+    haptics,
+    keyValueStore: AsyncStorage,
+    liveUpdates: mqttLiveUpdates,
+    secureStore,
+    sqlite,
+  };
+}

@@ -1,0 +1,31 @@
+import { setStringAsync } from "expo-clipboard";
+import { randomUUID } from "expo-crypto";
+import { openURL } from "expo-linking";
+import { getCalendars, getLocales } from "expo-localization";
+import { AppState } from "react-native";
+
+import type { Device } from "../types/adapters";
+
+export function createDevice(): Device {
+  const [locale] = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    locale: locale.languageTag,
+    regionCode: locale.regionCode,
+    timeZone: calendar.timeZone ?? "UTC",
+    getTimeMs: () => Date.now(),
+    generateUuid: () => randomUUID(),
+    onForeground(listener) {
+      const subscription = AppState.addEventListener("change", (state) => {
+        if (state === "active") listener();
+      });
+      return () => subscription.remove();
+    },
+    async openUrl(url) {
+      await openURL(url);
+    },
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+  };
+}

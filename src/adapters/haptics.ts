@@ -1,0 +1,23 @@
+import {
+  ImpactFeedbackStyle,
+  impactAsync,
+  NotificationFeedbackType,
+  notificationAsync,
+  selectionAsync,
+} from "expo-haptics";
+
+import type { Haptics } from "../types/adapters";
+
+const EFFECTS = {
+  selection: () => selectionAsync(),
+  impact: () => impactAsync(ImpactFeedbackStyle.Medium),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export const haptics: Haptics = {
+  playFeedback(kind) {
+    // The call rejects on a device that has no haptic hardware.
+    EFFECTS[kind]().catch(() => undefined);
+  },
+};

@@ -1,0 +1,61 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useId } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
+
+import { useBrandTheme } from "../context/BrandThemeProvider";
+
+const GLOW_WIDTH = 220;
+
+/** The shop colour's gradient, with a glow in its top right corner. */
+export function BrandGradient({
+  glowHeight = 72,
+  children,
+  ...viewProps
+}: ViewProps & { glowHeight?: number }) {
+  const { colors } = useBrandTheme();
+  const glowId = useId();
+  return (
+    <LinearGradient
+      colors={[colors.brand, colors.brandGradientEnd]}
+      start={{ x: 0.47, y: 0 }}
+      end={{ x: 0.53, y: 1 }}
+      {...viewProps}
+    >
+      <View style={styles.glow} aria-hidden>
+        <Svg
+          width={GLOW_WIDTH}
+          height={glowHeight}
+          viewBox="0 0 100 100"
+          preserveAspectRatio="none"
+        >
+          <Defs>
+            <RadialGradient
+              id={glowId}
+              cx={100}
+              cy={0}
+              r={100}
+              gradientUnits="userSpaceOnUse"
+            >
+              <Stop offset={0} stopColor={colors.highlight} stopOpacity={0.7} />
+              <Stop offset={1} stopColor={colors.highlight} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Rect width={100} height={100} fill={`url(#${glowId})`} />
+        </Svg>
+      </View>
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  glow: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+});

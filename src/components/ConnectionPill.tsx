@@ -1,0 +1,74 @@
+import { StyleSheet, View } from "react-native";
+
+import { createStylesHook } from "../context/BrandThemeProvider";
+import { useDelayedFlag } from "../hooks/useDelayedFlag";
+import { useSyncStatus } from "../hooks/useSync";
+import { radii, spacing } from "../theme/tokens";
+import { joinDetails } from "../utils/formatText";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+
+function useConnectionSummary(): { label: string; icon?: IconName } {
+  const connection = useSyncStatus("connection");
+  const pendingCount = useSyncStatus("pendingCount");
+  const pullProgress = useSyncStatus("pullProgress");
+  const isBusy = useDelayedFlag(pendingCount > 0 || pullProgress !== null);
+  if (connection === "offline") {
+    return {
+      icon: "cloud-offline",
+      label: joinDetails(
+        "Offline",
+        pendingCount > 0 && `${pendingCount} waiting`,
+      ),
+    };
+  }
+  return connection === "connecting" || isBusy
+    ? { icon: "sync", label: "Syncing" }
+    : { label: "Live" };
+}
+
+export function ConnectionPill() {
+  const styles = useStyles();
+  const { label, icon } = useConnectionSummary();
+  return (
+    <View
+      accessible
+      role="status"
+      accessibilityLabel={`Connection: ${label}`}
+      style={styles.pill}
+    >
+      {icon ? (
+        <Icon name={icon} size={14} color="onBrand" />
+      ) : (
+        <View style={styles.dot} />
+      )}
+      <AppText
+        variant="captionStrong"
+        color="onBrand"
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    pill: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 6,
+      paddingHorizontal: 10,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.pill,
+      backgroundColor: colors.brandOverlay,
+    },
+    dot: {
+      width: 8,
+      height: 8,
+      borderRadius: radii.pill,
+      backgroundColor: colors.onlineIndicator,
+    },
+  }),
+);

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+
+import { createStylesHook } from "../context/BrandThemeProvider";
+import { radii, spacing } from "../theme/tokens";
+import { AppMark } from "./AppMark";
+import { AppText } from "./AppText";
+import { Button, type ButtonProps } from "./Button";
+import { Icon, type IconName } from "./Icon";
+
+interface Props {
+  /** Defaults to the app's mark. */
+  icon?: IconName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, action }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.circle}>
+        {icon ? (
+          <Icon name={icon} size={52} color="link" />
+        ) : (
+          <AppMark size={64} color="link" />
+        )}
+      </View>
+      <AppText variant="heading" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="detail" color="muted" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+export function LoadErrorState({ onRetry }: { onRetry(): void }) {
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This didn’t load"
+      message="Your saved work is safe. Try again, or restart the app if it keeps happening."
+      action={{ label: "Try again", icon: "refresh", onPress: () => onRetry() }}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    container: {
+      flexGrow: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      gap: spacing.md,
+      padding: spacing.xl,
+    },
+    circle: {
+      width: 120,
+      height: 120,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: radii.pill,
+      backgroundColor: colors.tint,
+    },
+    title: { maxWidth: 240, textAlign: "center" },
+    message: { maxWidth: 300, textAlign: "center" },
+    action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
+  }),
+);

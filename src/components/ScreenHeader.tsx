@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { sizes, spacing } from "../theme/tokens";
+import { AppText } from "./AppText";
+import { BrandGradient } from "./BrandGradient";
+import { IconButton } from "./IconButton";
+
+/** The coloured top of a screen, which extends under the status bar. */
+export function ScreenHeader({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <BrandGradient
+      style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+    >
+      {children}
+    </BrandGradient>
+  );
+}
+
+interface TitleProps {
+  title: string;
+  overline?: string;
+  /** Controls at the end of the row. */
+  children?: ReactNode;
+}
+
+/** The large title of a tab. */
+export function HeaderTitle({ title, overline, children }: TitleProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.titles}>
+        {overline ? (
+          <AppText variant="detail" color="onBrand" numberOfLines={1}>
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText variant="title" color="onBrand" role="heading">
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface BarProps {
+  title: string;
+  onBack?(): void;
+  /** Controls at the end of the row. */
+  children?: ReactNode;
+}
+
+/** The back button and title of a stacked screen. */
+export function HeaderBar({ title, onBack, children }: BarProps) {
+  return (
+    <View style={[styles.row, styles.bar]}>
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          size={26}
+          color="onBrand"
+          accessibilityLabel="Back"
+          onPress={onBack}
+          style={styles.backButton}
+        />
+      )}
+      <AppText
+        variant="subheading"
+        color="onBrand"
+        role="heading"
+        numberOfLines={1}
+        style={styles.titles}
+      >
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+    gap: spacing.md,
+  },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  bar: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  titles: { flex: 1 },
+  backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+});

@@ -1,0 +1,16 @@
+import { searchCustomersByName } from "../services/customerService";
+import type { Customer } from "../types/api";
+import { useLocalQuery } from "./useLocalQuery";
+
+const SUGGESTION_LIMIT = 4;
+
+export function useCustomerSuggestions(nameText: string): Customer[] {
+  const { data = [] } = useLocalQuery({
+    queryKey: ["customerSuggestions", nameText],
+    tableNames: ["customers"],
+    queryFn: (services) =>
+      searchCustomersByName(services, nameText, SUGGESTION_LIMIT),
+    keepsPreviousData: true,
+  });
+  return data;
+}

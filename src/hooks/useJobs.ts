@@ -1,0 +1,97 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { useShop } from "../context/ShopProvider";
+import { sumMinutes } from "../domain/labour";
+import { calculateTotals } from "../domain/totals";
+import {
+  countJobsByStatus,
+  type JobFilter,
+  type JobSummary,
+  listJobSummaries,
+} from "../services/jobListService";
+import {
+  completeJob,
+  deleteJob,
+  findJobDetails,
+  type JobDetails,
+  reopenJob,
+  updateJob,
+} from "../services/jobService";
+import { createJob } from "../services/newJobService";
+import type { Job, JobStatus, Totals } from "../types/api";
+import { useLabourEntries } from "./useLabourEntries";
+import { useLocalQuery } from "./useLocalQuery";
+import { usePartLines } from "./usePartLines";
+import { useServiceFunction } from "./useServiceFunction";
+
+const NO_FILTER: JobFilter = { searchText: "", assignedMemberId: null };
+
+export function useJobSummaries(
+  status: JobStatus,
+  filter: JobFilter,
+  limit: number,
+): UseQueryResult<JobSummary[]> {
+  return useLocalQuery({
+    queryKey: ["jobSummaries", status, filter, limit],
+    tableNames: [
+      "jobs",
+      "vehicles",
+      "customers",
+      "partLines",
+      "labourEntries",
+      "serverCopies",
+    ],
+    queryFn: (services) => listJobSummaries(services, status, filter, limit),
+    keepsPreviousData: true,
+  });
+}
+
+export function useJobCounts(
+  filter: JobFilter = NO_FILTER,
+): UseQueryResult<Record<JobStatus, number>> {
+  return useLocalQuery({
+    queryKey: ["jobCounts", filter],
+    tableNames: ["jobs", "vehicles", "customers"],
+    queryFn: (services) => countJobsByStatus(services, filter),
+    keepsPreviousData: true,
+  });
+}
+
+/** Counts the jobs that the free plan limits. */
+export function useActiveJobCount(): number {
+  const counts = useJobCounts().data;
+  return counts ? counts.open + counts.complete : 0;
+}
+
+export function useJobDetails(
+  jobId: string,
+): UseQueryResult<JobDetails | null> {
+  return useLocalQuery({
+    queryKey: ["jobDetails", jobId],
+    tableNames: ["jobs", "vehicles", "customers"],
+    queryFn: (services) => findJobDetails(services, jobId),
+  });
+}
+
+/** Returns the locked totals of an invoiced job, or else the running totals once loaded. */
+export function useJobTotals(job: Job): Totals | undefined {
+  const shop = useShop();
+  const partLines = usePartLines(job.id).data;
+  const labourEntries = useLabourEntries(job.id).data;
+  if (job.lockedTotals) return job.lockedTotals;
+  return (
+    partLines &&
+    labourEntries &&
+    calculateTotals(shop, partLines, sumMinutes(labourEntries))
+  );
+}
+
+export function useJobActions() {
+  return {
+    createJob: useServiceFunction(createJob),
+    updateJob: useServiceFunction(updateJob),
+    completeJob: useServiceFunction(completeJob),
+    reopenJob: useServiceFunction(reopenJob),
+    deleteJob: useServiceFunction(deleteJob),
+  };
+}

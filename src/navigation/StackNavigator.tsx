@@ -1,0 +1,55 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { StatusBar } from "expo-status-bar";
+
+import { useBrandTheme } from "../context/BrandThemeProvider";
+import { JobCardScreen } from "../screens/jobCard/JobCardScreen";
+import { NewJobScreen } from "../screens/newJob/NewJobScreen";
+import { RejectedMutationsScreen } from "../screens/rejectedMutations/RejectedMutationsScreen";
+import { LongTimerPrompt } from "../screens/timer/LongTimerPrompt";
+import type { Theme } from "../theme/createTheme";
+import type { AppRouteParams } from "../types/navigation";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<AppRouteParams>();
+
+function createNavigationTheme({
+  colors,
+  colorScheme,
+}: Theme): NavigationTheme {
+  return {
+    dark: colorScheme === "dark",
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.link,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function StackNavigator() {
+  const theme = useBrandTheme();
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <StatusBar style={theme.statusBarStyle} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="JobCard" component={JobCardScreen} />
+        <Stack.Screen name="NewJob" component={NewJobScreen} />
+        <Stack.Screen
+          name="RejectedMutations"
+          component={RejectedMutationsScreen}
+        />
+      </Stack.Navigator>
+      <LongTimerPrompt />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "../components/Icon";
+import { useBrandTheme } from "../context/BrandThemeProvider";
+import { JobsScreen } from "../screens/jobs/JobsScreen";
+import { ProfileScreen } from "../screens/profile/ProfileScreen";
+import { TimerBar } from "../screens/timer/TimerBar";
+import { fonts } from "../theme/tokens";
+import type { TabRouteParams } from "../types/navigation";
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabRouteParams>();
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <>
+      <TimerBar />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+function createTabOptions(
+  label: string,
+  focusedIcon: IconName,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title: label,
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? focusedIcon : icon}
+        size={24}
+        color={focused ? "link" : "muted"}
+      />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const { colors } = useBrandTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Jobs"
+        component={JobsScreen}
+        options={createTabOptions("Jobs", "clipboard", "clipboard-outline")}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions(
+          "Profile",
+          "person-circle",
+          "person-circle-outline",
+        )}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    fontFamily: fonts.semiBold,
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: "normal",
+  },
+});

@@ -1,0 +1,46 @@
+import { FooterButton } from "../../components/FooterButton";
+import { ScreenFooter } from "../../components/Screen";
+import { useFeedback } from "../../context/FeedbackProvider";
+import { useCurrentMember } from "../../context/ShopProvider";
+import { canReopenJob, isJobLocked } from "../../domain/permissions";
+import { useJobActions } from "../../hooks/useJobs";
+import type { Job } from "../../types/api";
+import { CompleteJobButton } from "./CompleteJobButton";
+import { QuickAddButton } from "./QuickAddButton";
+import type { SheetRequest } from "./sectionProps";
+
+export function JobCardFooter({
+  job,
+  onOpenSheet,
+}: {
+  job: Job;
+  onOpenSheet(request: SheetRequest): void;
+}) {
+  const member = useCurrentMember();
+  const { reopenJob } = useJobActions();
+  const { showError } = useFeedback();
+  if (isJobLocked(job)) return null;
+  return (
+    <ScreenFooter>
+      <QuickAddButton
+        icon="cube"
+        label="Part"
+        onPress={() => onOpenSheet({ kind: "partLine" })}
+      />
+      <QuickAddButton
+        icon="create"
+        label="Note"
+        onPress={() => onOpenSheet({ kind: "note" })}
+      />
+      {job.status === "open" && <CompleteJobButton jobId={job.id} />}
+      {job.status === "complete" && canReopenJob(member) && (
+        <FooterButton
+          variant="secondary"
+          icon="arrow-undo"
+          label="Reopen"
+          onPress={() => reopenJob(job.id).catch(showError)}
+        />
+      )}
+    </ScreenFooter>
+  );
+}

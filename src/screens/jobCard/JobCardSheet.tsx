@@ -1,0 +1,58 @@
+import type { Job } from "../../types/api";
+import { DeleteJobSheet } from "./DeleteJobSheet";
+import { EditJobSheet } from "./EditJobSheet";
+import { JobMenuSheet } from "./JobMenuSheet";
+import { LabourEntrySheet } from "./labour/LabourEntrySheet";
+import { NoteSheet } from "./notes/NoteSheet";
+import { PartLineSheet } from "./parts/PartLineSheet";
+import type { SheetRequest } from "./sectionProps";
+
+interface Props {
+  job: Job;
+  request: SheetRequest;
+  onChangeSheet(request: SheetRequest | null): void;
+  onJobDeleted(): void;
+}
+
+export function JobCardSheet({
+  job,
+  request,
+  onChangeSheet,
+  onJobDeleted,
+}: Props) {
+  const closeSheet = () => onChangeSheet(null);
+  switch (request.kind) {
+    case "menu":
+      return <JobMenuSheet onOpenSheet={onChangeSheet} onClose={closeSheet} />;
+    case "editJob":
+      return <EditJobSheet job={job} onClose={closeSheet} />;
+    case "deleteJob":
+      return (
+        <DeleteJobSheet
+          jobId={job.id}
+          onDeleted={onJobDeleted}
+          onClose={closeSheet}
+        />
+      );
+    case "partLine":
+      return (
+        <PartLineSheet
+          jobId={job.id}
+          line={request.line}
+          onClose={closeSheet}
+        />
+      );
+    case "labourEntry":
+      return (
+        <LabourEntrySheet
+          job={job}
+          entry={request.entry}
+          onClose={closeSheet}
+        />
+      );
+    case "note":
+      return (
+        <NoteSheet jobId={job.id} note={request.note} onClose={closeSheet} />
+      );
+  }
+}

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { createStylesHook } from "../../context/BrandThemeProvider";
+import { FREE_JOB_LIMIT } from "../../domain/planLimits";
+import { useActiveJobCount } from "../../hooks/useJobs";
+import { radii, sizes, spacing } from "../../theme/tokens";
+
+export function JobLimitMeter() {
+  const styles = useStyles();
+  const activeJobCount = useActiveJobCount();
+  return (
+    <Card style={styles.card}>
+      <AppText variant="detailStrong">{`${activeJobCount} of ${FREE_JOB_LIMIT} open`}</AppText>
+      <View style={styles.segments}>
+        {Array.from({ length: FREE_JOB_LIMIT }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.segment,
+              index < activeJobCount && styles.usedSegment,
+            ]}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    card: {
+      minHeight: sizes.touchTarget,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+    },
+    segments: { flex: 1, flexDirection: "row", gap: spacing.xs },
+    segment: {
+      flex: 1,
+      height: 6,
+      borderRadius: radii.pill,
+      backgroundColor: colors.border,
+    },
+    usedSegment: { backgroundColor: colors.link },
+  }),
+);

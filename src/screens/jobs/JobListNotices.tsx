@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "../../components/Banner";
+import { Touchable } from "../../components/Touchable";
+import { useShop } from "../../context/ShopProvider";
+import { useRejectedMutations } from "../../hooks/useRejectedMutations";
+import { spacing } from "../../theme/tokens";
+import { getFailureMessage } from "../../utils/errorMessages";
+import { formatCount } from "../../utils/formatText";
+import { JobLimitMeter } from "./JobLimitMeter";
+
+export function JobListNotices() {
+  const navigation = useNavigation();
+  const { plan } = useShop();
+  const { data: rejections = [] } = useRejectedMutations();
+  const [firstRejection] = rejections;
+  return (
+    <>
+      {firstRejection && (
+        <Touchable
+          onPress={() => navigation.navigate("RejectedMutations")}
+          style={styles.notice}
+        >
+          <Banner
+            tone="danger"
+            icon="alert-circle"
+            title={getFailureMessage(firstRejection.errorCode)}
+            message={`${formatCount(rejections.length, "change")} not saved. Tap to review.`}
+          />
+        </Touchable>
+      )}
+      {plan === "free" && (
+        <View style={styles.notice}>
+          <JobLimitMeter />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.md },
+});

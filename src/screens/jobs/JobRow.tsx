@@ -1,0 +1,129 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../components/AppText";
+import { Badge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { JobStatusBadge } from "../../components/JobStatusBadge";
+import { MemberAvatar } from "../../components/MemberAvatar";
+import { RegistrationPlate } from "../../components/RegistrationPlate";
+import { TimerBadge } from "../../components/TimerBadge";
+import { Touchable } from "../../components/Touchable";
+import { useFormatters, useShop } from "../../context/ShopProvider";
+import { calculateTotals, countUnpricedLines } from "../../domain/totals";
+import { useMember } from "../../hooks/useMembers";
+import type { JobSummary } from "../../services/jobListService";
+import { spacing } from "../../theme/tokens";
+import { abbreviateName, formatVehicleName } from "../../utils/formatText";
+
+interface Props {
+  job: JobSummary;
+  onPress(jobId: string): void;
+}
+
+export const JobRow = memo(function JobRow({ job, onPress }: Props) {
+  return (
+    <Touchable onPress={() => onPress(job.id)} style={styles.row}>
+      <Card style={styles.card}>
+        <View style={styles.line}>
+          <RegistrationPlate registration={job.registration} />
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={1}
+            style={styles.vehicle}
+          >
+            {formatVehicleName(job)}
+          </AppText>
+          <JobStatusBadge status={job.status} />
+        </View>
+        <View style={styles.summary}>
+          <AppText variant="detail" numberOfLines={1} style={styles.shrinkable}>
+            {job.description}
+          </AppText>
+          <AppText
+            variant="detail"
+            color="muted"
+            numberOfLines={1}
+            style={styles.customer}
+          >
+            · {job.customerName}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.footer]}>
+          <Assignee memberId={job.assignedMemberId} />
+          {job.runningTimers.map((timer) => (
+            <TimerBadge key={timer.id} timer={timer} />
+          ))}
+          <PriceSummary job={job} />
+          <View
+            accessible
+            role="img"
+            accessibilityLabel={job.isPending ? "Waiting to sync" : "Synced"}
+          >
+            <Icon
+              name={job.isPending ? "cloud-upload" : "cloud-done-outline"}
+              color={job.isPending ? "warning" : "muted"}
+            />
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
+
+function Assignee({ memberId }: { memberId: string | null }) {
+  const member = useMember(memberId);
+  return (
+    <View style={[styles.line, styles.assignee]}>
+      {member ? (
+        <MemberAvatar memberId={member.id} size={26} />
+      ) : (
+        <Icon name="person-circle-outline" size={26} color="muted" />
+      )}
+      <AppText
+        variant="detail"
+        color="muted"
+        numberOfLines={1}
+        style={styles.shrinkable}
+      >
+        {member ? abbreviateName(member.name) : "Unassigned"}
+      </AppText>
+    </View>
+  );
+}
+
+/** The number of unpriced parts, or else a finished job's total. */
+function PriceSummary({ job }: { job: JobSummary }) {
+  const shop = useShop();
+  const { formatMoney } = useFormatters();
+  const unpricedCount = countUnpricedLines(job.partLines);
+  if (unpricedCount > 0)
+    return (
+      <Badge
+        tone="warning"
+        icon="pricetag"
+        label={`${unpricedCount} to price`}
+      />
+    );
+  if (job.status === "open") return null;
+  const { total } =
+    job.lockedTotals ?? calculateTotals(shop, job.partLines, job.labourMinutes);
+  return (
+    <AppText variant="bodyStrong" isTabular>
+      {formatMoney(total)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.md },
+  card: { paddingHorizontal: spacing.lg, paddingVertical: 14, gap: spacing.sm },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  vehicle: { flex: 1 },
+  summary: { flexDirection: "row", gap: spacing.xs },
+  shrinkable: { flexShrink: 1 },
+  customer: { maxWidth: "50%", flexShrink: 0 },
+  footer: { flexWrap: "wrap", justifyContent: "flex-end" },
+  assignee: { flexGrow: 1, flexShrink: 1 },
+});

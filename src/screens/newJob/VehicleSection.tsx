@@ -1,0 +1,122 @@
+import { useFormikContext } from "formik";
+import { StyleSheet } from "react-native";
+
+import { FieldRow } from "../../components/form/FieldLayout";
+import { SuggestionList } from "../../components/form/SuggestionList";
+import { TextField } from "../../components/form/TextField";
+import { ListRow } from "../../components/ListRow";
+import { RegistrationPlate } from "../../components/RegistrationPlate";
+import { SectionCard, SectionContent } from "../../components/SectionCard";
+import { TextButton } from "../../components/TextButton";
+import { useVehicleSuggestions } from "../../hooks/useVehicles";
+import type { VehicleWithOwner } from "../../services/vehicleService";
+import { fonts } from "../../theme/tokens";
+import { formatVehicleName } from "../../utils/formatText";
+import {
+  type CustomerValues,
+  EMPTY_CUSTOMER_VALUES,
+  EMPTY_VEHICLE_VALUES,
+  type VehicleValues,
+} from "./newJobForm";
+
+export function VehicleSection() {
+  const { values, setValues } = useFormikContext<
+    VehicleValues & CustomerValues
+  >();
+  const suggestions = useVehicleSuggestions(values.registration);
+
+  function selectVehicle(vehicle: VehicleWithOwner): void {
+    void setValues({
+      ...values,
+      isVehicleSelected: true,
+      registration: vehicle.registration,
+      make: vehicle.make ?? "",
+      model: vehicle.model ?? "",
+      year: String(vehicle.year ?? ""),
+      customerId: vehicle.customerId,
+      customerName: vehicle.customerName,
+      phone: vehicle.customerPhone ?? "",
+      email: "",
+    });
+  }
+
+  function clearVehicle(): void {
+    void setValues({
+      ...values,
+      ...EMPTY_VEHICLE_VALUES,
+      ...EMPTY_CUSTOMER_VALUES,
+    });
+  }
+
+  return (
+    <SectionCard icon="car-sport" title="Vehicle">
+      {values.isVehicleSelected ? (
+        <ListRow
+          leading={<RegistrationPlate registration={values.registration} />}
+          title={formatVehicleName({ make: values.make, model: values.model })}
+          subtitle={values.year}
+          control={
+            <TextButton
+              label="Change"
+              accessibilityLabel="Change vehicle"
+              onPress={clearVehicle}
+            />
+          }
+        />
+      ) : (
+        <SectionContent>
+          <TextField
+            name="registration"
+            label="Registration"
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            style={styles.registration}
+          />
+          <SuggestionList title="Been here before">
+            {suggestions.map((vehicle) => (
+              <ListRow
+                key={vehicle.id}
+                leading={
+                  <RegistrationPlate registration={vehicle.registration} />
+                }
+                title={formatVehicleName(vehicle) || "Vehicle"}
+                subtitle={vehicle.customerName}
+                onPress={() => selectVehicle(vehicle)}
+              />
+            ))}
+          </SuggestionList>
+          <FieldRow>
+            <TextField
+              name="make"
+              label="Make"
+              placeholder="Optional"
+              autoCapitalize="words"
+            />
+            <TextField
+              name="model"
+              label="Model"
+              placeholder="Optional"
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+          </FieldRow>
+          <TextField
+            name="year"
+            label="Year"
+            placeholder="Optional"
+            inputMode="numeric"
+          />
+        </SectionContent>
+      )}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  registration: {
+    fontFamily: fonts.condensedBold,
+    fontSize: 26,
+    letterSpacing: 1.8,
+  },
+});

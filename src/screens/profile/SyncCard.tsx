@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Card } from "../../components/Card";
+import { DividedList } from "../../components/Divider";
+import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/ListRow";
+import { TextButton } from "../../components/TextButton";
+import { useRejectedMutations } from "../../hooks/useRejectedMutations";
+import { useManualSync, useSyncStatus } from "../../hooks/useSync";
+import { formatCount } from "../../utils/formatText";
+
+export function SyncCard() {
+  const navigation = useNavigation();
+  const pendingCount = useSyncStatus("pendingCount");
+  const rejectedCount = useRejectedMutations().data?.length ?? 0;
+  const { isSyncing, syncNow } = useManualSync();
+  return (
+    <Card>
+      <DividedList>
+        <ListRow
+          leading={
+            <IconTile icon={pendingCount > 0 ? "cloud-upload" : "cloud-done"} />
+          }
+          title="Sync"
+          subtitle={
+            pendingCount > 0
+              ? `${formatCount(pendingCount, "change")} waiting to be sent`
+              : "All your changes have been sent"
+          }
+          control={
+            <TextButton
+              label="Sync now"
+              disabled={isSyncing}
+              onPress={syncNow}
+            />
+          }
+        />
+        <ListRow
+          leading={
+            <IconTile icon="alert-circle" isDestructive={rejectedCount > 0} />
+          }
+          title="Not saved"
+          subtitle={
+            rejectedCount > 0
+              ? `${formatCount(rejectedCount, "change")} to review`
+              : "Nothing to review"
+          }
+          trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+          onPress={() => navigation.navigate("RejectedMutations")}
+        />
+      </DividedList>
+    </Card>
+  );
+}

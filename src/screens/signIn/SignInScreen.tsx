@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppMark } from "../../components/AppMark";
+import { AppText } from "../../components/AppText";
+import { Banner } from "../../components/Banner";
+import { BrandGradient } from "../../components/BrandGradient";
+import { useAdapters } from "../../context/AdaptersContext";
+import { useBrandTheme } from "../../context/BrandThemeProvider";
+import { useSessionManager } from "../../context/SessionProvider";
+import { spacing } from "../../theme/tokens";
+import { getErrorMessage, getFailureMessage } from "../../utils/errorMessages";
+import { SignInIllustration } from "./SignInIllustration";
+
+export function SignInScreen({
+  isSessionExpired,
+}: {
+  isSessionExpired: boolean;
+}) {
+  const insets = useSafeAreaInsets();
+  const { colors } = useBrandTheme();
+  const { appleSignIn } = useAdapters();
+  const sessionManager = useSessionManager();
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function handleSignIn(): void {
+    if (isSigningIn) return;
+    setIsSigningIn(true);
+    setErrorMessage(null);
+    sessionManager
+      .signIn()
+      .catch((error) => setErrorMessage(getErrorMessage(error)))
+      .finally(() => setIsSigningIn(false));
+  }
+
+  return (
+    <BrandGradient glowHeight={280} style={styles.fill}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingTop: insets.top + spacing.xxl,
+            paddingBottom: insets.bottom + spacing.xl,
+          },
+        ]}
+      >
+        <View style={styles.brand}>
+          <AppMark size={44} color="onBrand" />
+          <AppText variant="title" color="onBrand" style={styles.fill}>
+            Hoistbook
+          </AppText>
+          {isSigningIn && (
+            <ActivityIndicator
+              accessibilityLabel="Signing in"
+              color={colors.onBrand}
+            />
+          )}
+        </View>
+        <SignInIllustration />
+        <AppText
+          variant="display"
+          color="onBrand"
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          style={styles.headline}
+        >
+          Job cards that keep up with the workshop.
+        </AppText>
+        <AppText color="onBrand" style={styles.tagline}>
+          Fill them in at the hoist. The front desk sees every change as it
+          happens.
+        </AppText>
+        {errorMessage && (
+          <Banner tone="danger" icon="alert-circle" title={errorMessage} />
+        )}
+        {!errorMessage && isSessionExpired && (
+          <Banner
+            tone="warning"
+            icon="key"
+            title={getFailureMessage("unauthenticated")}
+          />
+        )}
+        <appleSignIn.Button onPress={handleSignIn} />
+      </ScrollView>
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: 460,
+    alignSelf: "center",
+    paddingHorizontal: 20,
+    gap: spacing.md,
+  },
+  brand: { flexDirection: "row", alignItems: "center", gap: 10 },
+  headline: { maxWidth: 270 },
+  tagline: { marginBottom: spacing.lg, lineHeight: 24 },
+});
