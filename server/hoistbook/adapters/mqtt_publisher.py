@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections import deque
 from contextlib import suppress
 from threading import Thread
 
@@ -16,13 +17,19 @@ logger = logging.getLogger(__name__)
 
 
 class MqttEventPublisher:
-    """Delivers at most once: devices recover a lost event with their next pull."""
+    """Delivers at most once: devices recover a lost event with their next pull.
+
+    It never cancels a connect or a publish. aiomqtt awaits both with
+    `asyncio.wait_for`, which can swallow a cancellation on Python 3.11.
+    """
 
     def __init__(self, settings: MqttSettings):
         self._settings = settings
-        self._queue = asyncio.Queue[tuple[str, bytes]](MAX_QUEUED_EVENT_COUNT)
+        self._queue = deque[tuple[str, bytes]](maxlen=MAX_QUEUED_EVENT_COUNT)
+        self._close_requested = asyncio.Event()
+        # Set by a queued event, a disconnection or a close request.
+        self._state_changed = asyncio.Event()
         self._loop = asyncio.SelectorEventLoop()
-        self._task = self._loop.create_task(self._maintain_connection())
         self._thread = Thread(target=self._run_loop, daemon=True)
         self._thread.start()
 
@@ -30,34 +37,45 @@ class MqttEventPublisher:
         self._loop.call_soon_threadsafe(self._enqueue_event, topic, payload)
 
     def close(self) -> None:
-        self._loop.call_soon_threadsafe(self._task.cancel)
+        self._loop.call_soon_threadsafe(self._request_close)
         self._thread.join()
-        self._loop.close()
 
     def _run_loop(self) -> None:
-        with suppress(asyncio.CancelledError):
-            self._loop.run_until_complete(self._task)
+        with asyncio.Runner(loop_factory=lambda: self._loop) as runner:
+            runner.run(self._maintain_connection())
 
     def _enqueue_event(self, topic: str, payload: bytes) -> None:
-        with suppress(asyncio.QueueFull):
-            self._queue.put_nowait((topic, payload))
+        self._queue.append((topic, payload))
+        self._state_changed.set()
+
+    def _request_close(self) -> None:
+        self._close_requested.set()
+        self._state_changed.set()
 
     async def _maintain_connection(self) -> None:
-        while True:
+        while not self._close_requested.is_set():
             try:
-                await self._publish_until_disconnected()
-            except* aiomqtt.MqttError as errors:
-                logger.warning("MQTT connection failed: %s", errors.exceptions[0])
-            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+                async with create_mqtt_client(self._settings) as client:
+                    await self._publish_until_disconnected(client)
+            except aiomqtt.MqttError as error:
+                logger.warning("MQTT connection failed: %s", error)
+            with suppress(TimeoutError):
+                async with asyncio.timeout(RECONNECT_DELAY_SECONDS):
+                    await self._close_requested.wait()
 
-    async def _publish_until_disconnected(self) -> None:
-        client = create_mqtt_client(self._settings)
-        async with client, asyncio.TaskGroup() as tasks:
-            tasks.create_task(self._publish_queued_events(client))
-            # There is no subscription: this only raises as soon as the socket closes.
-            await anext(client.messages)
-
-    async def _publish_queued_events(self, client: aiomqtt.Client) -> None:
-        while True:
-            topic, payload = await self._queue.get()
-            await client.publish(topic, payload)
+    async def _publish_until_disconnected(self, client: aiomqtt.Client) -> None:
+        # There is no subscription: this only raises as soon as the socket closes.
+        disconnection = asyncio.create_task(anext(client.messages))
+        disconnection.add_done_callback(lambda _: self._state_changed.set())
+        try:
+            while not (disconnection.done() or self._close_requested.is_set()):
+                if self._queue:
+                    topic, payload = self._queue.popleft()
+                    await client.publish(topic, payload)
+                else:
+                    self._state_changed.clear()
+                    await self._state_changed.wait()
+        finally:
+            disconnection.cancel()
+            with suppress(asyncio.CancelledError):
+                await disconnection
