@@ -5,6 +5,7 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -17,6 +18,7 @@ from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store U+0000 in text.
 NO_NUL_PATTERN = r"^[^\x00]*$"
+MAX_DECIMAL_EXPONENT = 30
 
 
 class ApiModel(BaseModel):
@@ -46,6 +48,14 @@ def format_decimal(value: Decimal) -> str:
     return format(value, "f")
 
 
+def validate_decimal_exponent(value: Decimal) -> Decimal:
+    """`decimal_places` ignores trailing zeros, which can overflow a numeric column."""
+    exponent = value.as_tuple().exponent
+    if isinstance(exponent, int) and abs(exponent) > MAX_DECIMAL_EXPONENT:
+        raise ValueError(f"expected abs(exponent) <= {MAX_DECIMAL_EXPONENT}")
+    return value
+
+
 Timestamp = Annotated[
     AwareDatetime,
     PlainSerializer(format_timestamp, when_used="json"),
@@ -58,6 +68,7 @@ TimestampInput = Annotated[
 
 DecimalText = Annotated[
     Decimal,
+    AfterValidator(validate_decimal_exponent),
     PlainSerializer(format_decimal, when_used="json"),
     WithJsonSchema({"type": "string", "format": "decimal"}),
 ]

@@ -9,7 +9,10 @@ from hoistbook.schemas import ApiModel, DecimalText, Money, ShortText
 from hoistbook.shops.models import DistanceUnit, Plan, PowerUnit
 from hoistbook.sync.base_schemas import SyncedRecord
 
-COUNTRY_CODES = {code for code in Locale("en").territories if str(code).isalpha()}
+# CLDR also lists these groupings and placeholders as territories.
+NON_COUNTRY_CODES = {"EU", "EZ", "QO", "UN", "XA", "XB", "ZZ"}
+TERRITORY_CODES = {code for code in Locale("en").territories if str(code).isalpha()}
+COUNTRY_CODES = TERRITORY_CODES - NON_COUNTRY_CODES
 TIME_ZONE_NAMES = available_timezones()
 
 
