@@ -1,5 +1,6 @@
 """Converts every failure to an `ErrorBody` response."""
 
+import logging
 from collections.abc import Iterable
 from http import HTTPStatus
 
@@ -8,9 +9,12 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from hoistbook.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorBody, ErrorCode
+
+logger = logging.getLogger(__name__)
 
 
 def describe_validation_errors(errors: Iterable[ErrorDetails]) -> ErrorBody:
@@ -21,8 +25,8 @@ def describe_validation_errors(errors: Iterable[ErrorDetails]) -> ErrorBody:
     return ErrorBody(code=ErrorCode.INVALID_REQUEST, message=ascii(message)[1:-1])
 
 
-def create_error_response(body: ErrorBody, status: int | None = None) -> JSONResponse:
-    return JSONResponse(body.model_dump(), status or STATUS_BY_ERROR_CODE[body.code])
+def create_error_response(body: ErrorBody) -> JSONResponse:
+    return JSONResponse(body.model_dump(), STATUS_BY_ERROR_CODE[body.code])
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -41,10 +45,12 @@ def register_error_handlers(app: FastAPI) -> None:
         is_not_found = error.status_code == HTTPStatus.NOT_FOUND
         code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
         body = ErrorBody(code=code, message=error.detail)
-        return create_error_response(body, error.status_code)
+        return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, __: OperationalError) -> JSONResponse:
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        logger.error("Database request failed: %s", error)
         code = ErrorCode.SERVICE_UNAVAILABLE
         return create_error_response(ErrorBody(code=code, message="Database error"))
 
