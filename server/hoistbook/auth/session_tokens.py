@@ -11,16 +11,20 @@ ALGORITHM = "HS256"
 AUDIENCE = "hoistbook-session"
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_session_token(device_session_id: UUID, secret: SecretStr) -> str:
     claims = {"jti": str(device_session_id), "aud": AUDIENCE}
-    return jwt.encode(claims, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret), ALGORITHM)
 
 
 def decode_session_token(token: str, secret: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            secret.get_secret_value(),
+            load_signing_key(secret),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["jti"]},
