@@ -1,0 +1,1 @@
+"""Request builders, a module per feature. Keyword arguments override the defaults."""
