@@ -1,0 +1,1 @@
+"""Development entry point, stand-ins and demo data. No release imports this."""

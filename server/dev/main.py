@@ -1,0 +1,26 @@
+"""The development entry point, for `uvicorn --factory`."""
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.adapters import create_dev_adapters
+from dev.router import router
+from dev.settings import DevSettings
+from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
+from hoistbook.app import create_app
+
+BROWSER_PREVIEW_ORIGIN_PATTERN = r"http://(([\w-]+\.)?localhost|127\.0\.0\.1)(:\d+)?"
+
+
+def create_dev_app() -> FastAPI:
+    settings = DevSettings()
+    adapters = create_dev_adapters(settings, MqttEventPublisher(settings))
+    app = create_app(settings, adapters)
+    app.include_router(router)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=BROWSER_PREVIEW_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app
