@@ -1,0 +1,47 @@
+const APPLICATION_ID = "app.hoistbook";
+const BRAND_COLOR = "#0077B6";
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Hoistbook",
+  slug: "hoistbook",
+  scheme: "hoistbook",
+  version: require("./package.json").version,
+  platforms: ["ios", "android"],
+  userInterfaceStyle: "automatic",
+  primaryColor: BRAND_COLOR,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon-foreground.png",
+      monochromeImage: "./assets/adaptive-icon-foreground.png",
+      backgroundImage: "./assets/adaptive-icon-background.png",
+    },
+  },
+  plugins: [
+    "@react-native-community/datetimepicker",
+    "expo-apple-authentication",
+    "expo-font",
+    "expo-localization",
+    "expo-secure-store",
+    "expo-sqlite",
+    "expo-web-browser",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 180,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: "#023E8A" },
+      },
+    ],
+  ],
+  extra: { apiBaseUrl: process.env.HOISTBOOK_API_URL },
+};
