@@ -1,0 +1,52 @@
+import { randomBytes } from "node:crypto";
+
+import { runDatabaseSteps } from "./database";
+import { findFreePort, LOOPBACK_HOST } from "./ports";
+import { ProcessGroup } from "./ProcessGroup";
+import { type BackendUrls, startBackend } from "./startBackend";
+
+export interface TestBackend extends BackendUrls {
+  databaseUrl: string;
+  /** Stops the processes and drops the database. */
+  stop(): Promise<void>;
+}
+
+function generateDatabaseUrl(): string {
+  const url = new URL(
+    process.env.TEST_POSTGRES_URL || "postgresql://localhost/postgres",
+  );
+  url.pathname = `/hoistbook_e2e_${randomBytes(6).toString("hex")}`;
+  return url.toString();
+}
+
+/** Starts the real API and a broker on free ports, with a new, empty database. */
+export async function startTestBackend(): Promise<TestBackend> {
+  const databaseUrl = generateDatabaseUrl();
+  const processes = new ProcessGroup();
+
+  async function stopBackend() {
+    await processes.stopProcesses();
+    await runDatabaseSteps(databaseUrl, ["drop"]);
+  }
+
+  try {
+    await runDatabaseSteps(databaseUrl, ["create", "migrate"]);
+    const [apiPort, mqttPort, mqttWebSocketPort] = await Promise.all([
+      findFreePort(),
+      findFreePort(),
+      findFreePort(),
+    ]);
+    const urls = await startBackend(processes, {
+      databaseUrl,
+      host: LOOPBACK_HOST,
+      apiPort,
+      mqttPort,
+      mqttWebSocketPort,
+      isReloadEnabled: false,
+    });
+    return { ...urls, databaseUrl, stop: stopBackend };
+  } catch (error) {
+    await stopBackend();
+    throw error;
+  }
+}

@@ -1,0 +1,15 @@
+import type { Adapters } from "../../src/types/adapters";
+import { FakeDateTimePicker } from "./FakeDateTimePicker";
+import { FakeSecureStore } from "./FakeSecureStore";
+import { limitDatabaseCount } from "./limitDatabaseCount";
+
+/** Replaces the adapters that cannot run in the browser preview. */
+export function createBrowserAdapters(adapters: Adapters): Adapters {
+  return {
+    ...adapters,
+    DateTimePicker: FakeDateTimePicker,
+    haptics: { playFeedback: () => {} },
+    secureStore: new FakeSecureStore(),
+    sqlite: limitDatabaseCount(adapters.sqlite),
+  };
+}

@@ -1,0 +1,34 @@
+import { Platform } from "react-native";
+
+import { createDeviceAdapters } from "../src/adapters/createDeviceAdapters";
+import type { Adapters } from "../src/types/adapters";
+import { createBrowserAdapters } from "./browser/createBrowserAdapters";
+import { DevApiClient } from "./DevApiClient";
+import { FakeAppleSignIn } from "./signIn/FakeAppleSignIn";
+import type { LoginPromptStore } from "./signIn/LoginPromptStore";
+import { getTestOverrides } from "./testOverrides";
+
+/** Returns the real device adapters, with stand-ins for those that cannot run in development. */
+export function createDevAdapters(
+  loginPromptStore: LoginPromptStore,
+): Adapters {
+  const {
+    apiBaseUrl = process.env.EXPO_PUBLIC_DEV_API_URL,
+    isPeriodicPullEnabled = true,
+  } = getTestOverrides();
+  if (!apiBaseUrl) {
+    throw new Error("EXPO_PUBLIC_DEV_API_URL is not set. Run `npm run dev`.");
+  }
+
+  const deviceAdapters = createDeviceAdapters(apiBaseUrl);
+  const { api } = deviceAdapters;
+  const adapters: Adapters = {
+    ...deviceAdapters,
+    api: isPeriodicPullEnabled ? api : { ...api, pullIntervalMs: null },
+    appleSignIn: new FakeAppleSignIn(
+      new DevApiClient(apiBaseUrl),
+      loginPromptStore,
+    ),
+  };
+  return Platform.OS === "web" ? createBrowserAdapters(adapters) : adapters;
+}

@@ -1,0 +1,15 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, "..")];
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push("wasm");
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/](\.venv|\.mypy_cache|test-results)[\\/]/,
+].flat();
+
+module.exports = config;

@@ -1,0 +1,35 @@
+import { useColorScheme } from "react-native";
+
+/** The app loads these fonts before any stand-in is shown. */
+export const FONTS = {
+  regular: "Inter_400Regular",
+  semiBold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+};
+
+const LIGHT_COLORS = {
+  background: "#F4F7FA",
+  surface: "#FFFFFF",
+  inset: "#EEF2F6",
+  border: "#E5E7EB",
+  text: "#111827",
+  muted: "#5B6575",
+  tint: "#E3F2FA",
+  link: "#006AA3",
+};
+
+const DARK_COLORS: typeof LIGHT_COLORS = {
+  background: "#0B1220",
+  surface: "#162032",
+  inset: "#212D42",
+  border: "#27344A",
+  text: "#F1F5F9",
+  muted: "#9AA8BC",
+  tint: "#12344D",
+  link: "#5CC4F2",
+};
+
+/** Stand-ins replace system UI, so they follow the system's scheme and not the shop's brand. */
+export function useSystemColors() {
+  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+}
