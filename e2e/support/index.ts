@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+
+export { captureScreenshot } from "./captureScreenshot";
+export { test } from "./fixtures";
+export type { DeviceOptions, TestDevice } from "./TestDevice";
