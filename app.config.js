@@ -28,9 +28,11 @@ module.exports = {
   plugins: [
     "@react-native-community/datetimepicker",
     "expo-apple-authentication",
+    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
     "expo-font",
+    ["expo-image-picker", { microphonePermission: false }],
     "expo-localization",
-    "expo-secure-store",
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
     "expo-web-browser",
     [
