@@ -6,10 +6,18 @@ import {
 import { once } from "node:events";
 import { setTimeout } from "node:timers/promises";
 
-import { isPortListening } from "./ports";
-
 const STARTUP_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 100;
+const PROBE_TIMEOUT_MS = 3_000;
+
+async function isUrlResponding(url: string): Promise<boolean> {
+  try {
+    await fetch(url, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) });
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
@@ -36,10 +44,10 @@ export class ProcessGroup {
     );
   }
 
-  /** Rejects if any process exits before `port` accepts a connection. */
-  async waitForPort(host: string, port: number): Promise<void> {
+  /** Rejects if any process exits before `url` responds, with any status. */
+  async waitForUrl(url: string): Promise<void> {
     const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
-    while (!(await isPortListening(host, port))) {
+    while (!(await isUrlResponding(url))) {
       const exitedChild = this.children.find((child) => !isRunning(child));
       if (exitedChild) {
         throw new Error(
@@ -48,7 +56,7 @@ export class ProcessGroup {
       }
       if (Date.now() > deadlineMs) {
         throw new Error(
-          `No listener on ${host}:${port} after ${STARTUP_TIMEOUT_MS} ms`,
+          `No response from ${url} after ${STARTUP_TIMEOUT_MS} ms`,
         );
       }
       await setTimeout(POLL_INTERVAL_MS);

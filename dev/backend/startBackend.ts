@@ -18,7 +18,7 @@ export interface BackendUrls {
   brokerUrl: string;
 }
 
-/** Starts the broker and the API in `processes`, and resolves when both accept connections. */
+/** Starts the broker and the API in `processes`, and resolves when both respond. */
 export async function startBackend(
   processes: ProcessGroup,
   config: BackendConfig,
@@ -41,7 +41,7 @@ export async function startBackend(
     ["--import=tsx", "backend/broker.mts"],
     { cwd: DEV_DIRECTORY, env },
   );
-  await processes.waitForPort(host, mqttWebSocketPort);
+  await processes.waitForUrl(`http://${host}:${mqttWebSocketPort}`);
 
   processes.startProcess(
     PYTHON_PATH,
@@ -62,7 +62,7 @@ export async function startBackend(
     ],
     { cwd: SERVER_DIRECTORY, env },
   );
-  await processes.waitForPort(host, apiPort);
+  await processes.waitForUrl(`${apiBaseUrl}/health`);
 
   return { apiBaseUrl, brokerUrl };
 }

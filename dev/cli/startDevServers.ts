@@ -62,7 +62,7 @@ runCommand(async () => {
       },
     },
   );
-  await processes.waitForPort("localhost", appPort);
+  await processes.waitForUrl(`http://localhost:${appPort}/status`);
 
   console.log(`
 Hoistbook is running. Ctrl-C stops it.
