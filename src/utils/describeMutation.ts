@@ -27,6 +27,8 @@ export function describeMutation(
 ): string {
   const partLine = record && "qty" in record ? record : {};
   switch (mutation.type) {
+    case "shop.update":
+      return `Shop settings: ${joinDetails(...Object.values(mutation.fields).map((value) => String(value ?? "")))}`;
     case "customer.create":
     case "customer.update": {
       const { name, phone, email, address } = mutation.fields;

@@ -1,13 +1,21 @@
-from typing import Annotated
+from typing import Annotated, Literal
 from zoneinfo import available_timezones
 
 from babel import Locale
 from babel.numbers import is_currency
-from pydantic import AfterValidator, Field
+from pydantic import MISSING, AfterValidator, Field
 
-from hoistbook.schemas import ApiModel, DecimalText, Money, ShortText
+from hoistbook.schemas import (
+    ApiModel,
+    DecimalText,
+    EmailAddress,
+    LongText,
+    Money,
+    PhoneNumber,
+    ShortText,
+)
 from hoistbook.shops.models import DistanceUnit, Plan, PowerUnit
-from hoistbook.sync.base_schemas import SyncedRecord
+from hoistbook.sync.base_schemas import BaseMutation, SyncedRecord
 
 # CLDR also lists these groupings and placeholders as territories.
 NON_COUNTRY_CODES = {"EU", "EZ", "QO", "UN", "XA", "XB", "ZZ"}
@@ -38,6 +46,10 @@ CountryCode = Annotated[str, AfterValidator(validate_country)]
 CurrencyCode = Annotated[str, AfterValidator(validate_currency)]
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 TaxRate = Annotated[DecimalText, Field(ge=0, le=1, decimal_places=5)]
+HexColor = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
+InvoicePrefix = Annotated[str, Field(max_length=12, pattern=r"^[\w#./ -]*$")]
+InvoiceSequenceNumber = Annotated[int, Field(ge=1, le=999_999_999)]
+ReminderHours = Annotated[int, Field(ge=1, le=168)]
 
 
 class ShopRecord(SyncedRecord):
@@ -78,3 +90,31 @@ class CreateShopRequest(ApiModel):
     tax_name: ShortText
     tax_rate: TaxRate
     labour_rate: Money
+
+
+class ShopPatch(ApiModel):
+    name: ShortText | MISSING = MISSING
+    country: CountryCode | MISSING = MISSING
+    currency: CurrencyCode | MISSING = MISSING
+    time_zone: TimeZoneName | MISSING = MISSING
+    distance_unit: DistanceUnit | MISSING = MISSING
+    power_unit: PowerUnit | MISSING = MISSING
+    tax_name: ShortText | MISSING = MISSING
+    tax_rate: TaxRate | MISSING = MISSING
+    tax_number: ShortText | MISSING | None = MISSING
+    labour_rate: Money | MISSING = MISSING
+    address: LongText | MISSING | None = MISSING
+    phone: PhoneNumber | MISSING | None = MISSING
+    email: EmailAddress | MISSING | None = MISSING
+    payment_instructions: LongText | MISSING | None = MISSING
+    brand_color: HexColor | MISSING = MISSING
+    logo_key: ShortText | MISSING | None = MISSING
+    invoice_prefix: InvoicePrefix | MISSING = MISSING
+    next_invoice_no: InvoiceSequenceNumber | MISSING = MISSING
+    sms_addon: bool | MISSING = MISSING
+    reminder_hours: ReminderHours | MISSING = MISSING
+
+
+class UpdateShop(BaseMutation):
+    type: Literal["shop.update"]
+    fields: ShopPatch

@@ -14,6 +14,8 @@ from hoistbook.notes.schemas import NoteMutation
 from hoistbook.notes.service import apply_note_mutation
 from hoistbook.parts.schemas import PartLineMutation
 from hoistbook.parts.service import apply_part_line_mutation
+from hoistbook.shops.schemas import UpdateShop
+from hoistbook.shops.updates import update_shop
 from hoistbook.sync.transaction import ShopTransaction
 from hoistbook.vehicles.schemas import VehicleMutation
 from hoistbook.vehicles.service import apply_vehicle_mutation
@@ -24,6 +26,7 @@ Mutation = Annotated[
     | LabourEntryMutation
     | NoteMutation
     | PartLineMutation
+    | UpdateShop
     | VehicleMutation,
     Field(discriminator="type"),
 ]
@@ -40,6 +43,8 @@ def apply_mutation(transaction: ShopTransaction, mutation: Mutation) -> None:
         apply_note_mutation(transaction, mutation)
     elif isinstance(mutation, PartLineMutation):
         apply_part_line_mutation(transaction, mutation)
+    elif isinstance(mutation, UpdateShop):
+        update_shop(transaction, mutation)
     elif isinstance(mutation, VehicleMutation):
         apply_vehicle_mutation(transaction, mutation)
     else:

@@ -11,6 +11,7 @@ import { replayJob } from "./replayJob";
 import { replayLabourEntry } from "./replayLabourEntry";
 import { replayNote } from "./replayNote";
 import { replayPartLine } from "./replayPartLine";
+import { replayShop } from "./replayShop";
 import { replayVehicle } from "./replayVehicle";
 
 export interface RecordReference {
@@ -37,6 +38,7 @@ const HANDLERS: Record<RecordType, RecordHandler> = {
   labourEntry: { tableName: "labourEntries", replay: replayLabourEntry },
   note: { tableName: "notes", replay: replayNote },
   partLine: { tableName: "partLines", replay: replayPartLine },
+  shop: { tableName: "shops", replay: replayShop },
   vehicle: { tableName: "vehicles", replay: replayVehicle },
 };
 
