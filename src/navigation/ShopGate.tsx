@@ -1,7 +1,9 @@
+import { PaywallProvider } from "../context/PaywallProvider";
 import { ShopProvider } from "../context/ShopProvider";
 import { useShopData } from "../hooks/useShopData";
 import { FirstSyncScreen } from "../screens/launch/FirstSyncScreen";
 import { LaunchScreen } from "../screens/launch/LaunchScreen";
+import { Paywall } from "../screens/paywall/Paywall";
 import { StackNavigator } from "./StackNavigator";
 
 /** Holds the app back until this device has the whole shop. */
@@ -12,7 +14,10 @@ export function ShopGate() {
   if (shopData === null) return <FirstSyncScreen />;
   return (
     <ShopProvider shopData={shopData}>
-      <StackNavigator />
+      <PaywallProvider>
+        <StackNavigator />
+        <Paywall />
+      </PaywallProvider>
     </ShopProvider>
   );
 }

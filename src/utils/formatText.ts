@@ -72,3 +72,9 @@ export function formatVehicleName(
 ): string {
   return [vehicle.year, vehicle.make, vehicle.model].filter(Boolean).join(" ");
 }
+
+/** The first sentence or line of a description, for use as a title. */
+export function getHeadline(description: string): string {
+  const [headline = ""] = description.split(/\n|(?<=\p{L}{4})\.(?:\s|$)/u);
+  return headline;
+}

@@ -1,9 +1,11 @@
-import { useField } from "formik";
+import { useField, useFormikContext } from "formik";
+import { useEffect, useEffectEvent, useRef } from "react";
+import type { TextInput } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { FieldLayout } from "./FieldLayout";
 
-interface Props extends AppTextInputProps {
+interface Props extends Omit<AppTextInputProps, "ref"> {
   /** The Formik field that it edits. */
   name: string;
   label: string;
@@ -12,11 +14,25 @@ interface Props extends AppTextInputProps {
 
 /** Its error appears on submit, then follows the text as it is corrected. */
 export function TextField({ name, label, hint, ...inputProps }: Props) {
+  const { values, errors, isSubmitting, submitCount } =
+    useFormikContext<Record<string, unknown>>();
   const [{ value }, meta, { setValue }] = useField<string>(name);
+  const inputRef = useRef<TextInput>(null);
   const error = meta.touched ? meta.error : undefined;
+
+  // Focusing the first invalid field scrolls its error into view.
+  const focusIfFirstInvalid = useEffectEvent(() => {
+    if (Object.keys(values).find((key) => key in errors) === name)
+      inputRef.current?.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusIfFirstInvalid();
+  }, [submitCount, isSubmitting]);
+
   return (
     <FieldLayout label={label} hint={hint} error={error}>
       <AppTextInput
+        ref={inputRef}
         accessibilityLabel={label}
         value={value}
         onChangeText={setValue}

@@ -15,7 +15,11 @@ import { calculateTotals, countUnpricedLines } from "../../domain/totals";
 import { useMember } from "../../hooks/useMembers";
 import type { JobSummary } from "../../services/jobListService";
 import { spacing } from "../../theme/tokens";
-import { abbreviateName, formatVehicleName } from "../../utils/formatText";
+import {
+  abbreviateName,
+  formatVehicleName,
+  getHeadline,
+} from "../../utils/formatText";
 
 interface Props {
   job: JobSummary;
@@ -39,7 +43,7 @@ export const JobRow = memo(function JobRow({ job, onPress }: Props) {
         </View>
         <View style={styles.summary}>
           <AppText variant="detail" numberOfLines={1} style={styles.shrinkable}>
-            {job.description}
+            {getHeadline(job.description)}
           </AppText>
           <AppText
             variant="detail"

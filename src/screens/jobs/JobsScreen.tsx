@@ -5,6 +5,7 @@ import { ConnectionPill } from "../../components/ConnectionPill";
 import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import { canCreateJob } from "../../domain/permissions";
 import { hasJobCapacity } from "../../domain/planLimits";
@@ -12,7 +13,6 @@ import { useActiveJobCount, useJobCounts } from "../../hooks/useJobs";
 import type { JobFilter } from "../../services/jobListService";
 import type { JobStatus } from "../../types/api";
 import { JobFilterBar } from "./JobFilterBar";
-import { JobLimitSheet } from "./JobLimitSheet";
 import { JobList } from "./JobList";
 import { JobListEmptyState } from "./JobListEmptyState";
 import { JobStatusTabs } from "./JobStatusTabs";
@@ -28,7 +28,7 @@ export function JobsScreen() {
     searchText: "",
     assignedMemberId: null,
   });
-  const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false);
+  const { openPaywall } = usePaywall();
   const isShopEmpty = activeJobCount === 0 && invoicedJobCount === 0;
 
   const openJob = useCallback(
@@ -38,7 +38,7 @@ export function JobsScreen() {
 
   function startNewJob(): void {
     if (hasJobCapacity(shop, activeJobCount)) navigation.navigate("NewJob");
-    else setIsLimitSheetOpen(true);
+    else openPaywall("jobLimit", () => navigation.navigate("NewJob"));
   }
 
   return (
@@ -66,9 +66,6 @@ export function JobsScreen() {
       />
       {canCreateJob(member) && !isShopEmpty && (
         <FloatingButton label="New job" onPress={startNewJob} />
-      )}
-      {isLimitSheetOpen && (
-        <JobLimitSheet onClose={() => setIsLimitSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -6,6 +6,8 @@ import { FooterButton } from "../../components/FooterButton";
 import { DraftNotice } from "../../components/form/DraftNotice";
 import { JobFields } from "../../components/form/JobFields";
 import { SubmitError } from "../../components/form/SubmitError";
+import { VehicleSection } from "../../components/form/VehicleSection";
+import { CustomerSection } from "../../components/form/CustomerSection";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { SectionCard, SectionContent } from "../../components/SectionCard";
@@ -13,13 +15,11 @@ import { useShop } from "../../context/ShopProvider";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useJobActions } from "../../hooks/useJobs";
 import type { ScreenProps } from "../../types/navigation";
-import { CustomerSection } from "./CustomerSection";
 import {
   buildNewJob,
   createNewJobSchema,
   EMPTY_NEW_JOB_VALUES,
 } from "./newJobForm";
-import { VehicleSection } from "./VehicleSection";
 
 export function NewJobScreen({ navigation }: ScreenProps<"NewJob">) {
   const shop = useShop();

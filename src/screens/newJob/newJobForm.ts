@@ -2,6 +2,12 @@ import { boolean, type InferType, object, string } from "yup";
 
 import { jobFieldsSchema } from "../../components/form/JobFields";
 import {
+  type CustomerValues,
+  EMPTY_CUSTOMER_VALUES,
+  EMPTY_VEHICLE_VALUES,
+  type VehicleValues,
+} from "../../components/form/vehicleAndCustomerValues";
+import {
   createModelYearSchema,
   createPhoneSchema,
   emailSchema,
@@ -10,42 +16,12 @@ import {
 } from "../../domain/fieldSchemas";
 import type { NewJob } from "../../services/newJobService";
 
-export interface VehicleValues {
-  /** True once the user has picked a suggested vehicle. */
-  isVehicleSelected: boolean;
-  registration: string;
-  make: string;
-  model: string;
-  year: string;
-}
-
-export interface CustomerValues {
-  /** Null until the user picks a suggested customer. */
-  customerId: string | null;
-  customerName: string;
-  phone: string;
-  email: string;
-}
-
 export interface NewJobValues extends VehicleValues, CustomerValues {
   description: string;
   odometer: string;
   assignedMemberId: string | null;
 }
 
-export const EMPTY_VEHICLE_VALUES: VehicleValues = {
-  isVehicleSelected: false,
-  registration: "",
-  make: "",
-  model: "",
-  year: "",
-};
-export const EMPTY_CUSTOMER_VALUES: CustomerValues = {
-  customerId: null,
-  customerName: "",
-  phone: "",
-  email: "",
-};
 export const EMPTY_NEW_JOB_VALUES: NewJobValues = {
   ...EMPTY_VEHICLE_VALUES,
   ...EMPTY_CUSTOMER_VALUES,

@@ -1,17 +1,20 @@
 import { useFormikContext } from "formik";
 
-import { SuggestionList } from "../../components/form/SuggestionList";
-import { TextField } from "../../components/form/TextField";
-import { IconTile } from "../../components/IconTile";
-import { ListRow } from "../../components/ListRow";
-import { SectionCard, SectionContent } from "../../components/SectionCard";
-import { TextButton } from "../../components/TextButton";
+import { SuggestionList } from "./SuggestionList";
+import { TextField } from "./TextField";
+import { IconTile } from "../IconTile";
+import { ListRow } from "../ListRow";
+import { SectionCard, SectionContent } from "../SectionCard";
+import { TextButton } from "../TextButton";
 import { useShop } from "../../context/ShopProvider";
 import { formatPhoneNumber } from "../../domain/phoneNumber";
 import { useCustomerSuggestions } from "../../hooks/useCustomers";
 import type { Customer } from "../../types/api";
 import { joinDetails } from "../../utils/formatText";
-import { type CustomerValues, EMPTY_CUSTOMER_VALUES } from "./newJobForm";
+import {
+  type CustomerValues,
+  EMPTY_CUSTOMER_VALUES,
+} from "./vehicleAndCustomerValues";
 
 export function CustomerSection() {
   const { country } = useShop();

@@ -1,13 +1,13 @@
 import { useFormikContext } from "formik";
 import { StyleSheet } from "react-native";
 
-import { FieldRow } from "../../components/form/FieldLayout";
-import { SuggestionList } from "../../components/form/SuggestionList";
-import { TextField } from "../../components/form/TextField";
-import { ListRow } from "../../components/ListRow";
-import { RegistrationPlate } from "../../components/RegistrationPlate";
-import { SectionCard, SectionContent } from "../../components/SectionCard";
-import { TextButton } from "../../components/TextButton";
+import { FieldRow } from "./FieldLayout";
+import { SuggestionList } from "./SuggestionList";
+import { TextField } from "./TextField";
+import { ListRow } from "../ListRow";
+import { RegistrationPlate } from "../RegistrationPlate";
+import { SectionCard, SectionContent } from "../SectionCard";
+import { TextButton } from "../TextButton";
 import { useVehicleSuggestions } from "../../hooks/useVehicles";
 import type { VehicleWithOwner } from "../../services/vehicleService";
 import { fonts } from "../../theme/tokens";
@@ -17,7 +17,7 @@ import {
   EMPTY_CUSTOMER_VALUES,
   EMPTY_VEHICLE_VALUES,
   type VehicleValues,
-} from "./newJobForm";
+} from "./vehicleAndCustomerValues";
 
 export function VehicleSection() {
   const { values, setValues } = useFormikContext<
