@@ -17,6 +17,13 @@ const transform = {
   ],
 };
 
+// Time stands still until a test advances it. Promises and I/O run as usual.
+const fakeTimers = {
+  enableGlobally: true,
+  now: Date.parse("2026-03-10T09:00:00Z"),
+  doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"],
+};
+
 /** Component tests (`*.test.tsx`) run once for each phone platform. */
 function createPlatformProject(platform) {
   return {
@@ -24,7 +31,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
     roots: ["<rootDir>/src", "<rootDir>/test"],
-    setupFilesAfterEnv: ["<rootDir>/test/setupNativeModules.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/setupNativeModules.js",
+      "<rootDir>/test/setupConsole.js",
+    ],
+    fakeTimers,
     transform,
     transformIgnorePatterns: [
       `node_modules/(?!(${TRANSPILED_PACKAGES.join("|")})/)`,
@@ -38,6 +49,8 @@ module.exports = {
     {
       displayName: "node",
       testEnvironment: "node",
+      setupFilesAfterEnv: ["<rootDir>/test/setupConsole.js"],
+      fakeTimers,
       testMatch: ["<rootDir>/{src,test}/**/*.test.ts"],
       roots: ["<rootDir>/src", "<rootDir>/test"],
       transform,

@@ -1,0 +1,37 @@
+import { createElement } from "react";
+
+import type { Adapters, DateTimePickerProps } from "../../src/types/adapters";
+import type { FakeServer } from "../server/FakeServer";
+import { FakeAppleSignIn } from "./FakeAppleSignIn";
+import { FakeDevice } from "./FakeDevice";
+import { FakeKeyValueStore } from "./FakeKeyValueStore";
+import { FakeLiveUpdates } from "./FakeLiveUpdates";
+import type { FakeNetwork } from "./FakeNetwork";
+import { FakeSqlite } from "./FakeSqlite";
+
+export const PULL_INTERVAL_MS = 30_000;
+
+export type FakeAdapters = Awaited<ReturnType<typeof createFakeAdapters>>;
+
+export async function createFakeAdapters(
+  server: FakeServer,
+  network: FakeNetwork,
+) {
+  return {
+    api: {
+      baseUrl: "",
+      transport: network.transport,
+      pullIntervalMs: PULL_INTERVAL_MS,
+    },
+    appleSignIn: new FakeAppleSignIn(),
+    // Set its value with fireEvent(screen.getByLabelText(label), "change", date).
+    DateTimePicker: (props: DateTimePickerProps) =>
+      createElement("DateTimePicker", props),
+    device: new FakeDevice(),
+    haptics: { playFeedback: jest.fn() },
+    keyValueStore: new FakeKeyValueStore(),
+    liveUpdates: new FakeLiveUpdates(server, network),
+    secureStore: new FakeKeyValueStore(),
+    sqlite: await FakeSqlite.create(),
+  } satisfies Adapters;
+}

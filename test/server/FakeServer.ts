@@ -1,0 +1,64 @@
+import { randomUUID } from "node:crypto";
+
+import type { Account, ErrorCode, Member, Mutation, MutationResult, Schemas } from "../../src/types/api";
+import { ApiError, type FakeRequest, type FakeResponse } from "./http";
+import { RecordStore } from "./RecordStore";
+import { ROUTES } from "./routes";
+
+/** The API of one shop, in memory. `test/contract` checks it against the real server. */
+export class FakeServer {
+  readonly records = new RecordStore();
+  readonly receipts = new Map<string, MutationResult>();
+  readonly userIdsBySessionToken = new Map<string, string>();
+  pageSize = 2000;
+  /** Replace it to reject mutations under a rule that only the real server implements. */
+  getRejectionCode: (mutation: Mutation) => ErrorCode | null = () => null;
+
+  handleRequest(request: FakeRequest): FakeResponse {
+    try {
+      return this.dispatchRequest(request);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const { status, code, message } = error;
+      return { status, body: { code, message } };
+    }
+  }
+
+  createSession(userId: string): Schemas["SignInResponse"] {
+    const sessionToken = randomUUID();
+    this.userIdsBySessionToken.set(sessionToken, userId);
+    return { sessionToken, account: this.getAccount(userId) };
+  }
+
+  getAccount(userId: string): Account {
+    const member = this.findActiveMember(userId);
+    if (!member) return { userId, name: null, email: null, membership: null };
+    const { id: memberId, shopId, name, email } = member;
+    return { userId, name, email, membership: { shopId, memberId } };
+  }
+
+  requireUserId({ sessionToken }: FakeRequest): string {
+    const userId = this.userIdsBySessionToken.get(sessionToken);
+    if (!userId) throw new ApiError(401, "unauthenticated");
+    return userId;
+  }
+
+  requireMember(request: FakeRequest): Member {
+    const member = this.findActiveMember(this.requireUserId(request));
+    if (!member) throw new ApiError(403, "not_a_member");
+    return member;
+  }
+
+  private findActiveMember(userId: string): Member | undefined {
+    return this.records.listRecords("members").find((member) => member.userId === userId && member.status === "active");
+  }
+
+  private dispatchRequest(request: FakeRequest): FakeResponse {
+    for (const route of ROUTES) {
+      const pattern = `^${route.path.replace(/:\w+/g, "([^/]+)")}$`;
+      const match = request.path.match(pattern);
+      if (match && route.method === request.method) return route.handleRequest(this, request, match.slice(1));
+    }
+    throw new ApiError(404, "not_found");
+  }
+}

@@ -1,0 +1,7 @@
+import type { Route } from "../http";
+import { authRoutes } from "./authRoutes";
+import { liveUpdateRoutes } from "./liveUpdateRoutes";
+import { shopRoutes } from "./shopRoutes";
+import { syncRoutes } from "./syncRoutes";
+
+export const ROUTES: Route[] = [...authRoutes, ...liveUpdateRoutes, ...shopRoutes, ...syncRoutes];
