@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 import type { Adapters } from "../types/adapters";
 import type { HttpClient } from "./api/httpClient";
 import { openDatabase } from "./database/openDatabase";
@@ -26,6 +28,8 @@ export interface ShopServices extends MemberIdentity {
   clock: ServerClock;
   replica: LocalReplica;
   syncEngine: SyncEngine;
+  /** Serialises timer starts, so that a double tap cannot create two timers. */
+  timerMutex: Mutex;
 }
 
 /** Opens the member's local data. It makes no request until `syncEngine.start()`. */
@@ -64,6 +68,7 @@ export async function openShopServices(
     clock,
     replica,
     syncEngine,
+    timerMutex: new Mutex(),
   };
 }
 

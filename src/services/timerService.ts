@@ -34,7 +34,14 @@ export function buildStopMutation(
 }
 
 /** Starts a timer on the job, stopping any other that the member has running. */
-export async function startTimer(
+export function startTimer(
+  services: ShopServices,
+  jobId: string,
+): Promise<void> {
+  return services.timerMutex.runExclusive(() => switchTimer(services, jobId));
+}
+
+async function switchTimer(
   services: ShopServices,
   jobId: string,
 ): Promise<void> {
