@@ -1,0 +1,49 @@
+/** One test per entry of each vector file. The server reads the same files. */
+import { parseDecimalInput } from "../src/domain/decimalInput";
+import { calculateLabourMinutes, sumMinutes } from "../src/domain/labour";
+import { normalisePhoneNumber } from "../src/domain/phoneNumber";
+import { normaliseRegistration } from "../src/domain/registration";
+import { calculateTotals } from "../src/domain/totals";
+import decimalInputVectors from "./vectors/decimal-input.json";
+import labourMinuteVectors from "./vectors/labour-minutes.json";
+import phoneNumberVectors from "./vectors/phone-number.json";
+import registrationVectors from "./vectors/registration.json";
+import totalVectors from "./vectors/totals.json";
+
+function getCurrencyDigits(currency: string): number {
+  const format = new Intl.NumberFormat("en", { style: "currency", currency });
+  return format.resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+test.each(totalVectors)("totals: $name", ({ input, expected }) => {
+  const rates = { ...input, currencyDigits: getCurrencyDigits(input.currency) };
+  const entries = input.labourMinutes.map((minutes) => ({ minutes }));
+
+  expect(calculateTotals(rates, input.parts, sumMinutes(entries))).toEqual(
+    expected,
+  );
+});
+
+test.each(registrationVectors)("registration: $name", ({ input, expected }) => {
+  expect(normaliseRegistration(input)).toBe(expected);
+});
+
+test.each(decimalInputVectors)(
+  "decimal-input: $name",
+  ({ input, expected }) => {
+    expect(parseDecimalInput(input.text, input.locale)).toBe(expected);
+  },
+);
+
+test.each(labourMinuteVectors)(
+  "labour-minutes: $name",
+  ({ input, expected }) => {
+    expect(calculateLabourMinutes(input.startedAt, input.endedAt)).toBe(
+      expected,
+    );
+  },
+);
+
+test.each(phoneNumberVectors)("phone-number: $name", ({ input, expected }) => {
+  expect(normalisePhoneNumber(input.text, input.country)).toBe(expected);
+});
