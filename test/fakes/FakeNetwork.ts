@@ -10,6 +10,8 @@ export class FakeNetwork {
   dropsResponses = false;
   /** Requests for this path alone do not reach the server. */
   failingPath: string | null = null;
+  /** The delay of each response, on the fake clock. */
+  latencyMs = 0;
 
   constructor(private readonly server: FakeServer) {}
 
@@ -27,6 +29,8 @@ export class FakeNetwork {
         "",
       ),
     });
+    if (this.latencyMs > 0)
+      await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     if (this.dropsResponses) throw createNetworkError();
 
     const data = JSON.stringify(body);

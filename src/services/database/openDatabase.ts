@@ -7,6 +7,7 @@ import {
   sql,
 } from "./kysely";
 import { MIGRATIONS } from "./migrations";
+import type { Migration } from "./migrations/Migration";
 import type { Database, DatabaseSchema } from "./schema";
 import { SqliteDriver } from "./SqliteDriver";
 import { clearSyncedRecords } from "./syncedRecords";
@@ -15,6 +16,7 @@ import { clearSyncedRecords } from "./syncedRecords";
 export async function openDatabase(
   connection: SqliteConnection,
   generateUuid: () => string,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Database> {
   const database = new Kysely<DatabaseSchema>({
     dialect: {
@@ -29,28 +31,31 @@ export async function openDatabase(
   await sql`PRAGMA synchronous = FULL`.execute(database);
   await database
     .transaction()
-    .execute((transaction) => applyMigrations(transaction, generateUuid));
+    .execute((transaction) =>
+      applyMigrations(transaction, generateUuid, migrations),
+    );
   return database;
 }
 
 async function applyMigrations(
   transaction: Database,
   generateUuid: () => string,
+  migrations: readonly Migration[],
 ): Promise<void> {
   const { rows } = await sql<{
     user_version: number;
   }>`PRAGMA user_version`.execute(transaction);
-  const migrations = MIGRATIONS.slice(rows[0]?.user_version);
-  if (migrations.length === 0) return;
-  for (const statement of migrations.flatMap(
+  const pendingMigrations = migrations.slice(rows[0]?.user_version);
+  if (pendingMigrations.length === 0) return;
+  for (const statement of pendingMigrations.flatMap(
     (migration) => migration.statements,
   )) {
     await sql.raw(statement).execute(transaction);
   }
-  if (migrations.some((migration) => migration.requiresFullSync)) {
+  if (pendingMigrations.some((migration) => migration.requiresFullSync)) {
     await clearSyncedRecords(transaction, generateUuid());
   }
-  await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(
+  await sql`PRAGMA user_version = ${sql.lit(migrations.length)}`.execute(
     transaction,
   );
 }

@@ -1,0 +1,181 @@
+import { buildJobCard } from "../../../test/builders/jobs";
+import { flushPromises } from "../../../test/clock";
+import { PULL_INTERVAL_MS } from "../../../test/fakes/createFakeAdapters";
+import { buildPartLine } from "../../../test/builders/jobLines";
+import {
+  createTestDevice,
+  type TestDevice,
+} from "../../../test/createTestDevice";
+import { createShopServer } from "../../../test/server/createShopServer";
+import type { FakeServer } from "../../../test/server/FakeServer";
+import { listPartLines, updatePartLine } from "../partLineService";
+
+const MAX_RETRY_DELAY_MS = 10_000;
+
+const { job, records } = buildJobCard();
+const line = buildPartLine(job, { qty: "1" });
+
+let server: FakeServer;
+let device: TestDevice;
+
+beforeEach(async () => {
+  server = createShopServer({ records: { ...records, partLines: [line] } });
+  device = await createTestDevice(server);
+});
+
+async function editQuantity(qty: string): Promise<void> {
+  await updatePartLine(device.services, line.id, { qty });
+  await flushPromises();
+}
+
+async function loadLocalLine() {
+  const [localLine] = await listPartLines(device.services, job.id);
+  return localLine;
+}
+
+function getServerLine() {
+  return server.records.findRecord("partLines", line.id);
+}
+
+describe("push", () => {
+  test("an edit reaches another device through a live update", async () => {
+    const frontDesk = await createTestDevice(server, "front_desk");
+
+    await editQuantity("2");
+
+    expect(await listPartLines(frontDesk.services, job.id)).toMatchObject([
+      { qty: "2" },
+    ]);
+  });
+
+  test("an accepted edit leaves the queue", async () => {
+    await editQuantity("2");
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "2", isPending: false });
+  });
+
+  test("the status counts edits made offline", async () => {
+    device.network.isOffline = true;
+
+    await editQuantity("2");
+
+    expect(device.services.syncEngine.getStatus()).toMatchObject({
+      connection: "offline",
+      pendingCount: 1,
+    });
+  });
+
+  test("a failed push is retried", async () => {
+    device.network.isOffline = true;
+    await editQuantity("2");
+
+    device.network.isOffline = false;
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+    expect(getServerLine()?.qty).toBe("2");
+  });
+
+  test("more than nine queued edits keep their order across a restart", async () => {
+    device.network.isOffline = true;
+    for (let qty = 1; qty <= 12; qty += 1) await editQuantity(String(qty));
+
+    device.network.isOffline = false;
+    await device.restartApp();
+
+    expect(getServerLine()?.qty).toBe("12");
+  });
+
+  test("an edit whose response was lost is not applied twice", async () => {
+    device.network.dropsResponses = true;
+    await editQuantity("2");
+    server.records.saveRecord("partLines", { ...line, qty: "3" });
+
+    device.network.dropsResponses = false;
+    await device.services.syncEngine.syncNow();
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "3", isPending: false });
+  });
+
+  test("an accepted edit stays queued until a pull delivers it", async () => {
+    device.network.failingPath = "/sync/pull";
+
+    await editQuantity("2");
+
+    expect(getServerLine()?.qty).toBe("2");
+    expect(await loadLocalLine()).toMatchObject({ qty: "2", isPending: true });
+  });
+
+  test("a 401 keeps the queue", async () => {
+    server.userIdsBySessionToken.clear();
+
+    await editQuantity("2");
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "2", isPending: true });
+  });
+});
+
+describe("a change whose live update was lost", () => {
+  beforeEach(() => {
+    device.adapters.liveUpdates.dropsEvents = true;
+    server.records.saveRecord("partLines", { ...line, qty: "5" });
+  });
+
+  test("is absent before the next pull", async () => {
+    await flushPromises();
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "1" });
+  });
+
+  test("arrives with the periodic pull", async () => {
+    await jest.advanceTimersByTimeAsync(PULL_INTERVAL_MS);
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "5" });
+  });
+
+  test("arrives when the app returns to the foreground", async () => {
+    device.adapters.device.foregroundEvents.emitEvent();
+    await flushPromises();
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "5" });
+  });
+
+  test("arrives when the broker connection drops", async () => {
+    device.adapters.liveUpdates.closeConnections();
+    await flushPromises();
+
+    expect(await loadLocalLine()).toMatchObject({ qty: "5" });
+  });
+});
+
+test("an event during a pull schedules one more pull", async () => {
+  device.network.latencyMs = 100;
+  server.records.saveRecord("partLines", { ...line, qty: "2" });
+  await flushPromises();
+
+  server.records.saveRecord("partLines", { ...line, qty: "3" });
+  await jest.advanceTimersByTimeAsync(2 * device.network.latencyMs);
+
+  expect(await loadLocalLine()).toMatchObject({ qty: "3" });
+});
+
+test("a change made while unsubscribed arrives on resubscribing", async () => {
+  device.adapters.liveUpdates.closeConnections();
+  await flushPromises();
+
+  server.records.saveRecord("partLines", { ...line, qty: "5" });
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+  expect(await loadLocalLine()).toMatchObject({ qty: "5" });
+});
+
+test("the first sync reads every page, with a line before its job", async () => {
+  server.pageSize = 1;
+  server.records.saveRecord("jobs", job);
+
+  const { services } = await createTestDevice(server);
+
+  expect(await listPartLines(services, job.id)).toHaveLength(1);
+  expect(
+    await services.database.selectFrom("jobs").selectAll().execute(),
+  ).toEqual([job]);
+});
