@@ -10,7 +10,8 @@ import {
 } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
-import { FONTS, useSystemColors } from "./theme";
+import { fonts } from "../src/theme/tokens";
+import { useSystemColors } from "./useSystemColors";
 
 interface SystemSheetProps {
   title: string;
@@ -93,8 +94,8 @@ const styles = StyleSheet.create({
     paddingRight: 8,
   },
   titles: { flex: 1, gap: 4 },
-  title: { fontFamily: FONTS.bold, fontSize: 21 },
-  subtitle: { fontFamily: FONTS.regular, fontSize: 14 },
+  title: { fontFamily: fonts.bold, fontSize: 21 },
+  subtitle: { fontFamily: fonts.regular, fontSize: 14 },
   cancelButton: {
     width: 48,
     height: 48,

@@ -3,8 +3,9 @@ import timezone from "dayjs/plugin/timezone";
 import utc from "dayjs/plugin/utc";
 import { useColorScheme } from "react-native";
 
+import { fonts } from "../../src/theme/tokens";
 import type { DateTimePickerProps } from "../../src/types/adapters";
-import { FONTS, useSystemColors } from "../theme";
+import { useSystemColors } from "../useSystemColors";
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -49,7 +50,7 @@ export function FakeDateTimePicker({
         backgroundColor: colors.surface,
         color: colors.text,
         colorScheme,
-        fontFamily: FONTS.regular,
+        fontFamily: fonts.regular,
         fontSize: 16,
       }}
     />

@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { Pressable, StyleSheet, Text } from "react-native";
 
-import { FONTS } from "../theme";
+import { fonts } from "../../src/theme/tokens";
 
 const LABEL = "Sign in with Apple";
 
@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     backgroundColor: "white",
   },
   pressed: { opacity: 0.8 },
-  label: { fontFamily: FONTS.semiBold, fontSize: 18, color: "black" },
+  label: { fontFamily: fonts.semiBold, fontSize: 18, color: "black" },
 });

@@ -1,8 +1,9 @@
 import { useSyncExternalStore } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { fonts } from "../../src/theme/tokens";
 import { SystemSheet } from "../SystemSheet";
-import { FONTS, useSystemColors } from "../theme";
+import { useSystemColors } from "../useSystemColors";
 import type { LoginPromptStore } from "./LoginPromptStore";
 import { LoginRow } from "./LoginRow";
 
@@ -42,6 +43,6 @@ export function LoginPicker({ store }: { store: LoginPromptStore }) {
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  shopName: { fontFamily: FONTS.semiBold, fontSize: 13, marginLeft: 4 },
+  shopName: { fontFamily: fonts.semiBold, fontSize: 13, marginLeft: 4 },
   card: { gap: 1, borderRadius: 16, overflow: "hidden" },
 });

@@ -1,8 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
+import { fonts } from "../../src/theme/tokens";
 import type { TestLogin } from "../DevApiClient";
-import { FONTS, useSystemColors } from "../theme";
+import { useSystemColors } from "../useSystemColors";
 
 const ROLE_APPEARANCES = {
   mechanic: { label: "Mechanic", icon: "construct" },
@@ -58,6 +59,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   labels: { flex: 1, gap: 2 },
-  name: { fontFamily: FONTS.semiBold, fontSize: 16 },
-  role: { fontFamily: FONTS.regular, fontSize: 13 },
+  name: { fontFamily: fonts.semiBold, fontSize: 16 },
+  role: { fontFamily: fonts.regular, fontSize: 13 },
 });

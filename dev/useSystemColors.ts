@@ -1,12 +1,5 @@
 import { useColorScheme } from "react-native";
 
-/** The app loads these fonts before any stand-in is shown. */
-export const FONTS = {
-  regular: "Inter_400Regular",
-  semiBold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
-};
-
 const LIGHT_COLORS = {
   background: "#F4F7FA",
   surface: "#FFFFFF",
