@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import { AppText } from "../../components/AppText";
 import { RejectedMutationBanner } from "../../components/RejectedMutationBanner";
-import { Screen, ScreenContent } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
 import { isJobLocked } from "../../domain/permissions";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
 import { JobCardFooter } from "./JobCardFooter";
-import { JobCardHeader } from "./JobCardHeader";
+import { JobCardLayout } from "./JobCardLayout";
 import { JobCardSheet } from "./JobCardSheet";
 import { LabourSection } from "./labour/LabourSection";
 import { TimerCard } from "./labour/TimerCard";
@@ -15,41 +15,52 @@ import { NotesSection } from "./notes/NotesSection";
 import { PartsSection } from "./parts/PartsSection";
 import type { SectionProps, SheetRequest } from "./sectionProps";
 import { TotalsCard } from "./TotalsCard";
+import { useSectionPositions } from "./useSectionPositions";
 
-export function JobCard({
-  details,
-  onClose,
-}: {
+interface Props {
   details: JobDetails;
+  /** True beside the job list, where the card has no back button. */
+  isEmbedded?: boolean;
   onClose(): void;
-}) {
+}
+
+export function JobCard({ details, isEmbedded, onClose }: Props) {
   const { job } = details;
   const { data: rejections = [] } = useRejectedMutations();
+  const { timerPosition, totalsPosition } = useSectionPositions(job);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const sectionProps: SectionProps = {
     jobId: job.id,
     isEditable: !isJobLocked(job),
     onOpenSheet: setSheetRequest,
   };
+  const timer = <TimerCard jobId={job.id} canStart={job.status === "open"} />;
+  const totals = <TotalsCard job={job} />;
 
   return (
     <Screen>
-      <JobCardHeader
+      <JobCardLayout
         details={details}
-        onBack={onClose}
-        onOpenMenu={() => setSheetRequest({ kind: "menu" })}
-      />
-      <ScreenContent>
+        onBack={isEmbedded ? undefined : onClose}
+        onOpenMenu={
+          sectionProps.isEditable
+            ? () => setSheetRequest({ kind: "menu" })
+            : undefined
+        }
+        sideColumn={<>{totalsPosition === "sideColumn" && totals}</>}
+      >
         <RejectedMutationBanner
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}
         />
         <AppText selectable>{job.description}</AppText>
-        <TimerCard jobId={job.id} canStart={job.status === "open"} />
+        {timerPosition === "beforeParts" && timer}
+        {totalsPosition === "beforeParts" && totals}
         <PartsSection {...sectionProps} />
+        {totalsPosition === "afterParts" && totals}
+        {timerPosition === "afterParts" && timer}
         <LabourSection {...sectionProps} />
         <NotesSection {...sectionProps} />
-        <TotalsCard job={job} />
-      </ScreenContent>
+      </JobCardLayout>
       <JobCardFooter job={job} onOpenSheet={setSheetRequest} />
       {sheetRequest && (
         <JobCardSheet

@@ -20,20 +20,25 @@ export function JobCardFooter({
   const { reopenJob } = useJobActions();
   const { showError } = useFeedback();
   if (isJobLocked(job)) return null;
+  const isReviewing = job.status === "complete" && canReopenJob(member);
   return (
     <ScreenFooter>
-      <QuickAddButton
-        icon="cube"
-        label="Part"
-        onPress={() => onOpenSheet({ kind: "partLine" })}
-      />
-      <QuickAddButton
-        icon="create"
-        label="Note"
-        onPress={() => onOpenSheet({ kind: "note" })}
-      />
+      {!isReviewing && (
+        <>
+          <QuickAddButton
+            icon="cube"
+            label="Part"
+            onPress={() => onOpenSheet({ kind: "partLine" })}
+          />
+          <QuickAddButton
+            icon="create"
+            label="Note"
+            onPress={() => onOpenSheet({ kind: "note" })}
+          />
+        </>
+      )}
       {job.status === "open" && <CompleteJobButton jobId={job.id} />}
-      {job.status === "complete" && canReopenJob(member) && (
+      {isReviewing && (
         <FooterButton
           variant="secondary"
           icon="arrow-undo"

@@ -8,15 +8,14 @@ import { JobStatusBadge } from "../../components/JobStatusBadge";
 import { RegistrationPlate } from "../../components/RegistrationPlate";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { useFormatters } from "../../context/ShopProvider";
-import { isJobLocked } from "../../domain/permissions";
 import type { JobDetails } from "../../services/jobService";
 import { spacing } from "../../theme/tokens";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
 
 interface Props {
   details: JobDetails;
-  onBack(): void;
-  onOpenMenu(): void;
+  onBack?(): void;
+  onOpenMenu?(): void;
 }
 
 export function JobCardHeader({
@@ -30,7 +29,7 @@ export function JobCardHeader({
     <ScreenHeader>
       <HeaderBar title="Job card" onBack={onBack}>
         <ConnectionPill />
-        {!isJobLocked(job) && (
+        {onOpenMenu && (
           <IconButton
             icon="ellipsis-horizontal"
             color="onBrand"

@@ -1,0 +1,32 @@
+import { useCurrentMember } from "../../context/ShopProvider";
+import { isJobLocked } from "../../domain/permissions";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { useAssignableMembers } from "../../hooks/useMembers";
+import type { Job } from "../../types/api";
+
+interface SectionPositions {
+  timerPosition: "beforeParts" | "afterParts";
+  totalsPosition: "beforeParts" | "afterParts" | "sideColumn";
+}
+
+/** Puts the timer first for a member who does the work, and parts and totals first for the others. */
+export function useSectionPositions(job: Job): SectionPositions {
+  const member = useCurrentMember();
+  const isOnlyMember = useAssignableMembers().length === 1;
+  const isWide = useIsWideLayout();
+  const isTimerFirst =
+    member.role === "mechanic" ||
+    member.id === job.assignedMemberId ||
+    isOnlyMember;
+
+  function getTotalsPosition(): SectionPositions["totalsPosition"] {
+    if (isWide) return "sideColumn";
+    if (isJobLocked(job)) return "beforeParts";
+    return isTimerFirst ? "sideColumn" : "afterParts";
+  }
+
+  return {
+    timerPosition: isTimerFirst ? "beforeParts" : "afterParts",
+    totalsPosition: getTotalsPosition(),
+  };
+}
