@@ -9,6 +9,8 @@ export interface BackendConfig {
   apiPort: number;
   mqttPort: number;
   mqttWebSocketPort: number;
+  /** Overrides of the defaults in `server/dev/settings.py`. */
+  serverEnv?: Record<string, string>;
   /** Restarts the API when its source changes. */
   isReloadEnabled: boolean;
 }
@@ -18,7 +20,7 @@ export interface BackendUrls {
   brokerUrl: string;
 }
 
-/** Starts the broker and the API in `processes`, and resolves when both respond. */
+/** Starts the broker, the worker and the API in `processes`, and resolves when the API responds. */
 export async function startBackend(
   processes: ProcessGroup,
   config: BackendConfig,
@@ -28,6 +30,9 @@ export async function startBackend(
   const brokerUrl = `ws://${host}:${mqttWebSocketPort}`;
   const env = {
     ...process.env,
+    ...config.serverEnv,
+    // Celery would prefer this variable to the dev database.
+    CELERY_BROKER_URL: undefined,
     DATABASE_URL: config.databaseUrl,
     MQTT_HOST: LOOPBACK_HOST,
     MQTT_PORT: String(mqttPort),
@@ -43,6 +48,10 @@ export async function startBackend(
   );
   await processes.waitForUrl(`http://${host}:${mqttWebSocketPort}`);
 
+  processes.startProcess(PYTHON_PATH, ["-m", "dev.worker"], {
+    cwd: SERVER_DIRECTORY,
+    env,
+  });
   processes.startProcess(
     PYTHON_PATH,
     [

@@ -1,4 +1,7 @@
 import { randomBytes } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
 import { runDatabaseSteps } from "./database";
 import { findFreePort, LOOPBACK_HOST } from "./ports";
@@ -19,14 +22,16 @@ function generateDatabaseUrl(): string {
   return url.toString();
 }
 
-/** Starts the real API and a broker on free ports, with a new, empty database. */
+/** Starts the real API, a worker and a broker on free ports, with a new, empty database. */
 export async function startTestBackend(): Promise<TestBackend> {
   const databaseUrl = generateDatabaseUrl();
+  const mailDirectory = await mkdtemp(path.join(tmpdir(), "hoistbook-mail-"));
   const processes = new ProcessGroup();
 
   async function stopBackend() {
     await processes.stopProcesses();
     await runDatabaseSteps(databaseUrl, ["drop"]);
+    await rm(mailDirectory, { recursive: true });
   }
 
   try {
@@ -42,6 +47,7 @@ export async function startTestBackend(): Promise<TestBackend> {
       apiPort,
       mqttPort,
       mqttWebSocketPort,
+      serverEnv: { MAIL_DIRECTORY: mailDirectory },
       isReloadEnabled: false,
     });
     return { ...urls, databaseUrl, stop: stopBackend };
