@@ -1,5 +1,7 @@
 """The release settings, with defaults that suit only a developer's machine."""
 
+from pathlib import Path
+
 from pydantic import SecretStr
 
 from hoistbook.adapters.mqtt_client import MqttSettings
@@ -15,3 +17,4 @@ class DevSettings(Settings, MqttSettings):
     mqtt_username: str = "server"
     # The dev broker trusts its loopback TCP listener and checks no password there.
     mqtt_password: SecretStr = SecretStr("unused")
+    mail_directory: Path = Path(__file__).parents[1] / ".dev-mail"

@@ -8,14 +8,18 @@ from hoistbook.adapters.apple_keys import AppleKeySource, AppleSettings
 from hoistbook.adapters.mosquitto import MosquittoAccessControl
 from hoistbook.adapters.mqtt_client import MqttSettings
 from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
+from hoistbook.adapters.scan_queue import CeleryScanQueue
+from hoistbook.adapters.smtp import SmtpMailSender, SmtpSettings
 from hoistbook.app import create_app
 from hoistbook.clock import get_system_time
 from hoistbook.settings import Settings
+from hoistbook.worker.celery_app import CelerySettings, create_celery_app
 
 
 def create_production_adapters() -> Adapters:
     apple_settings = AppleSettings()
     mqtt_settings = MqttSettings()
+    task_broker_url = CelerySettings().celery_broker_url.get_secret_value()
     return Adapters(
         clock=get_system_time,
         identity_verifier=AppleIdentityVerifier(
@@ -24,6 +28,8 @@ def create_production_adapters() -> Adapters:
         ),
         event_publisher=MqttEventPublisher(mqtt_settings),
         broker_access_control=MosquittoAccessControl(mqtt_settings),
+        mail_sender=SmtpMailSender(SmtpSettings()),
+        scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
     )
 
 

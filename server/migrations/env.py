@@ -2,8 +2,9 @@
 
 from alembic import context
 
-# Importing the routes imports every model into Base.metadata.
-import hoistbook.routes  # noqa: F401
+# Importing the routes and scans imports every model into Base.metadata.
+import hoistbook.routes
+import hoistbook.worker.schedule  # noqa: F401
 from hoistbook.database import Base, create_database_engine
 from hoistbook.settings import DatabaseSettings
 

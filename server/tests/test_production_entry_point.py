@@ -14,12 +14,15 @@ from tests.support.database import SERVER_DIRECTORY
 
 REQUIRED_VARIABLES = [
     "APPLE_BUNDLE_ID",
+    "CELERY_BROKER_URL",
     "DATABASE_URL",
     "MQTT_HOST",
     "MQTT_PASSWORD",
     "MQTT_PUBLIC_URL",
     "MQTT_USERNAME",
     "SESSION_SECRET",
+    "SMTP_FROM_ADDRESS",
+    "SMTP_HOST",
 ]
 
 
@@ -34,6 +37,7 @@ def closed_port():
 @pytest.fixture(autouse=True)
 def production_environment(monkeypatch, database_url, closed_port):
     monkeypatch.setenv("APPLE_BUNDLE_ID", BUNDLE_ID)
+    monkeypatch.setenv("CELERY_BROKER_URL", f"redis://127.0.0.1:{closed_port}")
     monkeypatch.setenv("DATABASE_URL", database_url)
     monkeypatch.setenv("MQTT_HOST", "127.0.0.1")
     monkeypatch.setenv("MQTT_PASSWORD", "test-password")
@@ -41,6 +45,9 @@ def production_environment(monkeypatch, database_url, closed_port):
     monkeypatch.setenv("MQTT_PUBLIC_URL", "wss://broker.invalid")
     monkeypatch.setenv("MQTT_USERNAME", "hoistbook-server")
     monkeypatch.setenv("SESSION_SECRET", secrets.token_urlsafe(32))
+    monkeypatch.setenv("SMTP_FROM_ADDRESS", "mail@hoistbook.example")
+    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
+    monkeypatch.setenv("SMTP_PORT", str(closed_port))
 
 
 def test_server_starts_with_broker_down():

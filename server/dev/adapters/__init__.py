@@ -1,9 +1,12 @@
 from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource
 from dev.adapters.fake_broker_access_control import FakeBrokerAccessControl
+from dev.adapters.file_mail_sender import FileMailSender
+from dev.celery_app import create_dev_celery_app
 from dev.settings import DevSettings
 from hoistbook.adapters import Adapters
 from hoistbook.adapters.apple_identity import AppleIdentityVerifier
 from hoistbook.adapters.broker import EventPublisher
+from hoistbook.adapters.scan_queue import CeleryScanQueue
 from hoistbook.clock import get_system_time
 
 
@@ -17,4 +20,6 @@ def create_dev_adapters(
         ),
         event_publisher=event_publisher,
         broker_access_control=FakeBrokerAccessControl(settings),
+        mail_sender=FileMailSender(settings.mail_directory),
+        scan_queue=CeleryScanQueue(create_dev_celery_app(settings)),
     )

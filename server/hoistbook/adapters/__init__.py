@@ -4,6 +4,8 @@ from dataclasses import dataclass
 
 from hoistbook.adapters.apple_identity import AppleIdentityVerifier
 from hoistbook.adapters.broker import BrokerAccessControl, EventPublisher
+from hoistbook.adapters.mail_sender import MailSender
+from hoistbook.adapters.scan_queue import ScanQueue
 from hoistbook.clock import Clock
 
 
@@ -13,3 +15,5 @@ class Adapters:
     identity_verifier: AppleIdentityVerifier
     event_publisher: EventPublisher
     broker_access_control: BrokerAccessControl
+    mail_sender: MailSender
+    scan_queue: ScanQueue
