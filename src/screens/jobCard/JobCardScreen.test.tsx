@@ -108,3 +108,33 @@ test("an invoiced job has no editing controls", async () => {
     screen.queryByRole("button", { name: /Add|Start|Complete/ }),
   ).not.toBeOnTheScreen();
 });
+
+test("a mechanic cannot reopen a job", async () => {
+  await renderJobCard(buildJobCard({ job: { status: "complete" } }), {
+    role: "mechanic",
+  });
+
+  expect(
+    screen.queryByRole("button", { name: "Reopen" }),
+  ).not.toBeOnTheScreen();
+});
+
+test("the front desk cannot delete a job", async () => {
+  await renderJobCard(jobCard, { role: "front_desk" });
+
+  await pressButton("Job options");
+
+  expect(
+    screen.queryByRole("button", { name: "Delete job" }),
+  ).not.toBeOnTheScreen();
+});
+
+test("the call button dials the customer", async () => {
+  const { adapters } = await renderJobCard(
+    buildJobCard({ customer: { phone: "+61491570156" } }),
+  );
+
+  await pressButton("Call Priya Shah");
+
+  expect(adapters.device.openUrl).toHaveBeenCalledWith("tel:+61491570156");
+});

@@ -93,3 +93,12 @@ test("New job explains the limit when a free shop has five jobs", async () => {
 
   expect(screen.getByText("All 5 free job slots are in use")).toBeOnTheScreen();
 });
+
+test("jobs are listed after an offline restart", async () => {
+  const { network, restartApp } = await renderApp({ records });
+
+  network.isOffline = true;
+  await restartApp();
+
+  expect(screen.getByRole("button", { name: /AB12CD/ })).toBeOnTheScreen();
+});

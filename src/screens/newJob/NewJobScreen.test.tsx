@@ -60,3 +60,14 @@ test("a draft survives a restart", async () => {
     "Logbook service",
   );
 });
+
+test("Discard clears a restored draft", async () => {
+  await openNewJob();
+  await fillField("What needs doing", "Logbook service");
+  await pressButton("Back");
+  await pressButton("New job");
+
+  await pressButton("Discard draft");
+
+  expect(screen.getByLabelText("What needs doing")).toHaveDisplayValue("");
+});

@@ -46,3 +46,20 @@ test("a mechanic's note is read-only for the front desk", async () => {
     screen.queryByRole("button", { name: /Rotors are scored/ }),
   ).not.toBeOnTheScreen();
 });
+
+test("a failed save shows an error and keeps the text", async () => {
+  const { adapters } = await renderJobCard(jobCard, { role: "mechanic" });
+  jest.spyOn(console, "error").mockImplementation();
+  jest
+    .spyOn(adapters.keyValueStore, "multiSet")
+    .mockRejectedValue(new Error("disk full"));
+
+  await pressButton("Add note");
+  await fillField("Note", "Sump plug is stripped");
+  await pressButton("Add note");
+
+  expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue(
+    "Sump plug is stripped",
+  );
+});
