@@ -1,5 +1,7 @@
-import type { Member, Shop } from "../types/api";
+import type { Member, Schemas, Shop } from "../types/api";
 import type { ShopServices } from "./shopServices";
+
+export type ShopPatch = Schemas["ShopPatch"];
 
 export interface ShopData {
   shop: Shop;
@@ -30,4 +32,15 @@ export async function loadShopData({
   const currentMember = members.find((member) => member.id === memberId);
   if (!syncState.isInitialSyncComplete || !shop || !currentMember) return null;
   return { shop, currentMember, members };
+}
+
+export function updateShop(
+  { replica, shopId }: ShopServices,
+  fields: ShopPatch,
+): Promise<void> {
+  return replica.enqueueMutations({
+    type: "shop.update",
+    recordId: shopId,
+    fields,
+  });
 }
