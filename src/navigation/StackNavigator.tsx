@@ -10,6 +10,7 @@ import { useBrandTheme } from "../context/BrandThemeProvider";
 import { JobCardScreen } from "../screens/jobCard/JobCardScreen";
 import { NewJobScreen } from "../screens/newJob/NewJobScreen";
 import { RejectedMutationsScreen } from "../screens/rejectedMutations/RejectedMutationsScreen";
+import { SettingsPageScreen } from "../screens/settings/SettingsPageScreen";
 import { LongTimerPrompt } from "../screens/timer/LongTimerPrompt";
 import type { Theme } from "../theme/createTheme";
 import type { AppRouteParams } from "../types/navigation";
@@ -48,6 +49,7 @@ export function StackNavigator() {
           name="RejectedMutations"
           component={RejectedMutationsScreen}
         />
+        <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
       </Stack.Navigator>
       <LongTimerPrompt />
     </NavigationContainer>

@@ -11,7 +11,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
 import { useBrandTheme } from "../context/BrandThemeProvider";
 import { JobsScreen } from "../screens/jobs/JobsScreen";
-import { ProfileScreen } from "../screens/profile/ProfileScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { useSettingsTab } from "../screens/settings/useSettingsTab";
 import { TimerBar } from "../screens/timer/TimerBar";
 import { fonts } from "../theme/tokens";
 import type { TabRouteParams } from "../types/navigation";
@@ -50,6 +51,7 @@ function createTabOptions(
 export function TabNavigator() {
   const { colors } = useBrandTheme();
   const insets = useSafeAreaInsets();
+  const settingsTab = useSettingsTab();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
@@ -67,12 +69,12 @@ export function TabNavigator() {
         options={createTabOptions("Jobs", "clipboard", "clipboard-outline")}
       />
       <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
+        name="Settings"
+        component={SettingsScreen}
         options={createTabOptions(
-          "Profile",
-          "person-circle",
-          "person-circle-outline",
+          settingsTab.title,
+          settingsTab.focusedIcon,
+          settingsTab.icon,
         )}
       />
     </Tab.Navigator>

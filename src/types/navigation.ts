@@ -1,9 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { SettingsPageName } from "./settings";
+
 export type TabRouteParams = {
   Jobs: undefined;
-  Profile: undefined;
+  Settings: undefined;
 };
 
 export type AppRouteParams = {
@@ -11,6 +13,7 @@ export type AppRouteParams = {
   JobCard: { jobId: string };
   NewJob: undefined;
   RejectedMutations: undefined;
+  SettingsPage: { page: SettingsPageName };
 };
 
 export type ScreenProps<RouteName extends keyof AppRouteParams> =
