@@ -1,0 +1,15 @@
+import { type Migration, SYNCED_COLUMNS } from "./Migration";
+
+export const createInvoiceTables: Migration = {
+  requiresFullSync: true,
+  statements: [
+    `CREATE TABLE invoices (${SYNCED_COLUMNS},
+      jobId TEXT, invoiceNo TEXT, sequenceNo INTEGER, issueDate TEXT,
+      replacedInvoiceNo TEXT, supersededAt TEXT, snapshot TEXT)`,
+    // It includes invoiceNo so that a search by number reads no snapshot.
+    `CREATE INDEX invoicesByJob ON invoices (jobId, invoiceNo)`,
+    `CREATE TABLE invoiceEmails (${SYNCED_COLUMNS},
+      invoiceId TEXT, recipient TEXT, status TEXT)`,
+    `CREATE INDEX invoiceEmailsByInvoice ON invoiceEmails (invoiceId)`,
+  ],
+};
