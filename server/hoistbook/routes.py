@@ -4,7 +4,9 @@ from fastapi.routing import APIRoute
 from hoistbook.auth.router import router as auth_router
 from hoistbook.errors import ErrorBody
 from hoistbook.health.router import router as health_router
+from hoistbook.invoices.router import router as invoices_router
 from hoistbook.live_updates.router import router as live_updates_router
+from hoistbook.members.sync_status import router as member_sync_status_router
 from hoistbook.shops.router import router as shops_router
 from hoistbook.sync.router import router as sync_router
 
@@ -20,5 +22,7 @@ api_router = APIRouter(
 api_router.include_router(sync_router)
 api_router.include_router(auth_router)
 api_router.include_router(health_router)
+api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)
+api_router.include_router(member_sync_status_router)
 api_router.include_router(shops_router)

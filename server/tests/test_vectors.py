@@ -2,10 +2,13 @@
 
 import json
 from datetime import datetime
+from decimal import Decimal
 from pathlib import Path
 
 import pytest
+from babel.numbers import get_currency_precision
 
+from hoistbook.invoices.totals import calculate_line_amount, calculate_totals
 from hoistbook.labour.minutes import calculate_labour_minutes
 from hoistbook.vehicles.registration import normalise_registration
 
@@ -20,6 +23,30 @@ def load_vectors(name: str) -> list:
 @pytest.mark.parametrize("vector", load_vectors("registration"))
 def test_normalise_registration(vector):
     assert normalise_registration(vector["input"]) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", load_vectors("totals"))
+def test_calculate_totals(vector):
+    job = vector["input"]
+    currency_digits = get_currency_precision(job["currency"])
+    line_amounts = [
+        calculate_line_amount(
+            qty=Decimal(part["qty"]),
+            unit_price=Decimal(part["unitPrice"]),
+            currency_digits=currency_digits,
+        )
+        for part in job["parts"]
+    ]
+
+    totals = calculate_totals(
+        line_amounts=line_amounts,
+        labour_minutes=sum(job["labourMinutes"]),
+        labour_rate=Decimal(job["labourRate"]),
+        tax_rate=Decimal(job["taxRate"]),
+        currency_digits=currency_digits,
+    )
+
+    assert totals.model_dump(mode="json") == vector["expected"]
 
 
 @pytest.mark.parametrize("vector", load_vectors("labour-minutes"))

@@ -10,6 +10,8 @@ export type Role = Schemas["Role"];
 export type Totals = Schemas["Totals"];
 
 export type Customer = Schemas["CustomerRecord"];
+export type Invoice = Schemas["InvoiceRecord"];
+export type InvoiceEmail = Schemas["InvoiceEmailRecord"];
 export type Job = Schemas["JobRecord"];
 export type LabourEntry = Schemas["LabourEntryRecord"];
 export type Member = Schemas["MemberRecord"];

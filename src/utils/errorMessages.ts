@@ -5,17 +5,25 @@ const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   already_a_member: "You already belong to a shop.",
   already_exists: "This was already saved.",
+  currency_locked: "The currency can’t change after your first invoice.",
   forbidden: "You don’t have permission to do that. Ask your shop’s admin.",
   internal_error: UNEXPECTED_ERROR_MESSAGE,
   invalid_identity_token:
     "Apple couldn’t confirm your sign-in. Please try again.",
   invalid_request:
     "Some of these details weren’t accepted. Check them and try again.",
+  invoice_number_too_low: "The next invoice number can only be raised.",
+  invoice_number_used:
+    "That prefix and number would repeat an invoice you’ve issued. Use another prefix or a higher number.",
+  invoice_superseded:
+    "This invoice was superseded. Use the job’s latest invoice.",
+  job_changed: "The job card has changed. Check the total, then invoice.",
   job_invoiced: "Job was invoiced; your change was not saved.",
   job_limit_reached:
     "All 5 free job slots are in use. Free one up, then try again.",
   not_a_member: "You’re no longer a member of this shop.",
   not_found: "This belongs to something that wasn’t saved.",
+  parts_unpriced: "Price all parts first.",
   payload_too_large: "That is too large to send.",
   pro_plan_required: "This needs the Pro plan.",
   rate_limited: "Too many attempts. Wait a few minutes, then try again.",
@@ -23,6 +31,7 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
     "This was deleted on another device; your change was not saved.",
   service_unavailable: "Hoistbook is unavailable right now. Try again shortly.",
   sync_reset_required: UNEXPECTED_ERROR_MESSAGE,
+  timer_running: "A timer is still running. Stop it, then invoice.",
   unauthenticated:
     "Please sign in again. Your unsent changes are safe on this device.",
   unreachable: "Can’t reach Hoistbook. Check your connection and try again.",

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from dev.logins import DEMO_TEAM, FREE_TEAM, Team
 from dev.seed.customers import seed_customers
+from dev.seed.invoices import seed_invoiced_jobs
 from dev.seed.jobs import seed_jobs
 from dev.seed.labour import seed_labour_entries
 from dev.seed.members import seed_members
@@ -24,6 +25,7 @@ ShopKind = Literal["demo", "emptyPro", "emptyFree"]
 def seed_demo_records(transaction: ShopTransaction) -> None:
     seed_customers(transaction)
     seed_vehicles(transaction)
+    seed_invoiced_jobs(transaction)
     seed_jobs(transaction)
     seed_notes(transaction)
     seed_part_lines(transaction)

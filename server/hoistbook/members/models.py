@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -40,3 +41,4 @@ class Member(SyncedModel):
     email: Mapped[str | None]
     role: Mapped[Role]
     status: Mapped[MemberStatus]
+    last_synced_at: Mapped[datetime | None]

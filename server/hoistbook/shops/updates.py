@@ -1,5 +1,6 @@
 from babel.numbers import get_currency_precision
 
+from hoistbook.invoices.shop_rules import apply_invoice_rules
 from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role
 from hoistbook.shops.models import Shop
@@ -19,4 +20,5 @@ def update_shop(transaction: ShopTransaction, mutation: UpdateShop) -> None:
         require_pro_plan(shop)
     if isinstance(mutation.fields.currency, str):
         fields["currency_digits"] = get_currency_precision(mutation.fields.currency)
+    apply_invoice_rules(transaction, mutation.fields)
     transaction.patch_record(shop, fields)

@@ -2,6 +2,8 @@
 
 from hoistbook.customers.models import Customer
 from hoistbook.customers.schemas import CustomerRecord
+from hoistbook.invoices.models import Invoice, InvoiceEmail
+from hoistbook.invoices.schemas import InvoiceEmailRecord, InvoiceRecord
 from hoistbook.jobs.models import Job
 from hoistbook.jobs.schemas import JobRecord
 from hoistbook.labour.models import LabourEntry
@@ -21,6 +23,8 @@ from hoistbook.vehicles.schemas import VehicleRecord
 
 SYNCED_MODELS: list[type[SyncedModel]] = [
     Customer,
+    Invoice,
+    InvoiceEmail,
     Job,
     LabourEntry,
     Member,
@@ -36,6 +40,8 @@ class ChangedRecords(ApiModel):
     """One list per synced table, tombstones included."""
 
     customers: list[CustomerRecord]
+    invoice_emails: list[InvoiceEmailRecord]
+    invoices: list[InvoiceRecord]
     jobs: list[JobRecord]
     labour_entries: list[LabourEntryRecord]
     members: list[MemberRecord]

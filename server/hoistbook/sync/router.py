@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query, Response
 from hoistbook.auth.dependencies import CurrentMember
 from hoistbook.dependencies import Context
 from hoistbook.errors import ErrorCode
+from hoistbook.members.sync_status import record_member_sync
 from hoistbook.sync.pull import read_change_page
 from hoistbook.sync.push import apply_mutations
 from hoistbook.sync.schemas import (
@@ -58,6 +59,7 @@ def pull_changes(
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> PullResponse:
     """Return the records changed after the cursor `since`, or all without one."""
+    record_member_sync(context, member)
     with context.session_factory() as session:
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         return read_change_page(

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "invoices"
-down_revision = "0001"
+down_revision = "mail"
 
 
 def upgrade() -> None:

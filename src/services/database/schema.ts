@@ -44,6 +44,8 @@ export type Database = Kysely<DatabaseSchema>;
 
 export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
   "customers",
+  "invoiceEmails",
+  "invoices",
   "jobs",
   "labourEntries",
   "members",
@@ -54,7 +56,12 @@ export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
 ];
 
 // SQLite has neither type, so the driver decodes result columns with these names.
-export const JSON_COLUMN_NAMES = ["lockedTotals", "mutation", "record"];
+export const JSON_COLUMN_NAMES = [
+  "lockedTotals",
+  "mutation",
+  "record",
+  "snapshot",
+];
 export const BOOLEAN_COLUMN_NAMES = [
   "isInitialSyncComplete",
   "isPending",

@@ -1,5 +1,9 @@
+import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobCardTables } from "./createJobCardTables";
 import type { Migration } from "./Migration";
 
 /** Append only: a database's `user_version` is the number of these that it has applied. */
-export const MIGRATIONS: readonly Migration[] = [createJobCardTables];
+export const MIGRATIONS: readonly Migration[] = [
+  createJobCardTables,
+  createInvoiceTables,
+];
