@@ -20,8 +20,14 @@ export function ShopProvider({
 }) {
   const { adapters, clock } = useServices();
   const { locale } = adapters.device;
-  const { brandColor, currency, currencyDigits, distanceUnit, timeZone } =
-    shopData.shop;
+  const {
+    brandColor,
+    currency,
+    currencyDigits,
+    distanceUnit,
+    powerUnit,
+    timeZone,
+  } = shopData.shop;
   const formatters = useMemo(
     () =>
       createFormatters({
@@ -29,10 +35,19 @@ export function ShopProvider({
         currency,
         currencyDigits,
         distanceUnit,
+        powerUnit,
         timeZone,
         getTimeMs: clock.getTimeMs,
       }),
-    [locale, currency, currencyDigits, distanceUnit, timeZone, clock],
+    [
+      locale,
+      currency,
+      currencyDigits,
+      distanceUnit,
+      powerUnit,
+      timeZone,
+      clock,
+    ],
   );
 
   return (

@@ -28,6 +28,8 @@ export const LIGHT_COLORS = {
   warningBorder: "#F59E0B",
   danger: "#B91C1C",
   dangerBackground: "#FEE2E2",
+  chartPower: "#006AA3",
+  chartTorque: "#C2410C",
 };
 
 export const DARK_COLORS: typeof LIGHT_COLORS = {
@@ -46,6 +48,8 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   warningBorder: "#B45309",
   danger: "#FCA5A5",
   dangerBackground: "#471A1A",
+  chartPower: "#5CC4F2",
+  chartTorque: "#FDBA74",
 };
 
 /** Each has 4.5:1 contrast with white. */

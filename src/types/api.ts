@@ -10,6 +10,7 @@ export type Role = Schemas["Role"];
 export type Totals = Schemas["Totals"];
 
 export type Customer = Schemas["CustomerRecord"];
+export type DynoRun = Schemas["DynoRunRecord"];
 export type Invoice = Schemas["InvoiceRecord"];
 export type InvoiceEmail = Schemas["InvoiceEmailRecord"];
 export type Job = Schemas["JobRecord"];

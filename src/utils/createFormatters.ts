@@ -1,6 +1,11 @@
 import Big from "big.js";
 import dayjs from "dayjs";
 
+import {
+  convertToDisplayUnit,
+  type DisplayUnit,
+  DYNO_UNITS,
+} from "../domain/dyno";
 import type { Shop } from "../types/api";
 
 export interface Formatters {
@@ -8,6 +13,8 @@ export interface Formatters {
   formatNumber(value: string | number): string;
   formatPercent(fraction: string): string;
   formatDistance(reading: number): string;
+  formatPower(powerKw: string): string;
+  formatTorque(torqueNm: string): string;
   formatTime(timestamp: string): string;
   formatDate(timestamp: string): string;
   /** "Today", "Yesterday" or the date. */
@@ -18,7 +25,7 @@ export interface Formatters {
 
 export interface FormatterOptions extends Pick<
   Shop,
-  "currency" | "currencyDigits" | "distanceUnit" | "timeZone"
+  "currency" | "currencyDigits" | "distanceUnit" | "powerUnit" | "timeZone"
 > {
   locale: string;
   getTimeMs(): number;
@@ -27,6 +34,7 @@ export interface FormatterOptions extends Pick<
 /** Formats in the device's locale, with the shop's currency, units and time zone. */
 export function createFormatters(options: FormatterOptions): Formatters {
   const { locale, timeZone } = options;
+  const dynoUnits = DYNO_UNITS[options.powerUnit];
   const numberFormat = new Intl.NumberFormat(locale, {
     maximumFractionDigits: 3,
   });
@@ -48,6 +56,11 @@ export function createFormatters(options: FormatterOptions): Formatters {
     month: "short",
     year: "numeric",
   });
+
+  function formatInUnit(storedValue: string, unit: DisplayUnit): string {
+    const value = Number(convertToDisplayUnit(storedValue, unit));
+    return `${numberFormat.format(value)} ${unit.symbol}`;
+  }
 
   function formatTime(timestamp: string): string {
     return timeFormat.format(new Date(timestamp));
@@ -80,6 +93,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
       `${numberFormat.format(Big(fraction).times(100).toNumber())}%`,
     formatDistance: (reading) =>
       `${numberFormat.format(reading)} ${options.distanceUnit}`,
+    formatPower: (powerKw) => formatInUnit(powerKw, dynoUnits.power),
+    formatTorque: (torqueNm) => formatInUnit(torqueNm, dynoUnits.torque),
     formatTime,
     formatDate,
     formatDay,

@@ -70,6 +70,21 @@ export function describeMutation(
       return "Delete labour";
     case "labourEntry.restore":
       return "Restore labour";
+    case "dynoRun.create":
+    case "dynoRun.update": {
+      const { peakPowerKw, peakTorqueNm, atRpm, note } = mutation.fields;
+      const details = joinDetails(
+        peakPowerKw && formatters.formatPower(peakPowerKw),
+        peakTorqueNm && formatters.formatTorque(peakTorqueNm),
+        typeof atRpm === "number" && `${formatters.formatNumber(atRpm)} rpm`,
+        note,
+      );
+      return `Dyno run: ${details || "details changed"}`;
+    }
+    case "dynoRun.delete":
+      return "Delete a dyno run";
+    case "dynoRun.restore":
+      return "Restore a dyno run";
     case "note.create":
     case "note.update":
       return `Note: ${mutation.fields.body}`;

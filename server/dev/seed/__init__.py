@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from dev.logins import DEMO_TEAM, FREE_TEAM, Team
 from dev.seed.customers import seed_customers
+from dev.seed.dyno import seed_dyno_runs
 from dev.seed.invoices import seed_invoiced_jobs
 from dev.seed.jobs import seed_jobs
 from dev.seed.labour import seed_labour_entries
@@ -30,6 +31,7 @@ def seed_demo_records(transaction: ShopTransaction) -> None:
     seed_notes(transaction)
     seed_part_lines(transaction)
     seed_labour_entries(transaction)
+    seed_dyno_runs(transaction)
 
 
 def get_team(kind: ShopKind) -> Team:

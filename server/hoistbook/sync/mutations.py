@@ -6,6 +6,8 @@ from pydantic import Field
 
 from hoistbook.customers.schemas import CustomerMutation
 from hoistbook.customers.service import apply_customer_mutation
+from hoistbook.dyno.schemas import DynoRunMutation
+from hoistbook.dyno.service import apply_dyno_run_mutation
 from hoistbook.jobs.schemas import JobMutation
 from hoistbook.jobs.service import apply_job_mutation
 from hoistbook.labour.schemas import LabourEntryMutation
@@ -22,6 +24,7 @@ from hoistbook.vehicles.service import apply_vehicle_mutation
 
 Mutation = Annotated[
     CustomerMutation
+    | DynoRunMutation
     | JobMutation
     | LabourEntryMutation
     | NoteMutation
@@ -35,6 +38,8 @@ Mutation = Annotated[
 def apply_mutation(transaction: ShopTransaction, mutation: Mutation) -> None:
     if isinstance(mutation, CustomerMutation):
         apply_customer_mutation(transaction, mutation)
+    elif isinstance(mutation, DynoRunMutation):
+        apply_dyno_run_mutation(transaction, mutation)
     elif isinstance(mutation, JobMutation):
         apply_job_mutation(transaction, mutation)
     elif isinstance(mutation, LabourEntryMutation):

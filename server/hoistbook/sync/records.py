@@ -2,6 +2,8 @@
 
 from hoistbook.customers.models import Customer
 from hoistbook.customers.schemas import CustomerRecord
+from hoistbook.dyno.models import DynoRun
+from hoistbook.dyno.schemas import DynoRunRecord
 from hoistbook.invoices.models import Invoice, InvoiceEmail
 from hoistbook.invoices.schemas import InvoiceEmailRecord, InvoiceRecord
 from hoistbook.jobs.models import Job
@@ -23,6 +25,7 @@ from hoistbook.vehicles.schemas import VehicleRecord
 
 SYNCED_MODELS: list[type[SyncedModel]] = [
     Customer,
+    DynoRun,
     Invoice,
     InvoiceEmail,
     Job,
@@ -40,6 +43,7 @@ class ChangedRecords(ApiModel):
     """One list per synced table, tombstones included."""
 
     customers: list[CustomerRecord]
+    dyno_runs: list[DynoRunRecord]
     invoice_emails: list[InvoiceEmailRecord]
     invoices: list[InvoiceRecord]
     jobs: list[JobRecord]

@@ -6,6 +6,7 @@ import { Screen } from "../../components/Screen";
 import { isJobLocked } from "../../domain/permissions";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
+import { DynoSection } from "./dyno/DynoSection";
 import { JobCardFooter } from "./JobCardFooter";
 import { JobCardLayout } from "./JobCardLayout";
 import { JobCardSheet } from "./JobCardSheet";
@@ -59,6 +60,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         {totalsPosition === "afterParts" && totals}
         {timerPosition === "afterParts" && timer}
         <LabourSection {...sectionProps} />
+        <DynoSection {...sectionProps} />
         <NotesSection {...sectionProps} />
       </JobCardLayout>
       <JobCardFooter job={job} onOpenSheet={setSheetRequest} />

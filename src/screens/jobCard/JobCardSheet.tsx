@@ -1,5 +1,6 @@
 import type { Job } from "../../types/api";
 import { DeleteJobSheet } from "./DeleteJobSheet";
+import { DynoRunSheet } from "./dyno/DynoRunSheet";
 import { EditJobSheet } from "./EditJobSheet";
 import { JobMenuSheet } from "./JobMenuSheet";
 import { LabourEntrySheet } from "./labour/LabourEntrySheet";
@@ -49,6 +50,10 @@ export function JobCardSheet({
           entry={request.entry}
           onClose={closeSheet}
         />
+      );
+    case "dynoRun":
+      return (
+        <DynoRunSheet jobId={job.id} run={request.run} onClose={closeSheet} />
       );
     case "note":
       return (

@@ -1,4 +1,4 @@
-import type { LabourEntry, Note, PartLine } from "../../types/api";
+import type { DynoRun, LabourEntry, Note, PartLine } from "../../types/api";
 
 /** A sheet over the job card. With a record it edits that record; without one it adds. */
 export type SheetRequest =
@@ -7,6 +7,7 @@ export type SheetRequest =
   | { kind: "deleteJob" }
   | { kind: "partLine"; line?: PartLine }
   | { kind: "labourEntry"; entry?: LabourEntry }
+  | { kind: "dynoRun"; run?: DynoRun }
   | { kind: "note"; note?: Note };
 
 /** Stable across edits to the job, so that a change renders only its own section. */

@@ -44,6 +44,7 @@ export type Database = Kysely<DatabaseSchema>;
 
 export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
   "customers",
+  "dynoRuns",
   "invoiceEmails",
   "invoices",
   "jobs",

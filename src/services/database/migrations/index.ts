@@ -1,3 +1,4 @@
+import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobCardTables } from "./createJobCardTables";
 import type { Migration } from "./Migration";
@@ -5,5 +6,6 @@ import type { Migration } from "./Migration";
 /** Append only: a database's `user_version` is the number of these that it has applied. */
 export const MIGRATIONS: readonly Migration[] = [
   createJobCardTables,
+  createDynoRunTable,
   createInvoiceTables,
 ];

@@ -7,6 +7,7 @@ import type {
 } from "../../../types/api";
 import type { Author } from "./recordFields";
 import { replayCustomer } from "./replayCustomer";
+import { replayDynoRun } from "./replayDynoRun";
 import { replayJob } from "./replayJob";
 import { replayLabourEntry } from "./replayLabourEntry";
 import { replayNote } from "./replayNote";
@@ -34,6 +35,7 @@ interface RecordHandler {
 
 const HANDLERS: Record<RecordType, RecordHandler> = {
   customer: { tableName: "customers", replay: replayCustomer },
+  dynoRun: { tableName: "dynoRuns", replay: replayDynoRun },
   job: { tableName: "jobs", replay: replayJob },
   labourEntry: { tableName: "labourEntries", replay: replayLabourEntry },
   note: { tableName: "notes", replay: replayNote },
