@@ -3,11 +3,13 @@ import { parseDecimalInput } from "../src/domain/decimalInput";
 import { calculateLabourMinutes, sumMinutes } from "../src/domain/labour";
 import { normalisePhoneNumber } from "../src/domain/phoneNumber";
 import { normaliseRegistration } from "../src/domain/registration";
+import { getPhotoKey, getThumbnailKey } from "../src/domain/storageKeys";
 import { calculateTotals } from "../src/domain/totals";
 import decimalInputVectors from "./vectors/decimal-input.json";
 import labourMinuteVectors from "./vectors/labour-minutes.json";
 import phoneNumberVectors from "./vectors/phone-number.json";
 import registrationVectors from "./vectors/registration.json";
+import storageKeyVectors from "./vectors/storage-keys.json";
 import totalVectors from "./vectors/totals.json";
 
 function getCurrencyDigits(currency: string): number {
@@ -26,6 +28,13 @@ test.each(totalVectors)("totals: $name", ({ input, expected }) => {
 
 test.each(registrationVectors)("registration: $name", ({ input, expected }) => {
   expect(normaliseRegistration(input)).toBe(expected);
+});
+
+test.each(storageKeyVectors)("storage-keys: $name", ({ input, expected }) => {
+  const { shopId, photoId } = input;
+
+  expect(getPhotoKey(shopId, photoId)).toBe(expected.photoKey);
+  expect(getThumbnailKey(shopId, photoId)).toBe(expected.thumbnailKey);
 });
 
 test.each(decimalInputVectors)(

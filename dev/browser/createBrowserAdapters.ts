@@ -1,5 +1,6 @@
 import type { Adapters } from "../../src/types/adapters";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
+import { FakeFileStore } from "./FakeFileStore";
 import { FakeSecureStore } from "./FakeSecureStore";
 import { limitDatabaseCount } from "./limitDatabaseCount";
 
@@ -8,6 +9,7 @@ export function createBrowserAdapters(adapters: Adapters): Adapters {
   return {
     ...adapters,
     DateTimePicker: FakeDateTimePicker,
+    fileStore: new FakeFileStore(),
     haptics: { playFeedback: () => {} },
     secureStore: new FakeSecureStore(),
     sqlite: limitDatabaseCount(adapters.sqlite),

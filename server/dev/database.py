@@ -14,6 +14,7 @@ from psycopg import sql
 from sqlalchemy import URL, make_url
 
 from dev.adapters import create_dev_adapters
+from dev.adapters.directory_object_store import delete_object_directory
 from dev.adapters.null_event_publisher import NullEventPublisher
 from dev.seed import seed_empty_database
 from dev.settings import DevSettings
@@ -67,6 +68,7 @@ def drop_database(settings: DevSettings) -> None:
     statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
     with connect_to_maintenance_database(url) as connection:
         connection.execute(statement.format(sql.Identifier(str(url.database))))
+    delete_object_directory(settings)
 
 
 def migrate_database(settings: DevSettings) -> None:

@@ -8,6 +8,7 @@ from hoistbook.adapters.apple_keys import AppleKeySource, AppleSettings
 from hoistbook.adapters.mosquitto import MosquittoAccessControl
 from hoistbook.adapters.mqtt_client import MqttSettings
 from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
+from hoistbook.adapters.s3_object_store import S3ObjectStore, S3Settings
 from hoistbook.adapters.scan_queue import CeleryScanQueue
 from hoistbook.adapters.smtp import SmtpMailSender, SmtpSettings
 from hoistbook.app import create_app
@@ -29,6 +30,7 @@ def create_production_adapters() -> Adapters:
         event_publisher=MqttEventPublisher(mqtt_settings),
         broker_access_control=MosquittoAccessControl(mqtt_settings),
         mail_sender=SmtpMailSender(SmtpSettings()),
+        object_store=S3ObjectStore(S3Settings()),
         scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
     )
 

@@ -7,6 +7,7 @@ from hoistbook.health.router import router as health_router
 from hoistbook.invoices.router import router as invoices_router
 from hoistbook.live_updates.router import router as live_updates_router
 from hoistbook.members.sync_status import router as member_sync_status_router
+from hoistbook.photos.router import router as photos_router
 from hoistbook.shops.router import router as shops_router
 from hoistbook.sync.router import router as sync_router
 
@@ -25,4 +26,5 @@ api_router.include_router(health_router)
 api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)
 api_router.include_router(member_sync_status_router)
+api_router.include_router(photos_router)
 api_router.include_router(shops_router)

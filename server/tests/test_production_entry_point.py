@@ -20,6 +20,10 @@ REQUIRED_VARIABLES = [
     "MQTT_PASSWORD",
     "MQTT_PUBLIC_URL",
     "MQTT_USERNAME",
+    "S3_ACCESS_KEY_ID",
+    "S3_BUCKET",
+    "S3_ENDPOINT_URL",
+    "S3_SECRET_ACCESS_KEY",
     "SESSION_SECRET",
     "SMTP_FROM_ADDRESS",
     "SMTP_HOST",
@@ -37,6 +41,7 @@ def closed_port():
 @pytest.fixture(autouse=True)
 def production_environment(monkeypatch, database_url, closed_port):
     monkeypatch.setenv("APPLE_BUNDLE_ID", BUNDLE_ID)
+    monkeypatch.setenv("AWS_EC2_METADATA_DISABLED", "true")
     monkeypatch.setenv("CELERY_BROKER_URL", f"redis://127.0.0.1:{closed_port}")
     monkeypatch.setenv("DATABASE_URL", database_url)
     monkeypatch.setenv("MQTT_HOST", "127.0.0.1")
@@ -44,6 +49,10 @@ def production_environment(monkeypatch, database_url, closed_port):
     monkeypatch.setenv("MQTT_PORT", str(closed_port))
     monkeypatch.setenv("MQTT_PUBLIC_URL", "wss://broker.invalid")
     monkeypatch.setenv("MQTT_USERNAME", "hoistbook-server")
+    monkeypatch.setenv("S3_ACCESS_KEY_ID", "test-access-key")
+    monkeypatch.setenv("S3_BUCKET", "hoistbook")
+    monkeypatch.setenv("S3_ENDPOINT_URL", f"http://127.0.0.1:{closed_port}")
+    monkeypatch.setenv("S3_SECRET_ACCESS_KEY", "test-secret-key")
     monkeypatch.setenv("SESSION_SECRET", secrets.token_urlsafe(32))
     monkeypatch.setenv("SMTP_FROM_ADDRESS", "mail@hoistbook.example")
     monkeypatch.setenv("SMTP_HOST", "127.0.0.1")

@@ -4,12 +4,14 @@ import json
 from datetime import datetime
 from decimal import Decimal
 from pathlib import Path
+from uuid import UUID
 
 import pytest
 from babel.numbers import get_currency_precision
 
 from hoistbook.invoices.totals import calculate_line_amount, calculate_totals
 from hoistbook.labour.minutes import calculate_labour_minutes
+from hoistbook.photos.storage_keys import get_photo_key, get_thumbnail_key
 from hoistbook.vehicles.registration import normalise_registration
 
 VECTOR_DIRECTORY = Path(__file__).parents[2] / "test" / "vectors"
@@ -23,6 +25,14 @@ def load_vectors(name: str) -> list:
 @pytest.mark.parametrize("vector", load_vectors("registration"))
 def test_normalise_registration(vector):
     assert normalise_registration(vector["input"]) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", load_vectors("storage-keys"))
+def test_get_storage_keys(vector):
+    ids = UUID(vector["input"]["shopId"]), UUID(vector["input"]["photoId"])
+
+    assert get_photo_key(*ids) == vector["expected"]["photoKey"]
+    assert get_thumbnail_key(*ids) == vector["expected"]["thumbnailKey"]
 
 
 @pytest.mark.parametrize("vector", load_vectors("totals"))

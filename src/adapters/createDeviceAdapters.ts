@@ -4,7 +4,9 @@ import type { Adapters } from "../types/adapters";
 import { appleSignIn } from "./appleSignIn";
 import { DateTimePicker } from "./DateTimePicker";
 import { createDevice } from "./device";
+import { fileStore } from "./fileStore";
 import { haptics } from "./haptics";
+import { images } from "./images";
 import { mqttLiveUpdates } from "./mqttLiveUpdates";
 import { secureStore } from "./secureStore";
 import { sqlite } from "./sqlite";
@@ -17,7 +19,9 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     appleSignIn,
     DateTimePicker,
     device: createDevice(),
+    fileStore,
     haptics,
+    images,
     keyValueStore: AsyncStorage,
     liveUpdates: mqttLiveUpdates,
     secureStore,

@@ -1,5 +1,6 @@
 /** Each membership, a pair of user and shop, has its own database and key-value scope. */
 import type { Adapters } from "../types/adapters";
+import { deleteMemberMedia } from "./media/mediaPaths";
 import { ScopedStore } from "./ScopedStore";
 
 export function getDatabaseName(memberId: string): string {
@@ -26,6 +27,7 @@ export async function deleteFormerShopData(
     if (memberId === currentMemberId) continue;
     const memberStore = userStore.createScope(memberId);
     await adapters.sqlite.deleteDatabase(getDatabaseName(memberId));
+    await deleteMemberMedia(adapters.fileStore, memberId);
     await memberStore.removeKeys(await memberStore.listKeys());
   }
 }

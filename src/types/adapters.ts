@@ -3,6 +3,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 
 import type { BrokerCredentials } from "./api";
+import type { FileStore, Images } from "./media";
 
 export type Unsubscribe = () => void;
 
@@ -105,7 +106,9 @@ export interface Adapters {
   appleSignIn: AppleSignIn;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
+  fileStore: FileStore;
   haptics: Haptics;
+  images: Images;
   keyValueStore: KeyValueStore;
   liveUpdates: LiveUpdates;
   secureStore: SecureStore;

@@ -18,6 +18,7 @@ export type LabourEntry = Schemas["LabourEntryRecord"];
 export type Member = Schemas["MemberRecord"];
 export type Note = Schemas["NoteRecord"];
 export type PartLine = Schemas["PartLineRecord"];
+export type Photo = Schemas["PhotoRecord"];
 export type Shop = Schemas["ShopRecord"];
 export type Vehicle = Schemas["VehicleRecord"];
 

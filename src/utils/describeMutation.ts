@@ -92,5 +92,11 @@ export function describeMutation(
       return "Delete a note";
     case "note.restore":
       return "Restore a note";
+    case "photo.create":
+      return `Photo: ${formatters.formatDayAndTime(mutation.fields.takenAt)}`;
+    case "photo.delete":
+      return "Delete a photo";
+    case "photo.restore":
+      return "Restore a photo";
   }
 }

@@ -1,4 +1,5 @@
 import { type FailureCode, HttpRequestError } from "../types/HttpRequestError";
+import { InvalidImageError } from "../types/InvalidImageError";
 
 const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
@@ -7,9 +8,14 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   already_exists: "This was already saved.",
   currency_locked: "The currency can’t change after your first invoice.",
   forbidden: "You don’t have permission to do that. Ask your shop’s admin.",
+  image_file_too_large: "That picture is over 15 MB. Choose a smaller one.",
+  image_resolution_too_high:
+    "That picture is over 50 megapixels. Choose a smaller one.",
   internal_error: UNEXPECTED_ERROR_MESSAGE,
   invalid_identity_token:
     "Apple couldn’t confirm your sign-in. Please try again.",
+  invalid_image:
+    "That file isn’t a picture Hoistbook can open. Choose a JPEG or PNG.",
   invalid_request:
     "Some of these details weren’t accepted. Check them and try again.",
   invoice_number_too_low: "The next invoice number can only be raised.",
@@ -43,7 +49,7 @@ export function getFailureMessage(code: FailureCode): string {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof HttpRequestError
+  return error instanceof HttpRequestError || error instanceof InvalidImageError
     ? getFailureMessage(error.code)
     : UNEXPECTED_ERROR_MESSAGE;
 }

@@ -18,7 +18,7 @@ export class FakeNetwork {
   readonly transport: AxiosAdapter = async (config) => {
     if (this.isOffline || config.url === this.failingPath)
       throw createNetworkError();
-    const { status, body } = this.server.handleRequest({
+    const { status, body, contentType } = this.server.handleRequest({
       method: String(config.method).toUpperCase(),
       path: String(config.url),
       query: config.params ?? {},
@@ -33,8 +33,9 @@ export class FakeNetwork {
       await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     if (this.dropsResponses) throw createNetworkError();
 
-    const data = JSON.stringify(body);
-    const response = { config, data, headers: {}, status, statusText: "" };
+    const data = contentType ? body : JSON.stringify(body);
+    const headers = { "content-type": contentType ?? "application/json" };
+    const response = { config, data, headers, status, statusText: "" };
     if (status < 400) return response;
     throw new AxiosError(`status=${status}`, undefined, config, null, response);
   };

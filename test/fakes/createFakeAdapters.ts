@@ -4,6 +4,8 @@ import type { Adapters, DateTimePickerProps } from "../../src/types/adapters";
 import type { FakeServer } from "../server/FakeServer";
 import { FakeAppleSignIn } from "./FakeAppleSignIn";
 import { FakeDevice } from "./FakeDevice";
+import { FakeFileStore } from "./FakeFileStore";
+import { FakeImages } from "./FakeImages";
 import { FakeKeyValueStore } from "./FakeKeyValueStore";
 import { FakeLiveUpdates } from "./FakeLiveUpdates";
 import type { FakeNetwork } from "./FakeNetwork";
@@ -17,6 +19,7 @@ export async function createFakeAdapters(
   server: FakeServer,
   network: FakeNetwork,
 ) {
+  const fileStore = new FakeFileStore();
   return {
     api: {
       baseUrl: "",
@@ -28,7 +31,9 @@ export async function createFakeAdapters(
     DateTimePicker: (props: DateTimePickerProps) =>
       createElement("DateTimePicker", props),
     device: new FakeDevice(),
+    fileStore,
     haptics: { playFeedback: jest.fn() },
+    images: new FakeImages(fileStore),
     keyValueStore: new FakeKeyValueStore(),
     liveUpdates: new FakeLiveUpdates(server, network),
     secureStore: new FakeKeyValueStore(),

@@ -8,6 +8,8 @@ import { ROUTES } from "./routes";
 /** The API of one shop, in memory. `test/contract` checks it against the real server. */
 export class FakeServer {
   readonly records = new RecordStore();
+  /** The text of each uploaded file, by storage key. */
+  readonly objects = new Map<string, string>();
   readonly receipts = new Map<string, MutationResult>();
   readonly userIdsBySessionToken = new Map<string, string>();
   pageSize = 2000;

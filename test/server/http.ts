@@ -12,6 +12,8 @@ export interface FakeRequest {
 export interface FakeResponse {
   status: number;
   body?: unknown;
+  /** Present if `body` is binary. */
+  contentType?: string;
 }
 
 export interface Route {

@@ -1,3 +1,7 @@
+from dev.adapters.directory_object_store import (
+    DirectoryObjectStore,
+    get_object_directory,
+)
 from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource
 from dev.adapters.fake_broker_access_control import FakeBrokerAccessControl
 from dev.adapters.file_mail_sender import FileMailSender
@@ -21,5 +25,6 @@ def create_dev_adapters(
         event_publisher=event_publisher,
         broker_access_control=FakeBrokerAccessControl(settings),
         mail_sender=FileMailSender(settings.mail_directory),
+        object_store=DirectoryObjectStore(get_object_directory(settings)),
         scan_queue=CeleryScanQueue(create_dev_celery_app(settings)),
     )

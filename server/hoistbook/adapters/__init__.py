@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from hoistbook.adapters.apple_identity import AppleIdentityVerifier
 from hoistbook.adapters.broker import BrokerAccessControl, EventPublisher
 from hoistbook.adapters.mail_sender import MailSender
+from hoistbook.adapters.object_store import ObjectStore
 from hoistbook.adapters.scan_queue import ScanQueue
 from hoistbook.clock import Clock
 
@@ -16,4 +17,5 @@ class Adapters:
     event_publisher: EventPublisher
     broker_access_control: BrokerAccessControl
     mail_sender: MailSender
+    object_store: ObjectStore
     scan_queue: ScanQueue

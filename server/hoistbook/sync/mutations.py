@@ -16,6 +16,8 @@ from hoistbook.notes.schemas import NoteMutation
 from hoistbook.notes.service import apply_note_mutation
 from hoistbook.parts.schemas import PartLineMutation
 from hoistbook.parts.service import apply_part_line_mutation
+from hoistbook.photos.schemas import PhotoMutation
+from hoistbook.photos.service import apply_photo_mutation
 from hoistbook.shops.schemas import UpdateShop
 from hoistbook.shops.updates import update_shop
 from hoistbook.sync.transaction import ShopTransaction
@@ -29,6 +31,7 @@ Mutation = Annotated[
     | LabourEntryMutation
     | NoteMutation
     | PartLineMutation
+    | PhotoMutation
     | UpdateShop
     | VehicleMutation,
     Field(discriminator="type"),
@@ -48,6 +51,8 @@ def apply_mutation(transaction: ShopTransaction, mutation: Mutation) -> None:
         apply_note_mutation(transaction, mutation)
     elif isinstance(mutation, PartLineMutation):
         apply_part_line_mutation(transaction, mutation)
+    elif isinstance(mutation, PhotoMutation):
+        apply_photo_mutation(transaction, mutation)
     elif isinstance(mutation, UpdateShop):
         update_shop(transaction, mutation)
     elif isinstance(mutation, VehicleMutation):

@@ -16,6 +16,8 @@ from hoistbook.notes.models import Note
 from hoistbook.notes.schemas import NoteRecord
 from hoistbook.parts.models import PartLine
 from hoistbook.parts.schemas import PartLineRecord
+from hoistbook.photos.models import Photo
+from hoistbook.photos.schemas import PhotoRecord
 from hoistbook.schemas import ApiModel
 from hoistbook.shops.models import Shop
 from hoistbook.shops.schemas import ShopRecord
@@ -33,6 +35,7 @@ SYNCED_MODELS: list[type[SyncedModel]] = [
     Member,
     Note,
     PartLine,
+    Photo,
     Shop,
     Vehicle,
 ]
@@ -51,5 +54,6 @@ class ChangedRecords(ApiModel):
     members: list[MemberRecord]
     notes: list[NoteRecord]
     part_lines: list[PartLineRecord]
+    photos: list[PhotoRecord]
     shops: list[ShopRecord]
     vehicles: list[VehicleRecord]

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "photos"
-down_revision = "0001"
+down_revision = "dyno"
 
 
 def upgrade() -> None:

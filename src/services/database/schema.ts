@@ -52,6 +52,7 @@ export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
   "members",
   "notes",
   "partLines",
+  "photos",
   "shops",
   "vehicles",
 ];

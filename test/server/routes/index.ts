@@ -1,7 +1,8 @@
 import type { Route } from "../http";
 import { authRoutes } from "./authRoutes";
 import { liveUpdateRoutes } from "./liveUpdateRoutes";
+import { photoRoutes } from "./photoRoutes";
 import { shopRoutes } from "./shopRoutes";
 import { syncRoutes } from "./syncRoutes";
 
-export const ROUTES: Route[] = [...authRoutes, ...liveUpdateRoutes, ...shopRoutes, ...syncRoutes];
+export const ROUTES: Route[] = [...authRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];

@@ -1,6 +1,7 @@
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobCardTables } from "./createJobCardTables";
+import { createPhotoTable } from "./createPhotoTable";
 import type { Migration } from "./Migration";
 
 /** Append only: a database's `user_version` is the number of these that it has applied. */
@@ -8,4 +9,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createJobCardTables,
   createDynoRunTable,
   createInvoiceTables,
+  createPhotoTable,
 ];

@@ -12,6 +12,7 @@ import { replayJob } from "./replayJob";
 import { replayLabourEntry } from "./replayLabourEntry";
 import { replayNote } from "./replayNote";
 import { replayPartLine } from "./replayPartLine";
+import { replayPhoto } from "./replayPhoto";
 import { replayShop } from "./replayShop";
 import { replayVehicle } from "./replayVehicle";
 
@@ -40,6 +41,7 @@ const HANDLERS: Record<RecordType, RecordHandler> = {
   labourEntry: { tableName: "labourEntries", replay: replayLabourEntry },
   note: { tableName: "notes", replay: replayNote },
   partLine: { tableName: "partLines", replay: replayPartLine },
+  photo: { tableName: "photos", replay: replayPhoto },
   shop: { tableName: "shops", replay: replayShop },
   vehicle: { tableName: "vehicles", replay: replayVehicle },
 };
