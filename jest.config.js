@@ -5,6 +5,7 @@ const TRANSPILED_PACKAGES = [
   "@shopify/flash-list",
   "@?expo.*",
   "mqtt",
+  "uuid",
 ];
 
 const transform = {

@@ -1,13 +1,18 @@
 /** One test per entry of each vector file. The server reads the same files. */
+import { deriveOccurrenceId } from "../src/domain/bookingIds";
 import { parseDecimalInput } from "../src/domain/decimalInput";
 import { calculateLabourMinutes, sumMinutes } from "../src/domain/labour";
 import { normalisePhoneNumber } from "../src/domain/phoneNumber";
+import { expandRecurrence, type Recurrence } from "../src/domain/recurrence";
 import { normaliseRegistration } from "../src/domain/registration";
+import { convertToLocalTime, convertToTimeMs } from "../src/domain/timeZone";
 import { getPhotoKey, getThumbnailKey } from "../src/domain/storageKeys";
 import { calculateTotals } from "../src/domain/totals";
 import decimalInputVectors from "./vectors/decimal-input.json";
 import labourMinuteVectors from "./vectors/labour-minutes.json";
+import occurrenceIdVectors from "./vectors/occurrence-id.json";
 import phoneNumberVectors from "./vectors/phone-number.json";
+import recurrenceVectors from "./vectors/recurrence.json";
 import registrationVectors from "./vectors/registration.json";
 import storageKeyVectors from "./vectors/storage-keys.json";
 import totalVectors from "./vectors/totals.json";
@@ -56,3 +61,33 @@ test.each(labourMinuteVectors)(
 test.each(phoneNumberVectors)("phone-number: $name", ({ input, expected }) => {
   expect(normalisePhoneNumber(input.text, input.country)).toBe(expected);
 });
+
+test.each(recurrenceVectors)("recurrence: $name", ({ input, expected }) => {
+  const localStart = convertToLocalTime(
+    Date.parse(`${input.localStart}Z`),
+    "UTC",
+  );
+
+  const occurrences = expandRecurrence(
+    input as Recurrence,
+    convertToTimeMs(localStart, input.timeZone),
+    input.timeZone,
+    {
+      startMs: Date.parse(input.windowStart),
+      endMs: Date.parse(input.windowEnd),
+    },
+  );
+
+  expect(occurrences.map(({ startMs }) => startMs)).toEqual(
+    expected.map(Date.parse),
+  );
+});
+
+test.each(occurrenceIdVectors)(
+  "occurrence-id: $name",
+  ({ input, expected }) => {
+    expect(deriveOccurrenceId(input.seriesId, input.originalDate)).toBe(
+      expected,
+    );
+  },
+);

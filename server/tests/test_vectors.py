@@ -1,14 +1,20 @@
 """The rules that the app also implements, pinned by the shared vector files."""
 
 import json
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from pathlib import Path
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 import pytest
 from babel.numbers import get_currency_precision
 
+from hoistbook.bookings.recurrence import (
+    Recurrence,
+    derive_occurrence_id,
+    expand_recurrence,
+)
 from hoistbook.invoices.totals import calculate_line_amount, calculate_totals
 from hoistbook.labour.minutes import calculate_labour_minutes
 from hoistbook.photos.storage_keys import get_photo_key, get_thumbnail_key
@@ -65,3 +71,34 @@ def test_calculate_labour_minutes(vector):
     ended_at = datetime.fromisoformat(vector["input"]["endedAt"])
 
     assert calculate_labour_minutes(started_at, ended_at) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", load_vectors("recurrence"))
+def test_expand_recurrence(vector):
+    fields = vector["input"]
+    recurrence = Recurrence(
+        frequency=fields["frequency"],
+        interval=fields["interval"],
+        occurrence_count=fields["occurrenceCount"],
+        end_date=fields["endDate"] and date.fromisoformat(fields["endDate"]),
+    )
+    local_start = datetime.fromisoformat(fields["localStart"])
+
+    occurrences = expand_recurrence(
+        recurrence,
+        series_start=local_start.replace(tzinfo=ZoneInfo(fields["timeZone"])),
+        time_zone=fields["timeZone"],
+        window_start=datetime.fromisoformat(fields["windowStart"]),
+        window_end=datetime.fromisoformat(fields["windowEnd"]),
+    )
+
+    expected_starts = [datetime.fromisoformat(text) for text in vector["expected"]]
+    assert [occurrence.start for occurrence in occurrences] == expected_starts
+
+
+@pytest.mark.parametrize("vector", load_vectors("occurrence-id"))
+def test_derive_occurrence_id(vector):
+    series_id = UUID(vector["input"]["seriesId"])
+    original_date = date.fromisoformat(vector["input"]["originalDate"])
+
+    assert str(derive_occurrence_id(series_id, original_date)) == vector["expected"]

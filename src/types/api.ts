@@ -9,6 +9,7 @@ export type JobStatus = Schemas["JobStatus"];
 export type Role = Schemas["Role"];
 export type Totals = Schemas["Totals"];
 
+export type Booking = Schemas["BookingRecord"];
 export type Customer = Schemas["CustomerRecord"];
 export type DynoRun = Schemas["DynoRunRecord"];
 export type Invoice = Schemas["InvoiceRecord"];

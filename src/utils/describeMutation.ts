@@ -1,5 +1,6 @@
 import type { Mutation, PartLine, SyncedRecord } from "../types/api";
 import type { Formatters } from "./createFormatters";
+import { describeBookingMutation } from "./describeBookingMutation";
 import { formatDuration, formatVehicleName, joinDetails } from "./formatText";
 
 function describePartLine(
@@ -29,6 +30,13 @@ export function describeMutation(
   switch (mutation.type) {
     case "shop.update":
       return `Shop settings: ${joinDetails(...Object.values(mutation.fields).map((value) => String(value ?? "")))}`;
+    case "booking.create":
+    case "booking.delete":
+    case "booking.detach":
+    case "booking.linkJob":
+    case "booking.restore":
+    case "booking.update":
+      return describeBookingMutation(mutation, record, formatters);
     case "customer.create":
     case "customer.update": {
       const { name, phone, email, address } = mutation.fields;
@@ -37,6 +45,7 @@ export function describeMutation(
     case "vehicle.create":
     case "vehicle.update":
       return `Vehicle: ${joinDetails(mutation.fields.registration, formatVehicleName(mutation.fields)) || "details changed"}`;
+    case "bookingJob.create":
     case "job.create":
     case "job.update": {
       const { description, odometer } = mutation.fields;

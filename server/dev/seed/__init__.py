@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from dev.logins import DEMO_TEAM, FREE_TEAM, Team
+from dev.seed.bookings import seed_bookings
 from dev.seed.customers import seed_customers
 from dev.seed.dyno import seed_dyno_runs
 from dev.seed.invoices import seed_invoiced_jobs
@@ -31,6 +32,7 @@ def seed_demo_records(transaction: ShopTransaction) -> None:
     seed_notes(transaction)
     seed_part_lines(transaction)
     seed_labour_entries(transaction)
+    seed_bookings(transaction)
     seed_dyno_runs(transaction)
 
 

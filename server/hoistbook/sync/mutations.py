@@ -4,6 +4,8 @@ from typing import Annotated, assert_never
 
 from pydantic import Field
 
+from hoistbook.bookings.schemas import BookingMutation
+from hoistbook.bookings.service import apply_booking_mutation
 from hoistbook.customers.schemas import CustomerMutation
 from hoistbook.customers.service import apply_customer_mutation
 from hoistbook.dyno.schemas import DynoRunMutation
@@ -25,7 +27,8 @@ from hoistbook.vehicles.schemas import VehicleMutation
 from hoistbook.vehicles.service import apply_vehicle_mutation
 
 Mutation = Annotated[
-    CustomerMutation
+    BookingMutation
+    | CustomerMutation
     | DynoRunMutation
     | JobMutation
     | LabourEntryMutation
@@ -39,7 +42,9 @@ Mutation = Annotated[
 
 
 def apply_mutation(transaction: ShopTransaction, mutation: Mutation) -> None:
-    if isinstance(mutation, CustomerMutation):
+    if isinstance(mutation, BookingMutation):
+        apply_booking_mutation(transaction, mutation)
+    elif isinstance(mutation, CustomerMutation):
         apply_customer_mutation(transaction, mutation)
     elif isinstance(mutation, DynoRunMutation):
         apply_dyno_run_mutation(transaction, mutation)

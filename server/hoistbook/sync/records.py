@@ -1,5 +1,7 @@
 """The record types that devices pull."""
 
+from hoistbook.bookings.models import Booking
+from hoistbook.bookings.schemas import BookingRecord
 from hoistbook.customers.models import Customer
 from hoistbook.customers.schemas import CustomerRecord
 from hoistbook.dyno.models import DynoRun
@@ -26,6 +28,7 @@ from hoistbook.vehicles.models import Vehicle
 from hoistbook.vehicles.schemas import VehicleRecord
 
 SYNCED_MODELS: list[type[SyncedModel]] = [
+    Booking,
     Customer,
     DynoRun,
     Invoice,
@@ -45,6 +48,7 @@ MODELS_BY_TABLE_NAME = {model.__tablename__: model for model in SYNCED_MODELS}
 class ChangedRecords(ApiModel):
     """One list per synced table, tombstones included."""
 
+    bookings: list[BookingRecord]
     customers: list[CustomerRecord]
     dyno_runs: list[DynoRunRecord]
     invoice_emails: list[InvoiceEmailRecord]

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "calendar"
-down_revision = "0001"
+down_revision = "photos"
 
 
 def upgrade() -> None:

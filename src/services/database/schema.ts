@@ -43,6 +43,7 @@ export interface DatabaseSchema extends SyncedTables {
 export type Database = Kysely<DatabaseSchema>;
 
 export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
+  "bookings",
   "customers",
   "dynoRuns",
   "invoiceEmails",

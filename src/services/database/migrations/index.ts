@@ -1,3 +1,4 @@
+import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobCardTables } from "./createJobCardTables";
@@ -7,6 +8,7 @@ import type { Migration } from "./Migration";
 /** Append only: a database's `user_version` is the number of these that it has applied. */
 export const MIGRATIONS: readonly Migration[] = [
   createJobCardTables,
+  createBookingsTable,
   createDynoRunTable,
   createInvoiceTables,
   createPhotoTable,

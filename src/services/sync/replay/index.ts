@@ -6,6 +6,7 @@ import type {
   SyncedTableName,
 } from "../../../types/api";
 import type { Author } from "./recordFields";
+import { replayBooking, replayBookingJob } from "./replayBooking";
 import { replayCustomer } from "./replayCustomer";
 import { replayDynoRun } from "./replayDynoRun";
 import { replayJob } from "./replayJob";
@@ -35,6 +36,8 @@ interface RecordHandler {
 }
 
 const HANDLERS: Record<RecordType, RecordHandler> = {
+  booking: { tableName: "bookings", replay: replayBooking },
+  bookingJob: { tableName: "jobs", replay: replayBookingJob },
   customer: { tableName: "customers", replay: replayCustomer },
   dynoRun: { tableName: "dynoRuns", replay: replayDynoRun },
   job: { tableName: "jobs", replay: replayJob },
