@@ -10,6 +10,7 @@ interface Props {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  maxSubtitleLines?: number;
   leading?: ReactNode;
   /** Part of the row's own touch target. */
   trailing?: ReactNode;
@@ -22,6 +23,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxSubtitleLines,
   leading,
   trailing,
   control,
@@ -35,7 +37,11 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="muted">
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={maxSubtitleLines}
+          >
             {subtitle}
           </AppText>
         ) : null}

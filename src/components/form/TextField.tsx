@@ -1,5 +1,5 @@
 import { useField, useFormikContext } from "formik";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
@@ -10,14 +10,16 @@ interface Props extends Omit<AppTextInputProps, "ref"> {
   name: string;
   label: string;
   hint?: string;
+  ref?: RefObject<TextInput | null>;
 }
 
 /** Its error appears on submit, then follows the text as it is corrected. */
-export function TextField({ name, label, hint, ...inputProps }: Props) {
+export function TextField({ name, label, hint, ref, ...inputProps }: Props) {
   const { values, errors, isSubmitting, submitCount } =
     useFormikContext<Record<string, unknown>>();
   const [{ value }, meta, { setValue }] = useField<string>(name);
-  const inputRef = useRef<TextInput>(null);
+  const fallbackRef = useRef<TextInput>(null);
+  const inputRef = ref ?? fallbackRef;
   const error = meta.touched ? meta.error : undefined;
 
   // Focusing the first invalid field scrolls its error into view.

@@ -1,12 +1,14 @@
 import { memo } from "react";
 
 import { AppText } from "../../../components/AppText";
+import { ChangeHighlight } from "../../../components/ChangeHighlight";
 import { ListRow } from "../../../components/ListRow";
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { TimerBadge } from "../../../components/TimerBadge";
 import { useCurrentMember, useFormatters } from "../../../context/ShopProvider";
 import { canChangeLabourEntry } from "../../../domain/permissions";
 import { useMember } from "../../../hooks/useMembers";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import type { WithPendingState } from "../../../services/database/expressions";
 import type { LabourEntry } from "../../../types/api";
 import type { Formatters } from "../../../utils/createFormatters";
@@ -41,33 +43,39 @@ export const LabourEntryRow = memo(function LabourEntryRow({
 }: Props) {
   const formatters = useFormatters();
   const member = useMember(entry.memberId);
+  const changeLabel = useRecentChangeLabel(entry.id);
   const canChange =
     canChangeLabourEntry(useCurrentMember(), entry) && isEditable;
   const isRunning = entry.endedAt === null;
   return (
-    <ListRow
-      leading={<MemberAvatar memberId={entry.memberId} />}
-      title={entry.note ?? (isRunning ? "Working now" : "Labour")}
-      subtitle={joinDetails(
-        member && getFirstName(member.name),
-        describePeriod(entry, formatters),
-      )}
-      trailing={
-        <LineValue isPending={entry.isPending}>
-          {isRunning ? (
-            <TimerBadge timer={entry} />
-          ) : (
-            <AppText variant="bodyStrong" isTabular>
-              {formatDuration(entry.minutes)}
-            </AppText>
-          )}
-        </LineValue>
-      }
-      onPress={
-        canChange
-          ? () => onOpenSheet({ kind: "labourEntry", entry })
-          : undefined
-      }
-    />
+    <ChangeHighlight recordId={entry.id}>
+      <ListRow
+        leading={<MemberAvatar memberId={entry.memberId} />}
+        title={entry.note ?? (isRunning ? "Working now" : "Labour")}
+        subtitle={
+          changeLabel ??
+          joinDetails(
+            member && getFirstName(member.name),
+            describePeriod(entry, formatters),
+          )
+        }
+        trailing={
+          <LineValue isPending={entry.isPending}>
+            {isRunning ? (
+              <TimerBadge timer={entry} />
+            ) : (
+              <AppText variant="bodyStrong" isTabular>
+                {formatDuration(entry.minutes)}
+              </AppText>
+            )}
+          </LineValue>
+        }
+        onPress={
+          canChange
+            ? () => onOpenSheet({ kind: "labourEntry", entry })
+            : undefined
+        }
+      />
+    </ChangeHighlight>
   );
 });

@@ -16,6 +16,7 @@ import {
   createLabourEntrySchema,
   getInitialValues,
 } from "./labourEntryForm";
+import { QuickDurations } from "./QuickDurations";
 
 export function LabourEntrySheet({
   job,
@@ -69,6 +70,7 @@ export function LabourEntrySheet({
           message="Entering a time stops it and records that time instead."
         />
       )}
+      <QuickDurations />
       <FieldRow>
         <TextField
           name="hours"

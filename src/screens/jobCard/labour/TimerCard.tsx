@@ -15,9 +15,12 @@ import { formatElapsedTime } from "../../../utils/formatText";
 export const TimerCard = memo(function TimerCard({
   jobId,
   canStart,
+  isCompact,
 }: {
   jobId: string;
   canStart: boolean;
+  /** Reduces an idle timer to its start button. */
+  isCompact?: boolean;
 }) {
   const { formatDayAndTime } = useFormatters();
   const timer = useRunningTimer();
@@ -49,6 +52,18 @@ export const TimerCard = memo(function TimerCard({
     );
   }
   if (!canStart) return null;
+  if (isCompact) {
+    return (
+      <Button
+        variant="secondary"
+        icon="play"
+        label={
+          timer ? `Move your timer from ${timer.registration}` : "Start timer"
+        }
+        onPress={() => startTimer(jobId)}
+      />
+    );
+  }
   return (
     <Card style={styles.card}>
       <View style={styles.readout}>

@@ -2,12 +2,14 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
+import { ChangeHighlight } from "../../../components/ChangeHighlight";
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { PendingBadge } from "../../../components/PendingBadge";
 import { Touchable } from "../../../components/Touchable";
 import { useCurrentMember, useFormatters } from "../../../context/ShopProvider";
 import { canChangeNote } from "../../../domain/permissions";
 import { useMember } from "../../../hooks/useMembers";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import type { WithPendingState } from "../../../services/database/expressions";
 import { spacing } from "../../../theme/tokens";
 import type { Note } from "../../../types/api";
@@ -25,6 +27,7 @@ export const NoteRow = memo(function NoteRow({
 }: Props) {
   const { formatDayAndTime } = useFormatters();
   const author = useMember(note.memberId);
+  const changeLabel = useRecentChangeLabel(note.id);
   const canChange = canChangeNote(useCurrentMember(), note) && isEditable;
   const content = (
     <>
@@ -32,10 +35,10 @@ export const NoteRow = memo(function NoteRow({
       <View style={styles.content}>
         <View style={styles.byline}>
           <AppText variant="captionStrong">
-            {author && abbreviateName(author.name)}
+            {changeLabel ?? (author && abbreviateName(author.name))}
           </AppText>
           <AppText variant="caption" color="muted" style={styles.content}>
-            {formatDayAndTime(note.createdAt)}
+            {!changeLabel && formatDayAndTime(note.createdAt)}
           </AppText>
           <PendingBadge isPending={note.isPending} />
         </View>
@@ -43,14 +46,19 @@ export const NoteRow = memo(function NoteRow({
       </View>
     </>
   );
-  if (!canChange) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      onPress={() => onOpenSheet({ kind: "note", note })}
-      style={styles.row}
-    >
-      {content}
-    </Touchable>
+    <ChangeHighlight recordId={note.id}>
+      {canChange ? (
+        <Touchable
+          onPress={() => onOpenSheet({ kind: "note", note })}
+          style={styles.row}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+    </ChangeHighlight>
   );
 });
 

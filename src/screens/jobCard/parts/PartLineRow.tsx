@@ -2,37 +2,70 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
+import { ChangeHighlight } from "../../../components/ChangeHighlight";
 import { FieldError } from "../../../components/form/FieldLayout";
 import { ListRow } from "../../../components/ListRow";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { useFormatters, useShop } from "../../../context/ShopProvider";
 import { calculateLineAmount } from "../../../domain/totals";
 import { useMember } from "../../../hooks/useMembers";
+import { useLastPrice } from "../../../hooks/usePartSuggestions";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import type { WithPendingState } from "../../../services/database/expressions";
 import { spacing } from "../../../theme/tokens";
 import type { PartLine } from "../../../types/api";
 import { getFirstName, joinDetails } from "../../../utils/formatText";
 import { LineValue } from "../LineValue";
 import type { SectionProps } from "../sectionProps";
+import { LastPriceButton } from "./LastPriceButton";
 import { UnitPriceInput } from "./UnitPriceInput";
+import { usePriceEditor } from "./usePriceEditor";
+import type { PriceFocus } from "./usePriceFocus";
 
 interface Props extends Omit<SectionProps, "jobId"> {
   line: WithPendingState<PartLine>;
   isPriceEditable: boolean;
+  nextUnpricedLineId: string | undefined;
+  priceFocus: PriceFocus;
 }
 
 export const PartLineRow = memo(function PartLineRow({
   line,
   isEditable,
   isPriceEditable,
+  nextUnpricedLineId,
+  priceFocus,
   onOpenSheet,
 }: Props) {
   const styles = useStyles();
-  const { formatNumber } = useFormatters();
+  const { formatMoney, formatNumber } = useFormatters();
   const author = useMember(line.addedBy);
-  const [priceError, setPriceError] = useState<string | null>(null);
+  const changeLabel = useRecentChangeLabel(line.id);
+  const editor = usePriceEditor(line.id);
+  const needsPrice = isPriceEditable && line.unitPrice === null;
+  const lastPrice = useLastPrice(needsPrice ? line : null);
+  // Stays true after a blur, so that the button is not removed during a press on it.
+  const [isLastPriceOffered, setIsLastPriceOffered] = useState(false);
+
+  function getSubtitle(): string {
+    if (lastPrice !== null)
+      return joinDetails(
+        changeLabel ?? line.partNo,
+        `last ${formatMoney(lastPrice)}`,
+      );
+    return (
+      changeLabel ??
+      joinDetails(line.partNo, author && getFirstName(author.name))
+    );
+  }
+
+  async function acceptLastPrice(price: string): Promise<void> {
+    await editor.acceptPrice(price);
+    priceFocus.moveFocus(line.id, nextUnpricedLineId);
+  }
+
   return (
-    <View>
+    <ChangeHighlight recordId={line.id}>
       <ListRow
         leading={
           <View style={styles.quantity}>
@@ -42,7 +75,9 @@ export const PartLineRow = memo(function PartLineRow({
           </View>
         }
         title={line.description}
-        subtitle={joinDetails(line.partNo, author && getFirstName(author.name))}
+        subtitle={getSubtitle()}
+        // A wrapping subtitle would move the price inputs below it.
+        maxSubtitleLines={isPriceEditable ? 1 : undefined}
         trailing={
           !isPriceEditable && (
             <LineValue isPending={line.isPending}>
@@ -56,8 +91,10 @@ export const PartLineRow = memo(function PartLineRow({
               <LineValue isPending={line.isPending}>
                 <UnitPriceInput
                   line={line}
-                  isInvalid={priceError !== null}
-                  onErrorChange={setPriceError}
+                  nextLineId={nextUnpricedLineId}
+                  editor={editor}
+                  priceFocus={priceFocus}
+                  onFocus={() => setIsLastPriceOffered(true)}
                 />
               </LineValue>
             </View>
@@ -67,12 +104,17 @@ export const PartLineRow = memo(function PartLineRow({
           isEditable ? () => onOpenSheet({ kind: "partLine", line }) : undefined
         }
       />
-      {priceError && (
+      {isPriceEditable && editor.errorMessage && (
         <View style={styles.error}>
-          <FieldError message={priceError} />
+          <FieldError message={editor.errorMessage} />
         </View>
       )}
-    </View>
+      {isLastPriceOffered && lastPrice !== null && (
+        <View style={styles.lastPrice}>
+          <LastPriceButton price={lastPrice} onAccept={acceptLastPrice} />
+        </View>
+      )}
+    </ChangeHighlight>
   );
 });
 
@@ -103,6 +145,7 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.inset,
     },
     price: { paddingVertical: 6 },
+    lastPrice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     error: {
       alignItems: "flex-end",
       paddingHorizontal: spacing.lg,

@@ -1,33 +1,22 @@
-import { object } from "yup";
+import { useRef, useState } from "react";
+import { AccessibilityInfo, type TextInput } from "react-native";
 
+import { Banner } from "../../../components/Banner";
+import { FooterButton } from "../../../components/FooterButton";
 import { FieldRow } from "../../../components/form/FieldLayout";
-import { ReadOnlyField } from "../../../components/form/ReadOnlyField";
 import { TextField } from "../../../components/form/TextField";
 import { FormSheet } from "../../../components/sheet/FormSheet";
 import { useAdapters } from "../../../context/AdaptersContext";
-import { useCurrentMember, useFormatters } from "../../../context/ShopProvider";
-import { formatDecimalInput } from "../../../domain/decimalInput";
-import {
-  createMoneySchema,
-  createQuantitySchema,
-  shortTextSchema,
-} from "../../../domain/fieldSchemas";
-import { canDeletePartLine, canSetPrice } from "../../../domain/permissions";
+import { useCurrentMember } from "../../../context/ShopProvider";
+import { canDeletePartLine } from "../../../domain/permissions";
 import { useDeleteLine } from "../../../hooks/useDeleteLine";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { usePartLineActions } from "../../../hooks/usePartLines";
 import type { PartLine } from "../../../types/api";
-import { joinDetails } from "../../../utils/formatText";
+import { createPartLineSchema, getInitialValues } from "./partLineForm";
+import { PartSuggestions } from "./PartSuggestions";
 import { QuantityField } from "./QuantityField";
-
-function createPartLineSchema(locale: string) {
-  return object({
-    description: shortTextSchema.required("Say what the part is."),
-    partNo: shortTextSchema,
-    qty: createQuantitySchema(locale).required("Enter a quantity."),
-    unitPrice: createMoneySchema(locale),
-  });
-}
+import { UnitPriceField } from "./UnitPriceField";
 
 export function PartLineSheet({
   jobId,
@@ -38,31 +27,48 @@ export function PartLineSheet({
   line?: PartLine;
   onClose(): void;
 }) {
-  const { locale } = useAdapters().device;
+  const { device, haptics } = useAdapters();
   const member = useCurrentMember();
-  const { formatMoney } = useFormatters();
   const { addPartLine, updatePartLine } = usePartLineActions();
   const deleteLine = useDeleteLine("partLine", "Part deleted");
+  const descriptionRef = useRef<TextInput>(null);
+  // Shown in the sheet, which covers both the card and any toast.
+  const [confirmation, setConfirmation] = useState<string | null>(null);
   const form = useDraftForm({
     draftKey: line ? `partLine/${line.id}` : `partLine/new/${jobId}`,
-    initialValues: {
-      description: line?.description ?? "",
-      partNo: line?.partNo ?? "",
-      qty: formatDecimalInput(line?.qty ?? "1", locale),
-      unitPrice: formatDecimalInput(line?.unitPrice ?? "", locale),
-    },
-    schema: createPartLineSchema(locale),
+    initialValues: getInitialValues(line, device.locale),
+    schema: createPartLineSchema(device.locale),
     async onSubmit(fields, changes) {
       if (!line) await addPartLine({ jobId, ...fields });
       else if (changes) await updatePartLine(line.id, changes);
     },
   });
 
+  async function submitAndResetForm(): Promise<void> {
+    const { qty, description } = form.formik.values;
+    if (!(await form.submitForm())) return;
+    const message = `Added ${qty}× ${description.trim()}`;
+    setConfirmation(message);
+    AccessibilityInfo.announceForAccessibility(message);
+    haptics.playFeedback("success");
+    form.discardDraft();
+    descriptionRef.current?.focus();
+  }
+
   return (
     <FormSheet
       title={line ? "Edit part" : "Add part"}
       form={form}
       submitLabel={line ? "Save" : "Add part"}
+      secondaryAction={
+        !line && (
+          <FooterButton
+            variant="secondary"
+            label="Add another"
+            onPress={submitAndResetForm}
+          />
+        )
+      }
       deleteAction={
         line && canDeletePartLine(member, line)
           ? { label: "Delete part", onDelete: () => deleteLine(line.id) }
@@ -70,7 +76,16 @@ export function PartLineSheet({
       }
       onClose={onClose}
     >
-      <TextField name="description" label="Description" autoFocus={!line} />
+      {confirmation && (
+        <Banner tone="success" icon="checkmark-circle" title={confirmation} />
+      )}
+      <TextField
+        ref={descriptionRef}
+        name="description"
+        label="Description"
+        autoFocus={!line}
+      />
+      {!line && <PartSuggestions jobId={jobId} />}
       <FieldRow>
         <TextField
           name="partNo"
@@ -81,23 +96,7 @@ export function PartLineSheet({
         />
         <QuantityField name="qty" />
       </FieldRow>
-      {canSetPrice(member) ? (
-        <TextField
-          name="unitPrice"
-          label="Unit price"
-          placeholder="Price it now or later"
-          hint="Each, before tax"
-          inputMode="decimal"
-        />
-      ) : (
-        <ReadOnlyField
-          label="Unit price"
-          value={joinDetails(
-            line?.unitPrice && formatMoney(line.unitPrice),
-            "Set by the front desk",
-          )}
-        />
-      )}
+      <UnitPriceField savedPrice={line?.unitPrice ?? null} />
     </FormSheet>
   );
 }

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
-import { ValidationError } from "yup";
 
 import { AppTextInput } from "../../../components/form/AppTextInput";
 import { useAdapters } from "../../../context/AdaptersContext";
@@ -8,51 +7,57 @@ import {
   createStylesHook,
   useBrandTheme,
 } from "../../../context/BrandThemeProvider";
-import { useFeedback } from "../../../context/FeedbackProvider";
 import { useFormatters } from "../../../context/ShopProvider";
 import { formatDecimalInput } from "../../../domain/decimalInput";
-import { createMoneySchema } from "../../../domain/fieldSchemas";
-import { usePartLineActions } from "../../../hooks/usePartLines";
 import { fonts, sizes } from "../../../theme/tokens";
 import type { PartLine } from "../../../types/api";
+import type { PriceEditor } from "./usePriceEditor";
+import type { PriceFocus } from "./usePriceFocus";
 
 interface Props {
   line: PartLine;
-  isInvalid: boolean;
-  onErrorChange(message: string | null): void;
+  /** The line that the keyboard's Next key moves to. */
+  nextLineId: string | undefined;
+  editor: PriceEditor;
+  priceFocus: PriceFocus;
+  onFocus(): void;
 }
 
 /** Edits a line's price in place, and saves it when the user leaves the field. */
-export function UnitPriceInput({ line, isInvalid, onErrorChange }: Props) {
+export function UnitPriceInput({
+  line,
+  nextLineId,
+  editor,
+  priceFocus,
+  onFocus,
+}: Props) {
   const styles = useStyles();
   const { colors } = useBrandTheme();
   const { locale } = useAdapters().device;
   const { formatMoney } = useFormatters();
-  const { showError } = useFeedback();
-  const { updatePartLine } = usePartLineActions();
   const [isFocused, setIsFocused] = useState(false);
-  // Null until the user types, so that visiting the field never writes a stale price.
-  const [typedText, setTypedText] = useState<string | null>(null);
 
-  async function savePrice(): Promise<void> {
-    if (typedText === null) return;
-    try {
-      await updatePartLine(line.id, {
-        unitPrice: createMoneySchema(locale).validateSync(typedText),
-      });
-      setTypedText(null);
-      onErrorChange(null);
-    } catch (error) {
-      if (error instanceof ValidationError) onErrorChange(error.message);
-      else showError(error);
-    }
+  function handleFocus(): void {
+    setIsFocused(true);
+    priceFocus.setIsFocused(true);
+    onFocus();
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    priceFocus.setIsFocused(false);
+    editor.saveTypedText();
+  }
+
+  function handleSubmit(): void {
+    if (editor.validateTypedText()) priceFocus.moveFocus(line.id, nextLineId);
   }
 
   // Leaving the screen removes the field without a blur event.
-  const saveOnUnmount = useEffectEvent(() => {
-    if (isFocused) void savePrice();
+  const handleUnmount = useEffectEvent(() => {
+    if (isFocused) handleBlur();
   });
-  useEffect(() => () => saveOnUnmount(), []);
+  useEffect(() => () => handleUnmount(), []);
 
   function getSavedText(): string {
     if (line.unitPrice === null) return "";
@@ -61,23 +66,23 @@ export function UnitPriceInput({ line, isInvalid, onErrorChange }: Props) {
       : formatMoney(line.unitPrice);
   }
 
-  const text = typedText ?? getSavedText();
+  const text = editor.typedText ?? getSavedText();
   return (
     <AppTextInput
+      ref={(input) => priceFocus.registerInput(line.id, input)}
       accessibilityLabel={`Unit price of ${line.description}`}
       value={text}
       placeholder={isFocused ? "" : "Set price"}
       placeholderTextColor={colors.warning}
       inputMode="decimal"
-      returnKeyType="done"
+      returnKeyType={nextLineId ? "next" : "done"}
+      submitBehavior="submit"
       selectTextOnFocus
-      isInvalid={isInvalid}
-      onChangeText={setTypedText}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => {
-        setIsFocused(false);
-        void savePrice();
-      }}
+      isInvalid={editor.errorMessage !== null}
+      onChangeText={editor.setTypedText}
+      onFocus={handleFocus}
+      onBlur={handleBlur}
+      onSubmitEditing={handleSubmit}
       maxFontSizeMultiplier={1.2}
       style={[
         styles.input,
