@@ -53,6 +53,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       await captureScreenshot(page, `add-${lineName}-${colorScheme}`);
       await getButton(page, "Close").click();
     }
+    await page.getByText("2018 Toyota Hilux").scrollIntoViewIfNeeded();
     await getButton(page, "Job options").click();
     await captureScreenshot(page, `job-options-${colorScheme}`);
     await getRow(page, "Edit job").click();

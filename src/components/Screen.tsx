@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { createContext, type ReactNode, use } from "react";
 import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -9,8 +10,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStylesHook } from "../context/BrandThemeProvider";
 import { sizes, spacing } from "../theme/tokens";
 
-// Keeps a focused field and its error clear of the footer above the keyboard.
-const FOCUSED_FIELD_OFFSET = 140;
+// Keeps a focused field and the error or button under it clear of the footer.
+const FOCUSED_FIELD_OFFSET = 164;
+
+/** Limits the width of `ScreenContent` and `ScreenFooter`. */
+export const MaxContentWidthContext = createContext<number>(
+  sizes.maxContentWidth,
+);
 
 export function Screen({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -24,6 +30,7 @@ export function ScreenContent({
 }: ScrollViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxWidth = use(MaxContentWidthContext);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}
@@ -31,7 +38,7 @@ export function ScreenContent({
       contentContainerStyle={[
         styles.column,
         styles.content,
-        { paddingBottom: spacing.lg + insets.bottom },
+        { maxWidth, paddingBottom: spacing.lg + insets.bottom },
         contentContainerStyle,
       ]}
       {...scrollViewProps}
@@ -43,10 +50,17 @@ export function ScreenContent({
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const maxWidth = use(MaxContentWidthContext);
+  // Inside a tab, the keyboard covers the tab bar before it reaches the footer.
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   return (
-    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+    <KeyboardStickyView
+      offset={{ opened: tabBarHeight + paddingBottom - spacing.md }}
+    >
       <View style={[styles.footer, { paddingBottom }]}>
-        <View style={[styles.column, styles.actions]}>{children}</View>
+        <View style={[styles.column, styles.actions, { maxWidth }]}>
+          {children}
+        </View>
       </View>
     </KeyboardStickyView>
   );
@@ -57,7 +71,6 @@ const useStyles = createStylesHook((colors) =>
     screen: { flex: 1, backgroundColor: colors.background },
     column: {
       width: "100%",
-      maxWidth: sizes.maxContentWidth,
       alignSelf: "center",
       paddingHorizontal: spacing.lg,
     },

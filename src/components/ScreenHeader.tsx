@@ -7,12 +7,25 @@ import { AppText } from "./AppText";
 import { BrandGradient } from "./BrandGradient";
 import { IconButton } from "./IconButton";
 
+// The height of a tab's header: a title with its overline, and a search field.
+const LIST_HEADER_HEIGHT = 140;
+
+interface HeaderProps {
+  /** Makes a detail pane's header as tall as that of the list beside it. */
+  isBesideList?: boolean;
+  children?: ReactNode;
+}
+
 /** The coloured top of a screen, which extends under the status bar. */
-export function ScreenHeader({ children }: { children: ReactNode }) {
+export function ScreenHeader({ isBesideList, children }: HeaderProps) {
   const insets = useSafeAreaInsets();
   return (
     <BrandGradient
-      style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+      style={[
+        styles.header,
+        { paddingTop: insets.top + spacing.sm },
+        isBesideList && { minHeight: insets.top + LIST_HEADER_HEIGHT },
+      ]}
     >
       {children}
     </BrandGradient>
@@ -56,16 +69,7 @@ interface BarProps {
 export function HeaderBar({ title, onBack, children }: BarProps) {
   return (
     <View style={[styles.row, styles.bar]}>
-      {onBack && (
-        <IconButton
-          icon="chevron-back"
-          size={26}
-          color="onBrand"
-          accessibilityLabel="Back"
-          onPress={onBack}
-          style={styles.backButton}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       <AppText
         variant="subheading"
         color="onBrand"
@@ -80,8 +84,22 @@ export function HeaderBar({ title, onBack, children }: BarProps) {
   );
 }
 
+export function BackButton({ onPress }: { onPress(): void }) {
+  return (
+    <IconButton
+      icon="chevron-back"
+      size={26}
+      color="onBrand"
+      accessibilityLabel="Back"
+      onPress={onPress}
+      style={styles.backButton}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
+    justifyContent: "flex-end",
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
     gap: spacing.md,

@@ -8,8 +8,6 @@ import {
 import { createStylesHook } from "../context/BrandThemeProvider";
 import { useIsWideLayout } from "../hooks/useIsWideLayout";
 
-const LIST_WIDTH = 390;
-
 /** A tab's list, with `detail` beside it in a wide layout. */
 export function SplitView({
   list,
@@ -36,7 +34,9 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     panes: { flex: 1, flexDirection: "row" },
     listPane: {
-      width: LIST_WIDTH,
+      width: "34%",
+      minWidth: 320,
+      maxWidth: 390,
       borderRightWidth: 1,
       borderColor: colors.border,
     },

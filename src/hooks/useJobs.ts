@@ -4,6 +4,10 @@ import { useShop } from "../context/ShopProvider";
 import { sumMinutes } from "../domain/labour";
 import { calculateTotals } from "../domain/totals";
 import {
+  findJobDeletion,
+  type JobDeletion,
+} from "../services/deletedJobService";
+import {
   countJobsByStatus,
   type JobFilter,
   type JobSummary,
@@ -71,6 +75,14 @@ export function useJobDetails(
     tableNames: ["jobs", "vehicles", "customers"],
     queryFn: (services) => findJobDetails(services, jobId),
   });
+}
+
+export function useJobDeletion(jobId: string): JobDeletion | null | undefined {
+  return useLocalQuery({
+    queryKey: ["jobDeletion", jobId],
+    tableNames: ["jobs"],
+    queryFn: (services) => findJobDeletion(services, jobId),
+  }).data;
 }
 
 /** Returns the locked totals of an invoiced job, or else the running totals once loaded. */

@@ -1,47 +1,41 @@
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { CallButton } from "../../components/CallButton";
-import { ConnectionPill } from "../../components/ConnectionPill";
-import { IconButton } from "../../components/IconButton";
 import { JobStatusBadge } from "../../components/JobStatusBadge";
 import { RegistrationPlate } from "../../components/RegistrationPlate";
-import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { useFormatters } from "../../context/ShopProvider";
-import type { JobDetails } from "../../services/jobService";
+import { useRecentChangeLabel } from "../../hooks/useRecentChange";
 import { spacing } from "../../theme/tokens";
+import type { Customer, Job, Vehicle } from "../../types/api";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
 
-interface Props {
-  details: JobDetails;
-  onBack?(): void;
-  onOpenMenu?(): void;
+// Not the whole job, whose version changes with every line.
+interface Props extends Pick<Job, "status" | "odometer"> {
+  jobId: string;
+  vehicle: Vehicle;
+  customer: Customer;
+  menuButton?: ReactNode;
 }
 
-export function JobCardHeader({
-  details: { job, vehicle, customer },
-  onBack,
-  onOpenMenu,
+export const JobCardHeader = memo(function JobCardHeader({
+  jobId,
+  status,
+  odometer,
+  vehicle,
+  customer,
+  menuButton,
 }: Props) {
   const { formatDistance } = useFormatters();
   const vehicleName = formatVehicleName(vehicle);
   return (
-    <ScreenHeader>
-      <HeaderBar title="Job card" onBack={onBack}>
-        <ConnectionPill />
-        {onOpenMenu && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            color="onBrand"
-            accessibilityLabel="Job options"
-            onPress={onOpenMenu}
-            style={styles.menuButton}
-          />
-        )}
-      </HeaderBar>
+    <>
       <View style={styles.row}>
         <RegistrationPlate registration={vehicle.registration} isLarge />
-        <JobStatusBadge status={job.status} />
+        <ChangeAuthor jobId={jobId} />
+        <JobStatusBadge status={status} />
+        {menuButton}
       </View>
       <View style={styles.row}>
         <View style={styles.titles}>
@@ -53,23 +47,33 @@ export function JobCardHeader({
           <AppText variant="detail" color="onBrand" numberOfLines={2}>
             {joinDetails(
               customer.name,
-              job.odometer !== null && formatDistance(job.odometer),
+              odometer !== null && formatDistance(odometer),
             )}
           </AppText>
         </View>
         <CallButton customer={customer} />
       </View>
-    </ScreenHeader>
+    </>
+  );
+});
+
+/** Names the author of changes that have no row to tint, such as a new status. */
+function ChangeAuthor({ jobId }: { jobId: string }) {
+  const label = useRecentChangeLabel(jobId);
+  return (
+    <AppText
+      variant="caption"
+      color="onBrand"
+      numberOfLines={1}
+      style={styles.changeAuthor}
+    >
+      {label}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  menuButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.md,
-  },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   titles: { flex: 1 },
+  changeAuthor: { flex: 1, textAlign: "right" },
 });

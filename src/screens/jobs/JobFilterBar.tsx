@@ -27,7 +27,7 @@ export function JobFilterBar({
       <View style={styles.search}>
         <SearchField
           accessibilityLabel="Search jobs"
-          placeholder="Registration or customer"
+          placeholder="Plate or customer"
           value={filter.searchText}
           onChangeText={(searchText) => onChange({ ...filter, searchText })}
         />

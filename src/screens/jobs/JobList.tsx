@@ -18,10 +18,17 @@ interface Props {
   status: JobStatus;
   filter: JobFilter;
   emptyState: ReactElement;
+  selectedJobId: string | null;
   onOpenJob(jobId: string): void;
 }
 
-export function JobList({ status, filter, emptyState, onOpenJob }: Props) {
+export function JobList({
+  status,
+  filter,
+  emptyState,
+  selectedJobId,
+  onOpenJob,
+}: Props) {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useJobSummaries(status, filter, limit);
   const { isSyncing, syncNow } = useManualSync();
@@ -45,7 +52,13 @@ export function JobList({ status, filter, emptyState, onOpenJob }: Props) {
     <FlashList
       data={query.data}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <JobRow job={item} onPress={onOpenJob} />}
+      renderItem={({ item }) => (
+        <JobRow
+          job={item}
+          isSelected={item.id === selectedJobId}
+          onPress={onOpenJob}
+        />
+      )}
       ListHeaderComponent={JobListNotices}
       onEndReached={loadNextPage}
       refreshing={isSyncing}

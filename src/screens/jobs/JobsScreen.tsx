@@ -1,72 +1,56 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 
-import { ConnectionPill } from "../../components/ConnectionPill";
-import { FloatingButton } from "../../components/FloatingButton";
+import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
-import { usePaywall } from "../../context/PaywallProvider";
-import { useCurrentMember, useShop } from "../../context/ShopProvider";
-import { canCreateJob } from "../../domain/permissions";
-import { hasJobCapacity } from "../../domain/planLimits";
-import { useActiveJobCount, useJobCounts } from "../../hooks/useJobs";
-import type { JobFilter } from "../../services/jobListService";
-import type { JobStatus } from "../../types/api";
-import { JobFilterBar } from "./JobFilterBar";
-import { JobList } from "./JobList";
-import { JobListEmptyState } from "./JobListEmptyState";
-import { JobStatusTabs } from "./JobStatusTabs";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { SplitView } from "../../components/SplitView";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { JobCardPane } from "../jobCard/JobCardPane";
+import { JobListPane } from "./JobListPane";
 
 export function JobsScreen() {
   const navigation = useNavigation();
-  const shop = useShop();
-  const member = useCurrentMember();
-  const activeJobCount = useActiveJobCount();
-  const invoicedJobCount = useJobCounts().data?.invoiced;
-  const [status, setStatus] = useState<JobStatus>("open");
-  const [filter, setFilter] = useState<JobFilter>({
-    searchText: "",
-    assignedMemberId: null,
-  });
-  const { openPaywall } = usePaywall();
-  const isShopEmpty = activeJobCount === 0 && invoicedJobCount === 0;
+  const isWide = useIsWideLayout();
+  const [selectedJobId, setSelectedJobId] = useState<string | null>(null);
 
   const openJob = useCallback(
-    (jobId: string) => navigation.navigate("JobCard", { jobId }),
-    [navigation],
+    (jobId: string) => {
+      if (isWide) setSelectedJobId(jobId);
+      else navigation.navigate("JobCard", { jobId });
+    },
+    [isWide, navigation],
   );
-
-  function startNewJob(): void {
-    if (hasJobCapacity(shop, activeJobCount)) navigation.navigate("NewJob");
-    else openPaywall("jobLimit", () => navigation.navigate("NewJob"));
-  }
+  const closeJob = useCallback(() => setSelectedJobId(null), []);
 
   return (
+    <SplitView
+      list={
+        <JobListPane
+          selectedJobId={isWide ? selectedJobId : null}
+          onOpenJob={openJob}
+        />
+      }
+      detail={
+        selectedJobId ? (
+          <JobCardPane jobId={selectedJobId} isEmbedded onClose={closeJob} />
+        ) : (
+          <NoSelectionPane />
+        )
+      }
+    />
+  );
+}
+
+function NoSelectionPane() {
+  return (
     <Screen>
-      <ScreenHeader>
-        <HeaderTitle overline={shop.name} title="Jobs">
-          <ConnectionPill />
-        </HeaderTitle>
-        <JobFilterBar filter={filter} onChange={setFilter} />
-      </ScreenHeader>
-      <JobStatusTabs status={status} filter={filter} onChange={setStatus} />
-      <JobList
-        key={status}
-        status={status}
-        filter={filter}
-        onOpenJob={openJob}
-        emptyState={
-          <JobListEmptyState
-            status={status}
-            filter={filter}
-            isShopEmpty={isShopEmpty}
-            onNewJob={canCreateJob(member) ? startNewJob : undefined}
-          />
-        }
+      <ScreenHeader isBesideList />
+      <EmptyState
+        icon="clipboard-outline"
+        title="Choose a job"
+        message="Its card opens here and updates as the team works."
       />
-      {canCreateJob(member) && !isShopEmpty && (
-        <FloatingButton label="New job" onPress={startNewJob} />
-      )}
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import {
+  captureScreenshot,
+  type DeviceOptions,
+  expect,
+  test,
+} from "../support";
+import { getButton, getField, getRow, openJob } from "../support/jobCard";
+import { pushPartLine } from "../support/pushPartLine";
+
+const DESCRIPTION = "Brake fluid DOT 4, 1 L";
+
+const DEVICES: Record<string, DeviceOptions> = {
+  light: {},
+  dark: { colorScheme: "dark" },
+  small: { viewport: "smallPhone" },
+  tablet: { viewport: "tablet" },
+};
+
+for (const [name, options] of Object.entries(DEVICES)) {
+  test(`live view, ${name}`, async ({ openDevice, openApi, demoShop }) => {
+    const api = await openApi(demoShop.mechanic);
+    const { page } = await openDevice(demoShop.frontDesk, options);
+    await expect(getRow(page, "KTR482")).toBeVisible();
+    await pushPartLine(api, demoShop.jobIds.brakes, DESCRIPTION);
+    await expect(getRow(page, "KTR482")).toContainText("just now");
+    await captureScreenshot(page, `live-list-${name}`);
+    await openJob(page, "KTR482");
+    await captureScreenshot(page, `live-card-${name}`);
+    await getField(page, `Unit price of ${DESCRIPTION}`).click();
+    await captureScreenshot(page, `last-price-${name}`);
+    await getButton(page, "Add note").scrollIntoViewIfNeeded();
+    await captureScreenshot(page, `job-card-scrolled-${name}`);
+
+    await getButton(page, "Part").click();
+    await getField(page, "Description").fill("Caliper bolt");
+    await getButton(page, "Add another").click();
+    await captureScreenshot(page, `add-another-${name}`);
+  });
+}
+
+test("narrowest two-column card", async ({ openDevice, demoShop }) => {
+  const { page } = await openDevice(demoShop.frontDesk, {
+    colorScheme: "dark",
+  });
+  await page.setViewportSize({ width: 900, height: 700 });
+  await expect(page.getByText("Choose a job")).toBeVisible();
+  await openJob(page, "KTR482");
+  await captureScreenshot(page, "job-card-900-dark");
+});

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { ConnectionPill } from "../../components/ConnectionPill";
+import { FloatingButton } from "../../components/FloatingButton";
+import { Screen } from "../../components/Screen";
+import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { usePaywall } from "../../context/PaywallProvider";
+import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import { canCreateJob } from "../../domain/permissions";
+import { hasJobCapacity } from "../../domain/planLimits";
+import { useActiveJobCount, useJobCounts } from "../../hooks/useJobs";
+import type { JobFilter } from "../../services/jobListService";
+import type { JobStatus } from "../../types/api";
+import { JobFilterBar } from "./JobFilterBar";
+import { JobList } from "./JobList";
+import { JobListEmptyState } from "./JobListEmptyState";
+import { JobStatusTabs } from "./JobStatusTabs";
+
+interface Props {
+  selectedJobId: string | null;
+  onOpenJob(jobId: string): void;
+}
+
+export function JobListPane({ selectedJobId, onOpenJob }: Props) {
+  const navigation = useNavigation();
+  const shop = useShop();
+  const member = useCurrentMember();
+  const activeJobCount = useActiveJobCount();
+  const invoicedJobCount = useJobCounts().data?.invoiced;
+  const [status, setStatus] = useState<JobStatus>("open");
+  const [filter, setFilter] = useState<JobFilter>({
+    searchText: "",
+    assignedMemberId: null,
+  });
+  const { openPaywall } = usePaywall();
+  const isShopEmpty = activeJobCount === 0 && invoicedJobCount === 0;
+
+  function startNewJob(): void {
+    if (hasJobCapacity(shop, activeJobCount)) navigation.navigate("NewJob");
+    else openPaywall("jobLimit", () => navigation.navigate("NewJob"));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader>
+        <HeaderTitle overline={shop.name} title="Jobs">
+          <ConnectionPill />
+        </HeaderTitle>
+        <JobFilterBar filter={filter} onChange={setFilter} />
+      </ScreenHeader>
+      <JobStatusTabs status={status} filter={filter} onChange={setStatus} />
+      <JobList
+        key={status}
+        status={status}
+        filter={filter}
+        selectedJobId={selectedJobId}
+        onOpenJob={onOpenJob}
+        emptyState={
+          <JobListEmptyState
+            status={status}
+            filter={filter}
+            isShopEmpty={isShopEmpty}
+            onNewJob={canCreateJob(member) ? startNewJob : undefined}
+          />
+        }
+      />
+      {canCreateJob(member) && !isShopEmpty && (
+        <FloatingButton label="New job" onPress={startNewJob} />
+      )}
+    </Screen>
+  );
+}
