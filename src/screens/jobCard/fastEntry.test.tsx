@@ -93,15 +93,15 @@ test("a quick duration sets the labour minutes", async () => {
 });
 
 test.each([
-  ["mechanic", ["Start", "Parts", "Total so far"]],
-  ["front_desk", ["Parts", "Total so far", "Start timer"]],
+  ["mechanic", ["Start", "No parts on this job.", "Total so far"]],
+  ["front_desk", ["No parts on this job.", "Total so far", "Start timer"]],
 ] as const)(
   "role=%s sees the sections in the order %j",
   async (role, expectedTexts) => {
     await renderJobCard(jobCard, { role });
 
     const elements = screen.getAllByText(
-      /^(Start|Start timer|Parts|Total so far)$/,
+      /^(Start|Start timer|No parts.*|Total so far)$/,
     );
 
     expect(elements.map(({ props }) => props.children)).toEqual(expectedTexts);
