@@ -1,6 +1,6 @@
-import { LinearGradient } from "expo-linear-gradient";
+import { LinearGradient, type LinearGradientProps } from "expo-linear-gradient";
 import { useId } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { useBrandTheme } from "../context/BrandThemeProvider";
@@ -12,7 +12,7 @@ export function BrandGradient({
   glowHeight = 72,
   children,
   ...viewProps
-}: ViewProps & { glowHeight?: number }) {
+}: Partial<LinearGradientProps> & { glowHeight?: number }) {
   const { colors } = useBrandTheme();
   const glowId = useId();
   return (

@@ -27,7 +27,7 @@ function useConnectionSummary(): { label: string; icon?: IconName } {
     : { label: "Live" };
 }
 
-export function ConnectionPill() {
+export function ConnectionPill({ isCompact }: { isCompact?: boolean }) {
   const styles = useStyles();
   const { label, icon } = useConnectionSummary();
   return (
@@ -42,13 +42,15 @@ export function ConnectionPill() {
       ) : (
         <View style={styles.dot} />
       )}
-      <AppText
-        variant="captionStrong"
-        color="onBrand"
-        maxFontSizeMultiplier={1.3}
-      >
-        {label}
-      </AppText>
+      {!isCompact && (
+        <AppText
+          variant="captionStrong"
+          color="onBrand"
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -56,6 +58,7 @@ export function ConnectionPill() {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     pill: {
+      minHeight: 26,
       flexDirection: "row",
       alignItems: "center",
       gap: 6,

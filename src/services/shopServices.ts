@@ -5,6 +5,7 @@ import type { HttpClient } from "./api/httpClient";
 import { openDatabase } from "./database/openDatabase";
 import type { Database } from "./database/schema";
 import { DraftStore } from "./DraftStore";
+import { RecentChangeStore } from "./RecentChangeStore";
 import type { ScopedStore } from "./ScopedStore";
 import { createUserStore, getDatabaseName } from "./shopStorage";
 import { LocalReplica } from "./sync/LocalReplica";
@@ -26,6 +27,7 @@ export interface ShopServices extends MemberIdentity {
   database: Database;
   drafts: DraftStore;
   clock: ServerClock;
+  recentChanges: RecentChangeStore;
   replica: LocalReplica;
   syncEngine: SyncEngine;
   /** Serialises timer starts, so that a double tap cannot create two timers. */
@@ -57,6 +59,8 @@ export async function openShopServices(
     author: identity,
   });
   await replica.recoverQueue();
+  const recentChanges = new RecentChangeStore(memberId);
+  replica.pulledRecords.addListener(recentChanges.addPulledRecords);
   const syncEngine = new SyncEngine({ adapters, http, replica, queue, clock });
   return {
     ...identity,
@@ -66,6 +70,7 @@ export async function openShopServices(
     database,
     drafts,
     clock,
+    recentChanges,
     replica,
     syncEngine,
     timerMutex: new Mutex(),

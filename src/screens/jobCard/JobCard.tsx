@@ -35,7 +35,13 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
     isEditable: !isJobLocked(job),
     onOpenSheet: setSheetRequest,
   };
-  const timer = <TimerCard jobId={job.id} canStart={job.status === "open"} />;
+  const timer = (
+    <TimerCard
+      jobId={job.id}
+      canStart={job.status === "open"}
+      isCompact={timerPosition === "afterParts"}
+    />
+  );
   const totals = <TotalsCard job={job} />;
 
   return (

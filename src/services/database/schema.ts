@@ -31,10 +31,23 @@ export interface SyncState {
   isInitialSyncComplete: boolean;
 }
 
+/** A distinct part, maintained by triggers on `partLines`. */
+export interface PartUsage {
+  description: string;
+  /** Empty for a part without a number. */
+  partNo: string;
+  useCount: number;
+  lastPrice: string | null;
+  /** The `createdAt` of the line that has `lastPrice`, or empty. */
+  pricedAt: string;
+  priceLineId: string;
+}
+
 type SyncedTables = { [Table in SyncedTableName]: SyncedRecord<Table> };
 
 export interface DatabaseSchema extends SyncedTables {
   customers: SyncedTables["customers"] & { searchText: string };
+  partUsage: PartUsage;
   rejectedMutations: RejectedMutation;
   serverCopies: ServerCopy;
   syncState: SyncState;

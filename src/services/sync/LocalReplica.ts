@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 
 import type { Device } from "../../types/adapters";
 import type {
+  ChangedRecords,
   Mutation,
   MutationInput,
   MutationResult,
@@ -50,6 +51,8 @@ interface ReplicaDependencies {
  */
 export class LocalReplica {
   readonly tableChanges = new EventChannel<readonly TableName[]>();
+  /** Emits each page that is pulled after the initial sync. */
+  readonly pulledRecords = new EventChannel<ChangedRecords>();
   private readonly enqueueMutex = new Mutex();
 
   constructor(private readonly dependencies: ReplicaDependencies) {}
@@ -138,6 +141,7 @@ export class LocalReplica {
         .execute((transaction) =>
           savePulledRecords({ transaction, queue, author }, changes),
         );
+      if (isInitialSyncComplete) this.pulledRecords.emitEvent(changes);
       this.tableChanges.emitEvent(tableNames);
       // Persist the cursor after the page commits; reapplying a page is idempotent.
       await store.setValue(`cursor/${databaseId}`, cursor);

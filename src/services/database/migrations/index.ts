@@ -2,6 +2,7 @@ import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobCardTables } from "./createJobCardTables";
+import { createPartUsage } from "./createPartUsage";
 import { createPhotoTable } from "./createPhotoTable";
 import type { Migration } from "./Migration";
 
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createDynoRunTable,
   createInvoiceTables,
   createPhotoTable,
+  createPartUsage,
 ];
