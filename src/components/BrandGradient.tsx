@@ -7,12 +7,19 @@ import { useBrandTheme } from "../context/BrandThemeProvider";
 
 const GLOW_WIDTH = 220;
 
+interface Props extends Partial<LinearGradientProps> {
+  glowHeight?: number;
+  /** Use `highlight` only where no text reaches the corner. */
+  glowColor?: "brandGlow" | "highlight";
+}
+
 /** The shop colour's gradient, with a glow in its top right corner. */
 export function BrandGradient({
   glowHeight = 72,
+  glowColor = "brandGlow",
   children,
   ...viewProps
-}: Partial<LinearGradientProps> & { glowHeight?: number }) {
+}: Props) {
   const { colors } = useBrandTheme();
   const glowId = useId();
   return (
@@ -37,8 +44,12 @@ export function BrandGradient({
               r={100}
               gradientUnits="userSpaceOnUse"
             >
-              <Stop offset={0} stopColor={colors.highlight} stopOpacity={0.7} />
-              <Stop offset={1} stopColor={colors.highlight} stopOpacity={0} />
+              <Stop
+                offset={0}
+                stopColor={colors[glowColor]}
+                stopOpacity={0.7}
+              />
+              <Stop offset={1} stopColor={colors[glowColor]} stopOpacity={0} />
             </RadialGradient>
           </Defs>
           <Rect width={100} height={100} fill={`url(#${glowId})`} />

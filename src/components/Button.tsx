@@ -7,6 +7,8 @@ import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
+const BORDER_WIDTH = 1;
+
 const VARIANTS = {
   primary: { background: "brand", foreground: "onBrand" },
   secondary: { background: "tint", foreground: "link" },
@@ -33,11 +35,16 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useBrandTheme();
   const { background, foreground } = VARIANTS[variant];
+  const border = variant === "primary" ? "brandBorder" : background;
   return (
     <Touchable
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
       {...touchableProps}
     >
       {isLoading && (
@@ -58,8 +65,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.md - BORDER_WIDTH,
     paddingVertical: spacing.sm,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.button,
   },
   label: { flexShrink: 1, textAlign: "center" },

@@ -68,7 +68,7 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.surface,
     },
     selectedPill: {
-      borderColor: colors.brandGradientEnd,
+      borderColor: colors.brandBorder,
       backgroundColor: colors.brand,
     },
     count: {

@@ -38,7 +38,7 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.white,
       overflow: "hidden",
     },
-    stripe: { width: 8, backgroundColor: colors.brand },
+    stripe: { width: 8, backgroundColor: colors.registrationStripe },
     largeStripe: { width: 11, backgroundColor: colors.highlight },
     text: {
       flexShrink: 1,

@@ -1,4 +1,5 @@
 import type { Member, Schemas, Shop } from "../types/api";
+import { sql } from "./database/kysely";
 import type { ShopServices } from "./shopServices";
 
 export type ShopPatch = Schemas["ShopPatch"];
@@ -43,4 +44,33 @@ export function updateShop(
     recordId: shopId,
     fields,
   });
+}
+
+export async function hasIssuedInvoice({
+  database,
+}: ShopServices): Promise<boolean> {
+  const invoice = await database
+    .selectFrom("invoices")
+    .select("id")
+    .limit(1)
+    .executeTakeFirst();
+  return invoice !== undefined;
+}
+
+/**
+ * Lists the issued numbers that another prefix could repeat. The next number never
+ * falls, so those are the ones whose trailing digits are at least `nextInvoiceNo`.
+ */
+export async function listRepeatableInvoiceNos(
+  { database }: ShopServices,
+  nextInvoiceNo: number,
+): Promise<string[]> {
+  const trailingNumber = sql<number>`cast(
+    substr(invoiceNo, length(rtrim(invoiceNo, '0123456789')) + 1) as integer)`;
+  const invoices = await database
+    .selectFrom("invoices")
+    .select("invoiceNo")
+    .where(trailingNumber, ">=", nextInvoiceNo)
+    .execute();
+  return invoices.map(({ invoiceNo }) => invoiceNo);
 }

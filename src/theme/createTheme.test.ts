@@ -1,53 +1,167 @@
 import { colord } from "colord";
+import { assert, constantFrom, integer, oneof, property } from "fast-check";
 
-import { type ColorName, createTheme, type Theme } from "./createTheme";
-import { MEMBER_COLORS } from "./palette";
+import { type ColorName, type Colors, createTheme } from "./createTheme";
+import { BRAND_SWATCHES, DEFAULT_BRAND_COLOR, MEMBER_COLORS } from "./palette";
 
 const MIN_TEXT_CONTRAST = 4.5;
-const CHANNEL_VALUES = ["00", "33", "66", "99", "cc", "ff"];
-const BRAND_COLORS = CHANNEL_VALUES.flatMap((red) =>
-  CHANNEL_VALUES.flatMap((green) =>
-    CHANNEL_VALUES.map((blue) => `#${red}${green}${blue}`),
-  ),
-);
-const COLOR_PAIRS: [foreground: ColorName, background: ColorName][] = [
-  ["onBrand", "brand"],
-  ["onBrand", "brandGradientEnd"],
-  ["link", "tint"],
-  ["link", "surface"],
-  ["link", "background"],
-  ["link", "inset"],
-  ["text", "surface"],
-  ["text", "tint"],
-  ["muted", "surface"],
-  ["muted", "background"],
-  ["muted", "inset"],
-  ["success", "successBackground"],
-  ["warning", "warningBackground"],
-  ["danger", "dangerBackground"],
-  ["danger", "surface"],
-  ["white", "inverse"],
-  ["white", "timerStart"],
+const MIN_OUTLINE_CONTRAST = 3;
+const RUN_OPTIONS = { numRuns: 2000, seed: 1 };
+
+const ROW_TEXT_COLORS: ColorName[] = [
+  "text",
+  "muted",
+  "link",
+  "success",
+  "warning",
+  "danger",
+];
+const TEXT_COLORS: [background: ColorName, foregrounds: ColorName[]][] = [
+  ["background", ROW_TEXT_COLORS],
+  ["surface", ROW_TEXT_COLORS],
+  ["inset", ROW_TEXT_COLORS],
+  ["tint", ROW_TEXT_COLORS],
+  ["brand", ["onBrand"]],
+  ["successBackground", ["success", "text"]],
+  ["warningBackground", ["warning", "text", "muted"]],
+  ["dangerBackground", ["danger", "text"]],
+  ["inverse", ["white"]],
+  ["timerStart", ["white"]],
+  ["timerEnd", ["white"]],
+  ["white", ["registrationText", "timerEnd"]],
 ];
 
-describe.each(["light", "dark"] as const)("the %s theme", (colorScheme) => {
-  const themes = BRAND_COLORS.map((color) => createTheme(color, colorScheme));
+const brandColors = oneof(
+  {
+    weight: 1,
+    arbitrary: constantFrom(...BRAND_SWATCHES.map(({ color }) => color)),
+  },
+  {
+    weight: 19,
+    arbitrary: integer({ min: 0, max: 0xffffff }).map(
+      (value) => `#${value.toString(16).padStart(6, "0")}`,
+    ),
+  },
+);
+const fractions = integer({ min: 0, max: 100 }).map((percent) => percent / 100);
 
-  test.each(COLOR_PAIRS)(
-    "keeps %s legible on %s for any brandColor",
-    (foreground, background) => {
-      const getContrast = ({ colors }: Theme) =>
-        colord(colors[foreground]).contrast(colors[background]);
+/** Returns the colour of `layer` drawn over `base`, blended in sRGB as a screen does. */
+function compositeColors(
+  base: string,
+  layer: string,
+  opacity = colord(layer).alpha(),
+): string {
+  const mixChannel = (channel: "r" | "g" | "b") =>
+    colord(base).toRgb()[channel] * (1 - opacity) +
+    colord(layer).toRgb()[channel] * opacity;
+  return colord({
+    r: mixChannel("r"),
+    g: mixChannel("g"),
+    b: mixChannel("b"),
+  }).toHex();
+}
 
-      expect(Math.min(...themes.map(getContrast))).toBeGreaterThanOrEqual(
-        MIN_TEXT_CONTRAST,
-      );
-    },
+function getHeaderColor(
+  colors: Colors,
+  gradientOffset: number,
+  glowOpacity: number,
+): string {
+  const gradient = compositeColors(
+    colors.brand,
+    colors.brandGradientEnd,
+    gradientOffset,
   );
+  return compositeColors(gradient, colors.brandGlow, glowOpacity);
+}
+
+function isLegible(foreground: string, background: string): boolean {
+  return colord(foreground).contrast(background) >= MIN_TEXT_CONTRAST;
+}
+
+describe.each(["light", "dark"] as const)(
+  "for any brandColor, the %s theme",
+  (colorScheme) => {
+    const createColors = (brandColor: string) =>
+      createTheme(brandColor, colorScheme).colors;
+
+    test.each(TEXT_COLORS)(
+      "keeps text legible on %s",
+      (background, foregrounds) => {
+        const hasLegibleText = property(brandColors, (brandColor) => {
+          const colors = createColors(brandColor);
+          expect(
+            foregrounds.filter(
+              (name) => !isLegible(colors[name], colors[background]),
+            ),
+          ).toEqual([]);
+        });
+
+        assert(hasLegibleText, RUN_OPTIONS);
+      },
+    );
+
+    test("keeps text legible anywhere on the header's gradient and glow", () => {
+      const hasLegibleText = property(
+        brandColors,
+        fractions,
+        fractions,
+        (brandColor, gradientOffset, glowOpacity) => {
+          const colors = createColors(brandColor);
+          return isLegible(
+            colors.onBrand,
+            getHeaderColor(colors, gradientOffset, glowOpacity),
+          );
+        },
+      );
+
+      assert(hasLegibleText, RUN_OPTIONS);
+    });
+
+    test("keeps text legible on an overlay anywhere on the header", () => {
+      const hasLegibleText = property(
+        brandColors,
+        fractions,
+        fractions,
+        (brandColor, gradientOffset, glowOpacity) => {
+          const colors = createColors(brandColor);
+          const header = getHeaderColor(colors, gradientOffset, glowOpacity);
+          return isLegible(
+            colors.onBrand,
+            compositeColors(header, colors.brandOverlay),
+          );
+        },
+      );
+
+      assert(hasLegibleText, RUN_OPTIONS);
+    });
+
+    test.each(["surface", "background"] as const)(
+      "outlines a primary button on %s",
+      (background) => {
+        const hasVisibleOutline = property(brandColors, (brandColor) => {
+          const colors = createColors(brandColor);
+          return (
+            colord(colors.brandBorder).contrast(colors[background]) >=
+            MIN_OUTLINE_CONTRAST
+          );
+        });
+
+        assert(hasVisibleOutline, RUN_OPTIONS);
+      },
+    );
+  },
+);
+
+test.each(BRAND_SWATCHES)("the $name swatch is used unchanged", ({ color }) => {
+  expect(createTheme(color, "light").colors.brand).toBe(color.toLowerCase());
+});
+
+test("a button that stands out has no separate outline", () => {
+  const { colors } = createTheme(DEFAULT_BRAND_COLOR, "light");
+
+  expect(colors.brandBorder).toBe(colors.brand);
 });
 
 test.each(MEMBER_COLORS)("white initials are legible on %s", (color) => {
-  expect(colord(color).contrast("#ffffff")).toBeGreaterThanOrEqual(
-    MIN_TEXT_CONTRAST,
-  );
+  expect(isLegible("#ffffff", color)).toBe(true);
 });

@@ -6,8 +6,12 @@ import { DARK_COLORS, FIXED_COLORS, LIGHT_COLORS } from "./palette";
 extend([a11yPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_OUTLINE_CONTRAST = 3;
+const MIN_DECORATION_CONTRAST = 1.4;
 // Below this, darkening a colour enough for white text would make it unrecognisable.
 const MIN_CONTRAST_FOR_WHITE_TEXT = 3;
+// The largest spread of RGB channels at which a colour still looks grey.
+const MAX_NEUTRAL_CHROMA = 24;
 
 export type ColorScheme = "light" | "dark";
 
@@ -15,8 +19,14 @@ interface BrandColors {
   /** The fill of buttons and the start of the header gradient. */
   brand: string;
   brandGradientEnd: string;
+  /** The top right corner of the header. */
+  brandGlow: string;
+  /** Outlines a `brand` fill. It equals `brand` unless that blends into the page. */
+  brandBorder: string;
+  /** A brighter `brand`, for decoration that has no text on it. */
   highlight: string;
-  /** Text and icons on `brand`, `brandGradientEnd` and `brandOverlay`. */
+  registrationStripe: string;
+  /** Text and icons on `brand`, `brandGradientEnd`, `brandGlow` and `brandOverlay`. */
   onBrand: string;
   /** A translucent fill for controls on the header. */
   brandOverlay: string;
@@ -53,13 +63,43 @@ function ensureContrast(
   return hex;
 }
 
+function getSchemeColors(colorScheme: ColorScheme): typeof LIGHT_COLORS {
+  return colorScheme === "light" ? LIGHT_COLORS : DARK_COLORS;
+}
+
+function isNeutral(color: Colord): boolean {
+  const { r, g, b } = color.toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b) <= MAX_NEUTRAL_CHROMA;
+}
+
 function createTint(color: Colord, colorScheme: ColorScheme): string {
+  const { border, muted, success } = getSchemeColors(colorScheme);
   const { h, s } = color.toHsl();
   const tint =
     colorScheme === "light"
       ? { h, s: s * 0.72, l: 94 }
       : { h, s: s * 0.62, l: 18.5 };
-  return colord(tint).toHex();
+  // A selected or changed row is tinted, and can hold text of any colour.
+  const lowestContrastText = colorScheme === "light" ? success : muted;
+  return ensureContrast(
+    colord(isNeutral(color) ? border : tint),
+    lowestContrastText,
+  );
+}
+
+function createLink(
+  color: Colord,
+  tint: string,
+  colorScheme: ColorScheme,
+): string {
+  const { inset, text } = getSchemeColors(colorScheme);
+  // A grey link would look like muted or disabled text.
+  if (isNeutral(color)) return text;
+  const tintContrast = colorScheme === "light" ? 5 : 6.5;
+  return ensureContrast(
+    colord(ensureContrast(color, tint, tintContrast)),
+    inset,
+  );
 }
 
 function createBrandColors(
@@ -68,7 +108,7 @@ function createBrandColors(
 ): BrandColors {
   const color = colord(brandColor);
   const { white, black } = FIXED_COLORS;
-  const { inset } = colorScheme === "light" ? LIGHT_COLORS : DARK_COLORS;
+  const { background, surface } = getSchemeColors(colorScheme);
   const hasWhiteText = color.contrast(white) >= MIN_CONTRAST_FOR_WHITE_TEXT;
   const onBrand = hasWhiteText ? white : LIGHT_COLORS.text;
   const brand = colord(ensureContrast(color, onBrand));
@@ -76,24 +116,27 @@ function createBrandColors(
   const hueShift = brand.hue() > 90 && brand.hue() < 240 ? 12 : -4;
   const highlight = brand.rotate(-hueShift).lighten(hueShift > 0 ? 0.07 : 0.16);
   const tint = createTint(color, colorScheme);
-  const linkContrast = colorScheme === "light" ? 5 : 6.5;
   return {
     brand: brand.toHex(),
     brandGradientEnd: ensureContrast(
       brand.rotate(hueShift).darken(0.09),
       onBrand,
     ),
-    highlight: highlight.toHex(),
+    brandGlow: ensureContrast(highlight, onBrand),
+    brandBorder: ensureContrast(
+      brand,
+      colorScheme === "light" ? background : surface,
+      MIN_OUTLINE_CONTRAST,
+    ),
+    highlight: ensureContrast(highlight, white, MIN_DECORATION_CONTRAST),
+    registrationStripe: ensureContrast(brand, white, MIN_DECORATION_CONTRAST),
     onBrand,
     brandOverlay: (hasWhiteText
       ? colord(black).alpha(0.24)
       : colord(white).alpha(0.5)
     ).toRgbString(),
     tint,
-    link: ensureContrast(
-      colord(ensureContrast(color, tint, linkContrast)),
-      inset,
-    ),
+    link: createLink(color, tint, colorScheme),
   };
 }
 

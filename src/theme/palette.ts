@@ -2,6 +2,32 @@
 
 export const DEFAULT_BRAND_COLOR = "#0077B6";
 
+export const BRAND_SWATCHES = [
+  { name: "Blue", color: DEFAULT_BRAND_COLOR },
+  { name: "Navy", color: "#1E3A8A" },
+  { name: "Teal", color: "#0F766E" },
+  { name: "Green", color: "#15803D" },
+  { name: "Lime", color: "#A3E635" },
+  { name: "Yellow", color: "#FACC15" },
+  { name: "Orange", color: "#C2410C" },
+  { name: "Red", color: "#C81E1E" },
+  { name: "Pink", color: "#BE185D" },
+  { name: "Purple", color: "#6D28D9" },
+  { name: "Black", color: "#000000" },
+  { name: "White", color: "#FFFFFF" },
+] as const;
+
+/** Every 60 degrees of hue, from red back to red. */
+export const HUE_SPECTRUM = [
+  "#F22424",
+  "#F2F224",
+  "#24F224",
+  "#24F2F2",
+  "#2424F2",
+  "#F224F2",
+  "#F22424",
+] as const;
+
 export const FIXED_COLORS = {
   white: "#FFFFFF",
   black: "#000000",

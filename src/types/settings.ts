@@ -1,1 +1,8 @@
-export type SettingsPageName = "profile" | "rates";
+export type SettingsPageName =
+  | "branding"
+  | "numbering"
+  | "payment"
+  | "profile"
+  | "rates"
+  | "region"
+  | "shopDetails";

@@ -35,7 +35,14 @@ export function OptionSheet({
   const [searchText, setSearchText] = useState("");
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
   const query = normaliseSearchText(searchText);
-  const matchingOptions = options.filter(({ label }) =>
+  // In a long list, the current choice would otherwise be out of sight.
+  const orderedOptions = isSearchable
+    ? [
+        ...options.filter(({ value }) => value === selectedValue),
+        ...options.filter(({ value }) => value !== selectedValue),
+      ]
+    : options;
+  const matchingOptions = orderedOptions.filter(({ label }) =>
     normaliseSearchText(label).includes(query),
   );
 

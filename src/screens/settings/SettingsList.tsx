@@ -1,7 +1,14 @@
 import { Card } from "../../components/Card";
 import { ProfileRow } from "../profile/ProfileRow";
+import { BrandingRow } from "./branding/BrandingRow";
 import { SettingsGroup } from "./SettingsGroup";
-import { RatesRow } from "./shop/ShopRows";
+import {
+  NumberingRow,
+  PaymentRow,
+  RatesRow,
+  RegionRow,
+  ShopDetailsRow,
+} from "./shop/ShopRows";
 
 export function SettingsList() {
   return (
@@ -9,8 +16,15 @@ export function SettingsList() {
       <Card>
         <ProfileRow />
       </Card>
+      <SettingsGroup title="Shop">
+        <ShopDetailsRow />
+        <BrandingRow />
+        <RegionRow />
+      </SettingsGroup>
       <SettingsGroup title="Invoices">
         <RatesRow />
+        <NumberingRow />
+        <PaymentRow />
       </SettingsGroup>
     </>
   );

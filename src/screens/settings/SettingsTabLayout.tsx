@@ -1,20 +1,16 @@
 import type { ReactNode } from "react";
 
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { Screen, ScreenContent } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
-import { useShop } from "../../context/ShopProvider";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
 import { useSettingsTab } from "./useSettingsTab";
 
 export function SettingsTabLayout({ children }: { children: ReactNode }) {
-  const shop = useShop();
   const { title } = useSettingsTab();
   return (
     <Screen>
       <ScreenHeader>
-        <HeaderTitle overline={shop.name} title={title}>
-          <ConnectionPill />
-        </HeaderTitle>
+        <ShopHeaderTitle title={title} />
       </ScreenHeader>
       <ScreenContent>{children}</ScreenContent>
     </Screen>

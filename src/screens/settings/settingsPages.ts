@@ -2,10 +2,20 @@ import type { ComponentType } from "react";
 
 import type { SettingsPageName } from "../../types/settings";
 import { ProfilePage } from "../profile/ProfilePage";
+import { BrandingPage } from "./branding/BrandingPage";
+import { NumberingPage } from "./shop/NumberingPage";
+import { PaymentPage } from "./shop/PaymentPage";
 import { RatesPage } from "./shop/RatesPage";
+import { RegionPage } from "./shop/RegionPage";
+import { ShopDetailsPage } from "./shop/ShopDetailsPage";
 
 /** Each renders a `SettingsPage`, and is opened by a `SettingsRow` in `SettingsList`. */
 export const SETTINGS_PAGES: Record<SettingsPageName, ComponentType> = {
+  branding: BrandingPage,
+  numbering: NumberingPage,
+  payment: PaymentPage,
   profile: ProfilePage,
   rates: RatesPage,
+  region: RegionPage,
+  shopDetails: ShopDetailsPage,
 };

@@ -1,5 +1,43 @@
 import { useFormatters, useShop } from "../../../context/ShopProvider";
+import { joinDetails } from "../../../utils/formatText";
 import { SettingsRow } from "../SettingsRow";
+import { getTimeZoneCity } from "./timeZoneOptions";
+
+const MAX_SUMMARY_LENGTH = 64;
+
+function summariseText(text: string): string {
+  const characters = [...text.replace(/,?\s*\n\s*/g, ", ")];
+  const summary = characters.slice(0, MAX_SUMMARY_LENGTH).join("");
+  return characters.length > MAX_SUMMARY_LENGTH ? `${summary}…` : summary;
+}
+
+export function ShopDetailsRow() {
+  const { address } = useShop();
+  return (
+    <SettingsRow
+      page="shopDetails"
+      icon="storefront"
+      title="Shop details"
+      value={address ? summariseText(address) : "Add your address for invoices"}
+    />
+  );
+}
+
+export function RegionRow() {
+  const { timeZone, distanceUnit, powerUnit } = useShop();
+  return (
+    <SettingsRow
+      page="region"
+      icon="globe"
+      title="Time zone and units"
+      value={joinDetails(
+        getTimeZoneCity(timeZone),
+        distanceUnit,
+        powerUnit === "kw" ? "kW" : "hp",
+      )}
+    />
+  );
+}
 
 export function RatesRow() {
   const { labourRate, taxName, taxRate } = useShop();
@@ -10,6 +48,34 @@ export function RatesRow() {
       icon="cash"
       title="Rates and tax"
       value={`${formatMoney(labourRate)} an hour · ${taxName} ${formatPercent(taxRate)}`}
+    />
+  );
+}
+
+export function NumberingRow() {
+  const { invoicePrefix, nextInvoiceNo } = useShop();
+  return (
+    <SettingsRow
+      page="numbering"
+      icon="receipt"
+      title="Invoice numbers"
+      value={`Next is ${invoicePrefix}${nextInvoiceNo}`}
+    />
+  );
+}
+
+export function PaymentRow() {
+  const { paymentInstructions } = useShop();
+  return (
+    <SettingsRow
+      page="payment"
+      icon="card"
+      title="Payment instructions"
+      value={
+        paymentInstructions
+          ? summariseText(paymentInstructions)
+          : "Tell customers how to pay"
+      }
     />
   );
 }

@@ -1,0 +1,62 @@
+import { useField } from "formik";
+import { StyleSheet, View } from "react-native";
+
+import { FieldLayout } from "../../../components/form/FieldLayout";
+import { Touchable } from "../../../components/Touchable";
+import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { parseHexColor } from "../../../domain/hexColor";
+import { BRAND_SWATCHES } from "../../../theme/palette";
+import { radii, sizes } from "../../../theme/tokens";
+import { ColorDot } from "./ColorDot";
+
+export function ColorSwatches() {
+  const styles = useStyles();
+  const [{ value }, , { setValue }] = useField<string>("brandColor");
+  const selectedColor = parseHexColor(value);
+  return (
+    <FieldLayout label="Shop colour">
+      <View
+        role="radiogroup"
+        accessibilityLabel="Shop colour"
+        style={styles.grid}
+      >
+        {BRAND_SWATCHES.map(({ name, color }) => (
+          <Touchable
+            key={color}
+            role="radio"
+            accessibilityLabel={name}
+            aria-checked={color === selectedColor}
+            onPress={() => setValue(color)}
+            style={styles.cell}
+          >
+            <View
+              style={[
+                styles.ring,
+                color === selectedColor && styles.selectedRing,
+              ]}
+            >
+              <ColorDot color={color} size={38} />
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </FieldLayout>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    grid: { flexDirection: "row", flexWrap: "wrap" },
+    cell: { width: "16.6%", minWidth: sizes.touchTarget, alignItems: "center" },
+    ring: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: "center",
+      justifyContent: "center",
+      borderWidth: 2,
+      borderRadius: radii.pill,
+      borderColor: colors.surface,
+    },
+    selectedRing: { borderColor: colors.text },
+  }),
+);

@@ -1,0 +1,72 @@
+import { useMutation } from "@tanstack/react-query";
+import { useField } from "formik";
+import { ActivityIndicator } from "react-native";
+
+import { Banner } from "../../../components/Banner";
+import { Card } from "../../../components/Card";
+import { IconButton } from "../../../components/IconButton";
+import { IconTile } from "../../../components/IconTile";
+import { ListRow } from "../../../components/ListRow";
+import { TextButton } from "../../../components/TextButton";
+import { useBrandTheme } from "../../../context/BrandThemeProvider";
+import { useLogoActions } from "../../../hooks/useMedia";
+import { getErrorMessage } from "../../../utils/errorMessages";
+
+export function LogoField() {
+  const { colors } = useBrandTheme();
+  const [{ value: logoKey }, , { setValue }] = useField<string | null>(
+    "logoKey",
+  );
+  const { pickAndUploadLogo } = useLogoActions();
+  const upload = useMutation({
+    mutationFn: () => pickAndUploadLogo(),
+    onSuccess: (uploadedKey) => uploadedKey && setValue(uploadedKey),
+  });
+  const buttons = (
+    <>
+      <TextButton
+        label={logoKey ? "Change" : "Choose"}
+        accessibilityLabel={logoKey ? "Change logo" : "Choose logo"}
+        onPress={() => upload.mutate()}
+      />
+      {logoKey && (
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color="danger"
+          accessibilityLabel="Remove logo"
+          onPress={() => setValue(null)}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      <Card>
+        <ListRow
+          leading={<IconTile icon="image" />}
+          title="Logo"
+          subtitle={logoKey ? null : "From your photos"}
+          control={
+            upload.isPending ? (
+              <ActivityIndicator
+                accessibilityLabel="Uploading logo"
+                color={colors.link}
+              />
+            ) : (
+              buttons
+            )
+          }
+        />
+      </Card>
+      {upload.isError && (
+        <Banner
+          tone="danger"
+          icon="alert-circle"
+          title="Your logo wasn’t uploaded"
+          message={getErrorMessage(upload.error)}
+        />
+      )}
+    </>
+  );
+}
