@@ -1,5 +1,6 @@
 export type SettingsPageName =
   | "branding"
+  | "catalogue"
   | "numbering"
   | "payment"
   | "profile"

@@ -77,6 +77,7 @@ class ShopRecord(SyncedRecord):
     plan: Plan
     sms_addon: bool
     reminder_hours: int
+    catalogue_url: str | None = Field(description="Set through `/catalogue`.")
 
 
 class CreateShopRequest(ApiModel):

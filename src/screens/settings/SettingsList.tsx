@@ -1,6 +1,7 @@
 import { Card } from "../../components/Card";
 import { ProfileRow } from "../profile/ProfileRow";
 import { BrandingRow } from "./branding/BrandingRow";
+import { CatalogueRow } from "./catalogue/CatalogueRow";
 import { SettingsGroup } from "./SettingsGroup";
 import {
   NumberingRow,
@@ -25,6 +26,9 @@ export function SettingsList() {
         <RatesRow />
         <NumberingRow />
         <PaymentRow />
+      </SettingsGroup>
+      <SettingsGroup title="Integrations">
+        <CatalogueRow />
       </SettingsGroup>
     </>
   );

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { SettingsPageName } from "../../types/settings";
 import { ProfilePage } from "../profile/ProfilePage";
 import { BrandingPage } from "./branding/BrandingPage";
+import { CataloguePage } from "./catalogue/CataloguePage";
 import { NumberingPage } from "./shop/NumberingPage";
 import { PaymentPage } from "./shop/PaymentPage";
 import { RatesPage } from "./shop/RatesPage";
@@ -12,6 +13,7 @@ import { ShopDetailsPage } from "./shop/ShopDetailsPage";
 /** Each renders a `SettingsPage`, and is opened by a `SettingsRow` in `SettingsList`. */
 export const SETTINGS_PAGES: Record<SettingsPageName, ComponentType> = {
   branding: BrandingPage,
+  catalogue: CataloguePage,
   numbering: NumberingPage,
   payment: PaymentPage,
   profile: ProfilePage,

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { Shop } from "../src/types/api";
+import { renderApp, type RenderAppOptions, type TestApp } from "./renderApp";
+import { flushUpdates, pressButton } from "./userActions";
+
+export async function renderSettings(
+  options?: RenderAppOptions,
+): Promise<TestApp> {
+  const app = await renderApp(options);
+  // The tab's role is "button" on iOS and "tab" on Android.
+  fireEvent.press(screen.getByLabelText("Settings"));
+  await flushUpdates();
+  return app;
+}
+
+/** Renders the app and presses the Settings row that matches `rowName`. */
+export async function renderSettingsPage(
+  rowName: RegExp,
+  options?: RenderAppOptions,
+): Promise<TestApp> {
+  const app = await renderSettings(options);
+  await pressButton(rowName);
+  return app;
+}
+
+export function getServerShop({ server }: TestApp): Shop | undefined {
+  return server.records.listRecords("shops")[0];
+}
