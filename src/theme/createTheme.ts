@@ -7,7 +7,7 @@ extend([a11yPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_OUTLINE_CONTRAST = 3;
-const MIN_DECORATION_CONTRAST = 1.4;
+const MIN_DECORATION_CONTRAST = 1.5;
 // Below this, darkening a colour enough for white text would make it unrecognisable.
 const MIN_CONTRAST_FOR_WHITE_TEXT = 3;
 // The largest spread of RGB channels at which a colour still looks grey.
@@ -102,13 +102,35 @@ function createLink(
   );
 }
 
+function createBorder(brand: Colord, colorScheme: ColorScheme): string {
+  const { background, muted, surface } = getSchemeColors(colorScheme);
+  const page = colorScheme === "light" ? background : surface;
+  if (brand.contrast(page) >= MIN_OUTLINE_CONTRAST) return brand.toHex();
+  return isNeutral(brand)
+    ? muted
+    : ensureContrast(brand, page, MIN_OUTLINE_CONTRAST);
+}
+
+/** It adds text contrast, except near black or white, where that would be invisible. */
+function createOverlay(brand: Colord, hasWhiteText: boolean): Colord {
+  const { white, black } = FIXED_COLORS;
+  if (brand.luminance() < 0.015) return colord(white).alpha(0.14);
+  if (brand.luminance() > 0.85) return colord(black).alpha(0.07);
+  return hasWhiteText ? colord(black).alpha(0.24) : colord(white).alpha(0.5);
+}
+
+function ensureVisibleOnPlate(color: Colord): string {
+  const { registrationText, white } = FIXED_COLORS;
+  const adjacentColor = color.luminance() < 0.1 ? registrationText : white;
+  return ensureContrast(color, adjacentColor, MIN_DECORATION_CONTRAST);
+}
+
 function createBrandColors(
   brandColor: string,
   colorScheme: ColorScheme,
 ): BrandColors {
   const color = colord(brandColor);
   const { white, black } = FIXED_COLORS;
-  const { background, surface } = getSchemeColors(colorScheme);
   const hasWhiteText = color.contrast(white) >= MIN_CONTRAST_FOR_WHITE_TEXT;
   const onBrand = hasWhiteText ? white : LIGHT_COLORS.text;
   const brand = colord(ensureContrast(color, onBrand));
@@ -122,19 +144,12 @@ function createBrandColors(
       brand.rotate(hueShift).darken(0.09),
       onBrand,
     ),
-    brandGlow: ensureContrast(highlight, onBrand),
-    brandBorder: ensureContrast(
-      brand,
-      colorScheme === "light" ? background : surface,
-      MIN_OUTLINE_CONTRAST,
-    ),
-    highlight: ensureContrast(highlight, white, MIN_DECORATION_CONTRAST),
-    registrationStripe: ensureContrast(brand, white, MIN_DECORATION_CONTRAST),
+    brandGlow: ensureContrast(brand.lighten(0.16), onBrand),
+    brandBorder: createBorder(brand, colorScheme),
+    highlight: ensureVisibleOnPlate(highlight),
+    registrationStripe: ensureVisibleOnPlate(brand),
     onBrand,
-    brandOverlay: (hasWhiteText
-      ? colord(black).alpha(0.24)
-      : colord(white).alpha(0.5)
-    ).toRgbString(),
+    brandOverlay: createOverlay(brand, hasWhiteText).toRgbString(),
     tint,
     link: createLink(color, tint, colorScheme),
   };

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "settings"
-down_revision = "photos"
+down_revision = "calendar"
 
 
 def upgrade() -> None:

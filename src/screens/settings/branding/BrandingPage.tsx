@@ -1,3 +1,5 @@
+import { useIsMutating } from "@tanstack/react-query";
+
 import { Card } from "../../../components/Card";
 import { TextField } from "../../../components/form/TextField";
 import { useShop } from "../../../context/ShopProvider";
@@ -8,17 +10,19 @@ import { brandingSchema } from "./brandingForm";
 import { BrandingPreview } from "./BrandingPreview";
 import { ColorSliders } from "./ColorSliders";
 import { ColorSwatches } from "./ColorSwatches";
-import { LogoField } from "./LogoField";
+import { LOGO_UPLOAD_KEY, LogoField } from "./LogoField";
 
 export function BrandingPage() {
   const { brandColor, logoKey } = useShop();
   const updateShop = useUpdateShop();
+  const isUploadingLogo = useIsMutating({ mutationKey: LOGO_UPLOAD_KEY }) > 0;
   return (
     <SettingsFormPage
       title="Branding"
       draftKey="settings/branding"
       initialValues={{ brandColor, logoKey }}
       schema={brandingSchema}
+      isSaveDisabled={isUploadingLogo}
       onSave={updateShop}
     >
       <BrandingPreview />

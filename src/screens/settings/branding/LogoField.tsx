@@ -12,6 +12,8 @@ import { useBrandTheme } from "../../../context/BrandThemeProvider";
 import { useLogoActions } from "../../../hooks/useMedia";
 import { getErrorMessage } from "../../../utils/errorMessages";
 
+export const LOGO_UPLOAD_KEY = ["logoUpload"];
+
 export function LogoField() {
   const { colors } = useBrandTheme();
   const [{ value: logoKey }, , { setValue }] = useField<string | null>(
@@ -19,6 +21,7 @@ export function LogoField() {
   );
   const { pickAndUploadLogo } = useLogoActions();
   const upload = useMutation({
+    mutationKey: LOGO_UPLOAD_KEY,
     mutationFn: () => pickAndUploadLogo(),
     onSuccess: (uploadedKey) => uploadedKey && setValue(uploadedKey),
   });

@@ -57,8 +57,8 @@ export function CatalogueFormPage({ catalogueUrl, onClose }: Props) {
         <SectionCard icon="library" title="InvenTree">
           <SectionContent>
             <AppText variant="detail" color="muted">
-              Connect your parts system, and everyone sees part numbers and
-              stock as they add a part to a job.
+              Connect your parts system to see part numbers and stock as you add
+              a part.
             </AppText>
             <TextField
               name="baseUrl"
@@ -71,7 +71,7 @@ export function CatalogueFormPage({ catalogueUrl, onClose }: Props) {
             <TextField
               name="apiKey"
               label="API key"
-              hint="An InvenTree access token, for a user who can view parts"
+              hint="The access token of a user who can view parts"
               secureTextEntry
               autoCapitalize="none"
               autoComplete="off"

@@ -8,6 +8,7 @@ import {
 } from "../../../../test/renderSettings";
 import {
   fillField,
+  flushUpdates,
   pressButton,
   pressControl,
 } from "../../../../test/userActions";
@@ -121,6 +122,15 @@ describe("Invoice numbers", () => {
     await fillField("Next number", "1,042");
 
     expect(screen.getByText("HM/1042")).toBeOnTheScreen();
+  });
+
+  test("follows an invoice issued on another device", async () => {
+    const { server } = await renderSettingsPage(/Invoice numbers/);
+
+    server.records.saveRecord("shops", buildShop({ nextInvoiceNo: 2 }));
+    await flushUpdates();
+
+    expect(screen.getByLabelText("Next number")).toHaveDisplayValue("2");
   });
 
   test("saves a raised number", async () => {
