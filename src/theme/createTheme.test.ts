@@ -132,7 +132,8 @@ describe.each(["light", "dark"] as const)(
         },
       );
 
-      assert(hasLegibleText, RUN_OPTIONS);
+      // Near-black yellow has the brightest glow under a white overlay.
+      assert(hasLegibleText, { ...RUN_OPTIONS, examples: [["#1e1e00", 0, 1]] });
     });
 
     test.each(["surface", "background"] as const)(

@@ -72,6 +72,10 @@ function isNeutral(color: Colord): boolean {
   return Math.max(r, g, b) - Math.min(r, g, b) <= MAX_NEUTRAL_CHROMA;
 }
 
+function isNearBlack(color: Colord): boolean {
+  return color.luminance() < 0.015;
+}
+
 function createTint(color: Colord, colorScheme: ColorScheme): string {
   const { border, muted, success } = getSchemeColors(colorScheme);
   const { h, s } = color.toHsl();
@@ -114,7 +118,7 @@ function createBorder(brand: Colord, colorScheme: ColorScheme): string {
 /** It adds text contrast, except near black or white, where that would be invisible. */
 function createOverlay(brand: Colord, hasWhiteText: boolean): Colord {
   const { white, black } = FIXED_COLORS;
-  if (brand.luminance() < 0.015) return colord(white).alpha(0.14);
+  if (isNearBlack(brand)) return colord(white).alpha(0.14);
   if (brand.luminance() > 0.85) return colord(black).alpha(0.07);
   return hasWhiteText ? colord(black).alpha(0.24) : colord(white).alpha(0.5);
 }
@@ -130,7 +134,7 @@ function createBrandColors(
   colorScheme: ColorScheme,
 ): BrandColors {
   const color = colord(brandColor);
-  const { white, black } = FIXED_COLORS;
+  const { white } = FIXED_COLORS;
   const hasWhiteText = color.contrast(white) >= MIN_CONTRAST_FOR_WHITE_TEXT;
   const onBrand = hasWhiteText ? white : LIGHT_COLORS.text;
   const brand = colord(ensureContrast(color, onBrand));
@@ -138,13 +142,15 @@ function createBrandColors(
   const hueShift = brand.hue() > 90 && brand.hue() < 240 ? 12 : -4;
   const highlight = brand.rotate(-hueShift).lighten(hueShift > 0 ? 0.07 : 0.16);
   const tint = createTint(color, colorScheme);
+  // Leaves room for the white overlay of a near-black header.
+  const glowContrast = isNearBlack(brand) ? 7 : MIN_TEXT_CONTRAST;
   return {
     brand: brand.toHex(),
     brandGradientEnd: ensureContrast(
       brand.rotate(hueShift).darken(0.09),
       onBrand,
     ),
-    brandGlow: ensureContrast(brand.lighten(0.16), onBrand),
+    brandGlow: ensureContrast(brand.lighten(0.16), onBrand, glowContrast),
     brandBorder: createBorder(brand, colorScheme),
     highlight: ensureVisibleOnPlate(highlight),
     registrationStripe: ensureVisibleOnPlate(brand),

@@ -6,8 +6,10 @@ import { FooterButton } from "../../components/FooterButton";
 import { DraftNotice } from "../../components/form/DraftNotice";
 import { SubmitError } from "../../components/form/SubmitError";
 import { useFeedback } from "../../context/FeedbackProvider";
+import { useServices } from "../../context/ServicesProvider";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import type { FormSchema } from "../../hooks/useValidatedForm";
+import { pickChangedFields } from "../../utils/changedFields";
 import { useSettingsNavigation } from "./SettingsNavigationContext";
 import { SettingsPage } from "./SettingsPage";
 
@@ -16,6 +18,7 @@ interface Props<Values, Output> {
   draftKey: string;
   initialValues: Values;
   schema: FormSchema<Output>;
+  isSaveDisabled?: boolean;
   /** Receives only the edited fields, and is not called if there are none. */
   onSave(changes: Partial<Output>): Promise<void>;
   /** Cards of Formik fields. */
@@ -29,8 +32,15 @@ export function SettingsFormPage<
 >(props: Props<Values, Output>) {
   const { closePage } = useSettingsNavigation();
   const { showToast } = useFeedback();
-  const [saveCount, setSaveCount] = useState(0);
+  const { drafts } = useServices();
   const [savedValues, setSavedValues] = useState(props.initialValues);
+  const [syncedValues, setSyncedValues] = useState(props.initialValues);
+
+  // A page can stay open for hours, so an unedited form follows synced changes.
+  if (pickChangedFields(syncedValues, props.initialValues)) {
+    setSyncedValues(props.initialValues);
+    if (!drafts.getDraft(props.draftKey)) setSavedValues(props.initialValues);
+  }
 
   function handleSaved(values: Values): void {
     Keyboard.dismiss();
@@ -38,12 +48,11 @@ export function SettingsFormPage<
     if (closePage) return closePage();
     // The page stays open beside the list, so later edits are relative to this save.
     setSavedValues(values);
-    setSaveCount(saveCount + 1);
   }
 
   return (
     <SettingsForm
-      key={saveCount}
+      key={JSON.stringify(savedValues)}
       {...props}
       initialValues={savedValues}
       onSaved={handleSaved}
@@ -53,6 +62,7 @@ export function SettingsFormPage<
 
 function SettingsForm<Values extends FormikValues, Output extends object>({
   title,
+  isSaveDisabled,
   onSave,
   onSaved,
   children,
@@ -76,6 +86,7 @@ function SettingsForm<Values extends FormikValues, Output extends object>({
         footer={
           <FooterButton
             label="Save"
+            disabled={isSaveDisabled}
             isLoading={form.formik.isSubmitting}
             onPress={handleSubmit}
           />
