@@ -48,6 +48,7 @@ export function SettingsRow({
         leading={typeof icon === "string" ? <IconTile icon={icon} /> : icon}
         title={title}
         subtitle={value}
+        maxSubtitleLines={2}
         trailing={
           <>
             {isPaywalled ? (

@@ -15,6 +15,7 @@ import type {
   CatalogueSearchResponse,
 } from "../../../services/catalogueService";
 import { hasFailureCode } from "../../../types/HttpRequestError";
+import type { PartLineValues } from "./partLineForm";
 
 function describeFailure(error: Error): string {
   if (hasFailureCode(error, "unreachable"))
@@ -43,8 +44,7 @@ function getStatusText({
 /** Catalogue parts that match the form's description. Selecting one fills the form. */
 export function CatalogueMatches() {
   const { haptics } = useAdapters();
-  const { values, setValues } =
-    useFormikContext<Record<"description" | "partNo", string>>();
+  const { values, setValues } = useFormikContext<PartLineValues>();
   // A part that gets its number, from any suggestion or by hand, needs no lookup
   // until its description changes.
   const [identifiedPart, setIdentifiedPart] = useState(values);

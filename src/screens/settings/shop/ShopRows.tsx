@@ -3,12 +3,8 @@ import { joinDetails } from "../../../utils/formatText";
 import { SettingsRow } from "../SettingsRow";
 import { getTimeZoneCity } from "./timeZoneOptions";
 
-const MAX_SUMMARY_LENGTH = 64;
-
-function summariseText(text: string): string {
-  const characters = [...text.replace(/,?\s*\n\s*/g, ", ")];
-  const summary = characters.slice(0, MAX_SUMMARY_LENGTH).join("");
-  return characters.length > MAX_SUMMARY_LENGTH ? `${summary}…` : summary;
+function joinLines(text: string): string {
+  return text.replace(/,?\s*\n\s*/g, ", ");
 }
 
 export function ShopDetailsRow() {
@@ -18,7 +14,7 @@ export function ShopDetailsRow() {
       page="shopDetails"
       icon="storefront"
       title="Shop details"
-      value={address ? summariseText(address) : "Add your address for invoices"}
+      value={address ? joinLines(address) : "Add your address for invoices"}
     />
   );
 }
@@ -73,7 +69,7 @@ export function PaymentRow() {
       title="Payment instructions"
       value={
         paymentInstructions
-          ? summariseText(paymentInstructions)
+          ? joinLines(paymentInstructions)
           : "Tell customers how to pay"
       }
     />
