@@ -11,6 +11,7 @@ from hoistbook.settings import Settings
 class DevSettings(Settings, MqttSettings):
     # Constant, so that devices stay signed in when the server restarts.
     session_secret: SecretStr = SecretStr("hoistbook-development-session-secret")
+    encryption_key: SecretStr = SecretStr("hoistbook-development-encryption-key")
     mqtt_public_url: str = "ws://127.0.0.1:8412"
     mqtt_host: str = "127.0.0.1"
     mqtt_port: int = 8411

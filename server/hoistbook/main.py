@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from hoistbook.adapters import Adapters
 from hoistbook.adapters.apple_identity import APPLE_ISSUER, AppleIdentityVerifier
 from hoistbook.adapters.apple_keys import AppleKeySource, AppleSettings
+from hoistbook.adapters.inventree import CatalogueSettings, create_inventree_catalogue
 from hoistbook.adapters.mosquitto import MosquittoAccessControl
 from hoistbook.adapters.mqtt_client import MqttSettings
 from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
@@ -31,6 +32,7 @@ def create_production_adapters() -> Adapters:
         broker_access_control=MosquittoAccessControl(mqtt_settings),
         mail_sender=SmtpMailSender(SmtpSettings()),
         object_store=S3ObjectStore(S3Settings()),
+        parts_catalogue=create_inventree_catalogue(CatalogueSettings()),
         scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
     )
 

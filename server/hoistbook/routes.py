@@ -2,6 +2,7 @@ from fastapi import APIRouter
 from fastapi.routing import APIRoute
 
 from hoistbook.auth.router import router as auth_router
+from hoistbook.catalogue.router import router as catalogue_router
 from hoistbook.errors import ErrorBody
 from hoistbook.health.router import router as health_router
 from hoistbook.invoices.router import router as invoices_router
@@ -22,6 +23,7 @@ api_router = APIRouter(
 )
 api_router.include_router(sync_router)
 api_router.include_router(auth_router)
+api_router.include_router(catalogue_router)
 api_router.include_router(health_router)
 api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)

@@ -15,3 +15,4 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     mqtt_public_url: str = Field(pattern=r"^wss?://")
+    encryption_key: SecretStr = Field(min_length=32)

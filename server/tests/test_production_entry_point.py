@@ -16,6 +16,7 @@ REQUIRED_VARIABLES = [
     "APPLE_BUNDLE_ID",
     "CELERY_BROKER_URL",
     "DATABASE_URL",
+    "ENCRYPTION_KEY",
     "MQTT_HOST",
     "MQTT_PASSWORD",
     "MQTT_PUBLIC_URL",
@@ -44,6 +45,7 @@ def production_environment(monkeypatch, database_url, closed_port):
     monkeypatch.setenv("AWS_EC2_METADATA_DISABLED", "true")
     monkeypatch.setenv("CELERY_BROKER_URL", f"redis://127.0.0.1:{closed_port}")
     monkeypatch.setenv("DATABASE_URL", database_url)
+    monkeypatch.setenv("ENCRYPTION_KEY", secrets.token_urlsafe(32))
     monkeypatch.setenv("MQTT_HOST", "127.0.0.1")
     monkeypatch.setenv("MQTT_PASSWORD", "test-password")
     monkeypatch.setenv("MQTT_PORT", str(closed_port))

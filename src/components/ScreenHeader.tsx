@@ -35,14 +35,21 @@ export function ScreenHeader({ isBesideList, children }: HeaderProps) {
 interface TitleProps {
   title: string;
   overline?: string;
+  leading?: ReactNode;
   /** Controls at the end of the row. */
   children?: ReactNode;
 }
 
 /** The large title of a tab. */
-export function HeaderTitle({ title, overline, children }: TitleProps) {
+export function HeaderTitle({
+  title,
+  overline,
+  leading,
+  children,
+}: TitleProps) {
   return (
     <View style={styles.row}>
+      {leading}
       <View style={styles.titles}>
         {overline ? (
           <AppText variant="detail" color="onBrand" numberOfLines={1}>

@@ -6,6 +6,17 @@ const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   already_a_member: "You already belong to a shop.",
   already_exists: "This was already saved.",
+  catalogue_key_forbidden:
+    "That key isn’t allowed to view parts. Give its user the Part role in InvenTree.",
+  catalogue_key_invalid:
+    "The catalogue didn’t accept the API key. It may be mistyped, expired or revoked.",
+  catalogue_not_connected: "No parts catalogue is connected.",
+  catalogue_response_invalid:
+    "That address didn’t answer like InvenTree. Use the address you open InvenTree at.",
+  catalogue_unavailable:
+    "The catalogue isn’t answering. Check its address and certificate, or try again shortly.",
+  catalogue_url_forbidden:
+    "That address is on a private network. Use one that’s reachable from the internet.",
   currency_locked: "The currency can’t change after your first invoice.",
   forbidden: "You don’t have permission to do that. Ask your shop’s admin.",
   image_file_too_large: "That picture is over 15 MB. Choose a smaller one.",

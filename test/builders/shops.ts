@@ -27,6 +27,7 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
     plan: "pro",
     smsAddon: false,
     reminderHours: 24,
+    catalogueUrl: null,
     ...overrides,
   };
 }

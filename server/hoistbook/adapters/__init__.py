@@ -6,6 +6,7 @@ from hoistbook.adapters.apple_identity import AppleIdentityVerifier
 from hoistbook.adapters.broker import BrokerAccessControl, EventPublisher
 from hoistbook.adapters.mail_sender import MailSender
 from hoistbook.adapters.object_store import ObjectStore
+from hoistbook.adapters.parts_catalogue import PartsCatalogue
 from hoistbook.adapters.scan_queue import ScanQueue
 from hoistbook.clock import Clock
 
@@ -18,4 +19,5 @@ class Adapters:
     broker_access_control: BrokerAccessControl
     mail_sender: MailSender
     object_store: ObjectStore
+    parts_catalogue: PartsCatalogue
     scan_queue: ScanQueue

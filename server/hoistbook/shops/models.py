@@ -48,3 +48,4 @@ class Shop(SyncedModel):
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     sms_addon: Mapped[bool] = mapped_column(default=False)
     reminder_hours: Mapped[int] = mapped_column(default=24)
+    catalogue_url: Mapped[str | None]

@@ -70,6 +70,9 @@ const useStyles = createStylesHook((colors) =>
       borderRadius: radii.field,
       backgroundColor: colors.brandOverlay,
     },
-    checkedToggle: { backgroundColor: colors.tint },
+    checkedToggle: {
+      backgroundColor: colors.tint,
+      boxShadow: `inset 0 0 0 1px ${colors.link}`,
+    },
   }),
 );

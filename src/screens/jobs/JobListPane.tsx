@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
 import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import { canCreateJob } from "../../domain/permissions";
@@ -44,9 +44,7 @@ export function JobListPane({ selectedJobId, onOpenJob }: Props) {
   return (
     <Screen>
       <ScreenHeader>
-        <HeaderTitle overline={shop.name} title="Jobs">
-          <ConnectionPill />
-        </HeaderTitle>
+        <ShopHeaderTitle title="Jobs" />
         <JobFilterBar filter={filter} onChange={setFilter} />
       </ScreenHeader>
       <JobStatusTabs status={status} filter={filter} onChange={setStatus} />

@@ -8,7 +8,7 @@ import { spacing } from "../../theme/tokens";
 /** Continues the splash screen while the session and the database open. */
 export function LaunchScreen({ children }: { children?: ReactNode }) {
   return (
-    <BrandGradient glowHeight={280} style={styles.screen}>
+    <BrandGradient glowHeight={280} glowColor="highlight" style={styles.screen}>
       <AppMark size={96} color="onBrand" />
       {children}
     </BrandGradient>

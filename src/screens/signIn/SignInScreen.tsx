@@ -36,7 +36,7 @@ export function SignInScreen({
   }
 
   return (
-    <BrandGradient glowHeight={280} style={styles.fill}>
+    <BrandGradient glowHeight={280} glowColor="highlight" style={styles.fill}>
       <ScrollView
         bounces={false}
         contentContainerStyle={[

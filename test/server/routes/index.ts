@@ -1,8 +1,9 @@
 import type { Route } from "../http";
 import { authRoutes } from "./authRoutes";
+import { catalogueRoutes } from "./catalogueRoutes";
 import { liveUpdateRoutes } from "./liveUpdateRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { shopRoutes } from "./shopRoutes";
 import { syncRoutes } from "./syncRoutes";
 
-export const ROUTES: Route[] = [...authRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];
+export const ROUTES: Route[] = [...authRoutes, ...catalogueRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];

@@ -13,6 +13,7 @@ import { useDeleteLine } from "../../../hooks/useDeleteLine";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { usePartLineActions } from "../../../hooks/usePartLines";
 import type { PartLine } from "../../../types/api";
+import { CatalogueMatches } from "./CatalogueMatches";
 import { createPartLineSchema, getInitialValues } from "./partLineForm";
 import { PartSuggestions } from "./PartSuggestions";
 import { QuantityField } from "./QuantityField";
@@ -86,6 +87,7 @@ export function PartLineSheet({
         autoFocus={!line}
       />
       {!line && <PartSuggestions jobId={jobId} />}
+      {!line && <CatalogueMatches />}
       <FieldRow>
         <TextField
           name="partNo"

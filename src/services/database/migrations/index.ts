@@ -1,3 +1,4 @@
+import { addCatalogueUrl } from "./addCatalogueUrl";
 import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createInvoiceTables,
   createPhotoTable,
   createPartUsage,
+  addCatalogueUrl,
 ];
