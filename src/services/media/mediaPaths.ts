@@ -7,6 +7,14 @@ export function getMediaPath(memberId: string, storageKey: string): FilePath {
   return `${root}/media/${memberId}/${storageKey}`;
 }
 
+export function getUploadDirectory(memberId: string): FilePath {
+  return `document/media/${memberId}/uploads`;
+}
+
+export function getUploadPath(memberId: string, photoId: string): FilePath {
+  return `${getUploadDirectory(memberId)}/${photoId}.jpg`;
+}
+
 export async function deleteMemberMedia(
   fileStore: FileStore,
   memberId: string,

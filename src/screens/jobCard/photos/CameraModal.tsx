@@ -1,0 +1,119 @@
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "../../../components/Banner";
+import { Button } from "../../../components/Button";
+import { useAdapters } from "../../../context/AdaptersContext";
+import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { useCameraPermission } from "../../../hooks/useCameraPermission";
+import { usePhoto } from "../../../hooks/usePhotos";
+import { radii, sizes, spacing } from "../../../theme/tokens";
+import type { CameraHandle } from "../../../types/camera";
+import { formatCount } from "../../../utils/formatText";
+import { CameraControls } from "./CameraControls";
+import { CameraUnavailable } from "./CameraUnavailable";
+import { FullScreenModal } from "./FullScreenModal";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+import { usePhotoCapture } from "./usePhotoCapture";
+
+interface Props {
+  jobId: string;
+  /** Limits the user to one photo, and receives its id. */
+  onSinglePhoto?(photoId: string): void;
+  onClose(): void;
+}
+
+/** Each capture is saved to the job at once, with no confirmation step. */
+export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
+  const styles = useStyles();
+  const { camera } = useAdapters();
+  const isGranted = useCameraPermission();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<"starting" | "ready" | "failed">(
+    "starting",
+  );
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const capture = usePhotoCapture(jobId, cameraRef, onSinglePhoto);
+  const addedCount = capture.addedPhotoIds.length;
+  const lastPhoto = usePhoto(jobId, capture.addedPhotoIds.at(-1) ?? null);
+  const isUnavailable = isGranted === false || status === "failed";
+
+  return (
+    <FullScreenModal
+      title={
+        addedCount ? `${formatCount(addedCount, "photo")} added` : "Camera"
+      }
+      onClose={onClose}
+    >
+      <View style={styles.viewfinder}>
+        {isUnavailable && (
+          <CameraUnavailable
+            isPermissionDenied={!isGranted}
+            onRetry={() => setStatus("starting")}
+          />
+        )}
+        {isGranted && !isUnavailable && (
+          <camera.Preview
+            ref={cameraRef}
+            isTorchOn={isTorchOn}
+            onReady={() => setStatus("ready")}
+            onError={() => setStatus("failed")}
+          />
+        )}
+        <View style={styles.overlay}>
+          {capture.errorMessage && (
+            <Banner
+              tone="danger"
+              icon="alert-circle"
+              title="Photo not added"
+              message={capture.errorMessage}
+            />
+          )}
+          {addedCount > 0 && (
+            <View style={styles.summary}>
+              <View style={styles.lastPhoto}>
+                {lastPhoto && <PhotoThumbnail photo={lastPhoto} />}
+              </View>
+              <Button
+                icon="checkmark"
+                label="Done"
+                onPress={onClose}
+                style={styles.doneButton}
+              />
+            </View>
+          )}
+        </View>
+      </View>
+      <CameraControls
+        isCameraReady={status === "ready" && !isUnavailable}
+        isCapturing={capture.isCapturing}
+        isTorchOn={isTorchOn}
+        onOpenLibrary={capture.openLibrary}
+        onCapture={capture.capturePhoto}
+        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+      />
+    </FullScreenModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    viewfinder: { flex: 1, overflow: "hidden", borderRadius: radii.sheet },
+    overlay: {
+      position: "absolute",
+      left: spacing.lg,
+      right: spacing.lg,
+      bottom: spacing.lg,
+      gap: spacing.md,
+    },
+    summary: { flexDirection: "row", justifyContent: "space-between" },
+    lastPhoto: {
+      width: sizes.mainAction,
+      height: sizes.mainAction,
+      borderWidth: 2,
+      borderRadius: radii.button,
+      borderColor: colors.white,
+    },
+    doneButton: { paddingHorizontal: spacing.xl },
+  }),
+);

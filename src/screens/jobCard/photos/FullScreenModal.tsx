@@ -1,0 +1,79 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "../../../components/AppText";
+import { IconButton } from "../../../components/IconButton";
+import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { sizes, spacing } from "../../../theme/tokens";
+
+interface Props {
+  title: string;
+  headerAction?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The frame of the camera and the viewer, black in both colour schemes. */
+export function FullScreenModal({
+  title,
+  headerAction,
+  onClose,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={[styles.container, safeAreaPadding]}>
+        <View style={styles.header}>
+          <IconButton
+            icon="close"
+            size={28}
+            color="white"
+            accessibilityLabel="Close"
+            onPress={onClose}
+          />
+          <AppText
+            variant="subheading"
+            color="white"
+            role="heading"
+            aria-live="polite"
+            isTabular
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <View style={styles.action}>{headerAction}</View>
+        </View>
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    container: { flex: 1, backgroundColor: colors.black },
+    header: { flexDirection: "row", alignItems: "center", padding: spacing.sm },
+    title: { flex: 1, textAlign: "center" },
+    action: { minWidth: sizes.touchTarget },
+  }),
+);

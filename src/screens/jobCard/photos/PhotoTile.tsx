@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { Badge, type BadgeProps } from "../../../components/Badge";
+import { Touchable } from "../../../components/Touchable";
+import { spacing } from "../../../theme/tokens";
+import type { Photo } from "../../../types/api";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+
+const BADGES: Record<Photo["uploadState"], BadgeProps | null> = {
+  pending: { tone: "inverse", label: "Waiting" },
+  failed: { tone: "danger", label: "Failed" },
+  uploaded: null,
+};
+
+interface Props {
+  photo: Photo;
+  label: string;
+  onPress(): void;
+}
+
+/** A square thumbnail with its upload state, as wide as its parent. */
+export function PhotoTile({ photo, label, onPress }: Props) {
+  const badge = BADGES[photo.uploadState];
+  return (
+    <Touchable
+      accessibilityLabel={badge ? `${label}, ${badge.label}` : label}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <PhotoThumbnail photo={photo} />
+      {badge && (
+        <View style={styles.badge}>
+          <Badge {...badge} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: "100%", aspectRatio: 1 },
+  badge: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: spacing.xs,
+    alignItems: "center",
+  },
+});

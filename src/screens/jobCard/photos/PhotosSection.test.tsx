@@ -1,0 +1,118 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildJobCard } from "../../../../test/builders/jobs";
+import { buildLocalImage, buildPhoto } from "../../../../test/builders/photos";
+import { buildShop } from "../../../../test/builders/shops";
+import { getTimestamp } from "../../../../test/clock";
+import { renderJobCard } from "../../../../test/renderJobCard";
+import { savePhotoFile } from "../../../../test/server/routes/photoRoutes";
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+} from "../../../../test/userActions";
+
+const jobCard = buildJobCard();
+const photo = buildPhoto(jobCard.job);
+const records = { photos: [photo] };
+
+function queryButton(name: string) {
+  return screen.queryByRole("button", { name });
+}
+
+test("a colleague's photo is a placeholder until its file arrives", async () => {
+  await renderJobCard(jobCard, { records });
+
+  await pressButton("Photo 1, Waiting");
+
+  expect(screen.getByText(/once the device that took it/)).toBeOnTheScreen();
+});
+
+test("the grid downloads only thumbnails", async () => {
+  const { adapters, server } = await renderJobCard(jobCard, { records });
+
+  savePhotoFile(server, photo);
+  await flushUpdates();
+
+  expect([...adapters.fileStore.files.keys()]).toEqual([
+    expect.stringContaining("/thumbnails/"),
+  ]);
+});
+
+test("a file over 15 MB does not stop the rest of a selection", async () => {
+  const { adapters, server } = await renderJobCard(jobCard);
+  adapters.images.selection = [
+    buildLocalImage({ byteCount: 16_000_000 }),
+    buildLocalImage(),
+  ];
+
+  await pressButton("Add photo");
+  await pressButton("Choose from library");
+
+  expect(screen.getByText(/over 15 MB/)).toBeOnTheScreen();
+  expect(server.records.listRecords("photos")).toHaveLength(1);
+});
+
+test("a deleted photo can be restored", async () => {
+  await renderJobCard(jobCard, { role: "mechanic", records });
+  await pressButton("Photo 1, Waiting");
+  await pressButton("Delete photo");
+
+  await pressButton("Undo");
+
+  expect(queryButton("Photo 1, Waiting")).toBeOnTheScreen();
+});
+
+test("the front desk cannot delete a mechanic's photo", async () => {
+  await renderJobCard(jobCard, { role: "front_desk", records });
+
+  await pressButton("Photo 1, Waiting");
+
+  expect(queryButton("Delete photo")).not.toBeOnTheScreen();
+});
+
+test("the viewer reports a deletion on another device", async () => {
+  const { server } = await renderJobCard(jobCard, { records });
+  await pressButton("Photo 1, Waiting");
+
+  server.records.saveRecord("photos", { ...photo, deletedAt: getTimestamp() });
+  await flushUpdates();
+
+  expect(screen.getByText(/deleted on another device/)).toBeOnTheScreen();
+});
+
+test("a failed upload can be retried from the viewer", async () => {
+  const { server } = await renderJobCard(jobCard, { role: "mechanic" });
+  await pressButton("Photo");
+  server.records.saveRecord("shops", buildShop({ plan: "free" }));
+  await pressButton("Take photo");
+  await pressButton("Done");
+  server.records.saveRecord("shops", buildShop({ plan: "pro" }));
+
+  await pressButton("Photo 1, Failed");
+  await pressButton("Try again");
+
+  expect(screen.getByText(/Uploaded/)).toBeOnTheScreen();
+});
+
+test("the camera does not open on the free plan", async () => {
+  await renderJobCard(jobCard, { role: "mechanic", shop: { plan: "free" } });
+
+  await pressButton("Photo");
+
+  expect(queryButton("Take photo")).not.toBeOnTheScreen();
+});
+
+test("a dyno run opens its graph photo", async () => {
+  await renderJobCard(jobCard, { role: "mechanic" });
+  await pressButton("Add dyno run");
+  await fillField(/^Peak power/, "204");
+  await fillField(/^Peak torque/, "405");
+  await pressButton("Add graph photo");
+  await pressButton("Take photo");
+  await pressButton("Add run");
+
+  await pressButton("View graph");
+
+  expect(screen.getByText("Photo 1 of 1")).toBeOnTheScreen();
+});

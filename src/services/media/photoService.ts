@@ -1,0 +1,69 @@
+import { validateImageSize } from "../../domain/imageLimits";
+import { getThumbnailKey } from "../../domain/storageKeys";
+import type { Photo } from "../../types/api";
+import type { LocalImage } from "../../types/media";
+import type { ShopServices } from "../shopServices";
+import { getMediaPath, getUploadPath } from "./mediaPaths";
+import { resolveMediaUri } from "./mediaService";
+
+export type PhotoSize = "thumbnail" | "full";
+
+export function listPhotos(
+  { database }: ShopServices,
+  jobId: string,
+): Promise<Photo[]> {
+  return database
+    .selectFrom("photos")
+    .selectAll()
+    .where("jobId", "=", jobId)
+    .where("deletedAt", "is", null)
+    .orderBy("createdAt")
+    .orderBy("id")
+    .execute();
+}
+
+/** Resolves to the new photo's id. It needs no connection. */
+export function addPhoto(
+  { clock, photoUploads }: ShopServices,
+  jobId: string,
+  sourceUri: string,
+): Promise<string> {
+  const takenAt = new Date(clock.getTimeMs()).toISOString();
+  return photoUploads.enqueuePhoto(sourceUri, { jobId, takenAt });
+}
+
+export async function addLibraryPhoto(
+  services: ShopServices,
+  jobId: string,
+  image: LocalImage,
+): Promise<string> {
+  validateImageSize(image);
+  return addPhoto(services, jobId, image.uri);
+}
+
+export function retryPhotoUpload(
+  { photoUploads }: ShopServices,
+  photoId: string,
+): Promise<void> {
+  return photoUploads.uploadPhoto(photoId);
+}
+
+/** Resolves to a local file URI, or null while only another device has the file. */
+export async function resolvePhotoUri(
+  services: ShopServices,
+  photo: Photo,
+  size: PhotoSize,
+): Promise<string | null> {
+  const { adapters, memberId } = services;
+  if (photo.uploadState !== "uploaded") {
+    return adapters.fileStore.findUri(getUploadPath(memberId, photo.id));
+  }
+  const fullSizeUri = await adapters.fileStore.findUri(
+    getMediaPath(memberId, photo.storageKey),
+  );
+  const storageKey =
+    size === "full"
+      ? photo.storageKey
+      : getThumbnailKey(photo.shopId, photo.id);
+  return fullSizeUri ?? resolveMediaUri(services, storageKey);
+}
