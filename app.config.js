@@ -28,9 +28,24 @@ module.exports = {
   plugins: [
     "@react-native-community/datetimepicker",
     "expo-apple-authentication",
-    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false }],
+    [
+      "expo-camera",
+      {
+        cameraPermission:
+          "Hoistbook uses the camera to add photos to job cards.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     "expo-font",
-    ["expo-image-picker", { microphonePermission: false }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Hoistbook uses the photos you choose for job cards and your shop’s logo.",
+        microphonePermission: false,
+      },
+    ],
     "expo-localization",
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",

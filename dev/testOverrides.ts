@@ -3,6 +3,7 @@ import type { TestLogin } from "./DevApiClient";
 /** Settings that an end-to-end test assigns at run time, so one bundle serves every run. */
 export interface TestOverrides {
   apiBaseUrl?: string;
+  isCameraDenied?: boolean;
   isPeriodicPullEnabled?: boolean;
   /** Replaces the seeded logins in the login picker. */
   logins?: TestLogin[];

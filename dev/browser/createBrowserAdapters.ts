@@ -1,4 +1,5 @@
 import type { Adapters } from "../../src/types/adapters";
+import { fakeCamera } from "./fakeCamera";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { FakeFileStore } from "./FakeFileStore";
 import { FakeSecureStore } from "./FakeSecureStore";
@@ -8,6 +9,7 @@ import { limitDatabaseCount } from "./limitDatabaseCount";
 export function createBrowserAdapters(adapters: Adapters): Adapters {
   return {
     ...adapters,
+    camera: fakeCamera,
     DateTimePicker: FakeDateTimePicker,
     fileStore: new FakeFileStore(),
     haptics: { playFeedback: () => {} },

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Adapters } from "../types/adapters";
 import { appleSignIn } from "./appleSignIn";
+import { camera } from "./camera";
 import { DateTimePicker } from "./DateTimePicker";
 import { createDevice } from "./device";
 import { fileStore } from "./fileStore";
@@ -17,6 +18,7 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
   return {
     api: { baseUrl: apiBaseUrl, pullIntervalMs: PULL_INTERVAL_MS },
     appleSignIn,
+    camera,
     DateTimePicker,
     device: createDevice(),
     fileStore,

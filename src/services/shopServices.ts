@@ -6,6 +6,7 @@ import { openDatabase } from "./database/openDatabase";
 import type { Database } from "./database/schema";
 import { DraftStore } from "./DraftStore";
 import { RecentChangeStore } from "./RecentChangeStore";
+import { PhotoUploadQueue } from "./media/PhotoUploadQueue";
 import type { ScopedStore } from "./ScopedStore";
 import { createUserStore, getDatabaseName } from "./shopStorage";
 import { LocalReplica } from "./sync/LocalReplica";
@@ -30,6 +31,7 @@ export interface ShopServices extends MemberIdentity {
   recentChanges: RecentChangeStore;
   replica: LocalReplica;
   syncEngine: SyncEngine;
+  photoUploads: PhotoUploadQueue;
   /** Serialises timer starts, so that a double tap cannot create two timers. */
   timerMutex: Mutex;
 }
@@ -73,14 +75,24 @@ export async function openShopServices(
     recentChanges,
     replica,
     syncEngine,
+    photoUploads: new PhotoUploadQueue({
+      ...identity,
+      adapters,
+      http,
+      database,
+      replica,
+      syncEngine,
+    }),
     timerMutex: new Mutex(),
   };
 }
 
 export async function closeShopServices({
   syncEngine,
+  photoUploads,
   database,
 }: ShopServices): Promise<void> {
   syncEngine.stop();
+  photoUploads.stop();
   await database.destroy();
 }

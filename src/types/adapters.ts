@@ -3,6 +3,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 
 import type { BrokerCredentials } from "./api";
+import type { Camera } from "./camera";
 import type { FileStore, Images } from "./media";
 
 export type Unsubscribe = () => void;
@@ -104,6 +105,7 @@ export interface DateTimePickerProps {
 export interface Adapters {
   api: ApiConfig;
   appleSignIn: AppleSignIn;
+  camera: Camera;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
   fileStore: FileStore;

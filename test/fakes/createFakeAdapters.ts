@@ -3,6 +3,7 @@ import { createElement } from "react";
 import type { Adapters, DateTimePickerProps } from "../../src/types/adapters";
 import type { FakeServer } from "../server/FakeServer";
 import { FakeAppleSignIn } from "./FakeAppleSignIn";
+import { FakeCamera } from "./FakeCamera";
 import { FakeDevice } from "./FakeDevice";
 import { FakeFileStore } from "./FakeFileStore";
 import { FakeImages } from "./FakeImages";
@@ -27,6 +28,7 @@ export async function createFakeAdapters(
       pullIntervalMs: PULL_INTERVAL_MS,
     },
     appleSignIn: new FakeAppleSignIn(),
+    camera: new FakeCamera(),
     // Set its value with fireEvent(screen.getByLabelText(label), "change", date).
     DateTimePicker: (props: DateTimePickerProps) =>
       createElement("DateTimePicker", props),

@@ -15,6 +15,7 @@ from dev.seed.labour import seed_labour_entries
 from dev.seed.members import seed_members
 from dev.seed.notes import seed_notes
 from dev.seed.parts import seed_part_lines
+from dev.seed.photos import seed_photos
 from dev.seed.shops import seed_free_shop, seed_pro_shop
 from dev.seed.vehicles import seed_vehicles
 from hoistbook.auth.models import User
@@ -53,6 +54,7 @@ def seed_shop(context: ServerContext, *, kind: ShopKind, team: Team) -> UUID:
         seed_members(transaction, team)
         if kind == "demo":
             seed_demo_records(transaction)
+            seed_photos(transaction, context.adapters.object_store)
     return shop_id
 
 

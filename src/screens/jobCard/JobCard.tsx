@@ -14,6 +14,7 @@ import { LabourSection } from "./labour/LabourSection";
 import { TimerCard } from "./labour/TimerCard";
 import { NotesSection } from "./notes/NotesSection";
 import { PartsSection } from "./parts/PartsSection";
+import { PhotosSection } from "./photos/PhotosSection";
 import type { SectionProps, SheetRequest } from "./sectionProps";
 import { TotalsCard } from "./TotalsCard";
 import { useSectionPositions } from "./useSectionPositions";
@@ -68,6 +69,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         <LabourSection {...sectionProps} />
         <DynoSection {...sectionProps} />
         <NotesSection {...sectionProps} />
+        <PhotosSection {...sectionProps} />
       </JobCardLayout>
       <JobCardFooter job={job} onOpenSheet={setSheetRequest} />
       {sheetRequest && (

@@ -6,6 +6,7 @@ import { canReopenJob, isJobLocked } from "../../domain/permissions";
 import { useJobActions } from "../../hooks/useJobs";
 import type { Job } from "../../types/api";
 import { CompleteJobButton } from "./CompleteJobButton";
+import { QuickPhotoButton } from "./photos/QuickPhotoButton";
 import { QuickAddButton } from "./QuickAddButton";
 import type { SheetRequest } from "./sectionProps";
 
@@ -35,6 +36,7 @@ export function JobCardFooter({
             label="Note"
             onPress={() => onOpenSheet({ kind: "note" })}
           />
+          <QuickPhotoButton onOpenSheet={onOpenSheet} />
         </>
       )}
       {job.status === "open" && <CompleteJobButton jobId={job.id} />}

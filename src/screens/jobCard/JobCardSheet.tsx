@@ -6,6 +6,9 @@ import { JobMenuSheet } from "./JobMenuSheet";
 import { LabourEntrySheet } from "./labour/LabourEntrySheet";
 import { NoteSheet } from "./notes/NoteSheet";
 import { PartLineSheet } from "./parts/PartLineSheet";
+import { CameraModal } from "./photos/CameraModal";
+import { PhotoSourceSheet } from "./photos/PhotoSourceSheet";
+import { PhotoViewer } from "./photos/PhotoViewer";
 import type { SheetRequest } from "./sectionProps";
 
 interface Props {
@@ -32,6 +35,24 @@ export function JobCardSheet({
         <DeleteJobSheet
           jobId={job.id}
           onDeleted={onJobDeleted}
+          onClose={closeSheet}
+        />
+      );
+    case "camera":
+      return <CameraModal jobId={job.id} onClose={closeSheet} />;
+    case "photoSource":
+      return (
+        <PhotoSourceSheet
+          jobId={job.id}
+          onOpenCamera={() => onChangeSheet({ kind: "camera" })}
+          onClose={closeSheet}
+        />
+      );
+    case "photoViewer":
+      return (
+        <PhotoViewer
+          job={job}
+          initialPhotoId={request.photoId}
           onClose={closeSheet}
         />
       );

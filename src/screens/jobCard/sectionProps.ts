@@ -5,6 +5,9 @@ export type SheetRequest =
   | { kind: "menu" }
   | { kind: "editJob" }
   | { kind: "deleteJob" }
+  | { kind: "camera" }
+  | { kind: "photoSource" }
+  | { kind: "photoViewer"; photoId: string }
   | { kind: "partLine"; line?: PartLine }
   | { kind: "labourEntry"; entry?: LabourEntry }
   | { kind: "dynoRun"; run?: DynoRun }

@@ -6,12 +6,15 @@ export class RetryTimer {
   private failureCount = 0;
   private timeout: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly onRetry: () => void) {}
+  constructor(
+    private readonly onRetry: () => void,
+    private readonly maxDelayMs = MAX_RETRY_DELAY_MS,
+  ) {}
 
   scheduleRetry(): void {
     const delayMs = Math.min(
       FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
-      MAX_RETRY_DELAY_MS,
+      this.maxDelayMs,
     );
     this.failureCount += 1;
     clearTimeout(this.timeout);

@@ -6,11 +6,16 @@ import { RetryTimer } from "./RetryTimer";
 /** Runs an operation one call at a time, and again with backoff until it succeeds. */
 export class RetryingTask {
   private readonly mutex = new Mutex();
-  private readonly retryTimer = new RetryTimer(() => this.schedule());
+  private readonly retryTimer: RetryTimer;
   private nextRun: Promise<void> | null = null;
   private isStopped = false;
 
-  constructor(private readonly operation: () => Promise<void>) {}
+  constructor(
+    private readonly operation: () => Promise<void>,
+    maxRetryDelayMs?: number,
+  ) {
+    this.retryTimer = new RetryTimer(() => this.schedule(), maxRetryDelayMs);
+  }
 
   /** Settles with a run that starts after this call. Calls during a run share the next one. */
   run(): Promise<void> {

@@ -8,6 +8,7 @@ import type { WithPendingState } from "../../../services/database/expressions";
 import type { DynoRun } from "../../../types/api";
 import { getFirstName, joinDetails } from "../../../utils/formatText";
 import { LineValue } from "../LineValue";
+import { GraphPhotoLink } from "../photos/GraphPhotoLink";
 import type { SectionProps } from "../sectionProps";
 
 interface Props extends Omit<SectionProps, "jobId"> {
@@ -32,25 +33,33 @@ export function DynoRunRow({ run, firstRun, isEditable, onOpenSheet }: Props) {
   const { formatNumber, formatPower, formatTorque } = useFormatters();
   const author = useMember(run.createdBy);
   return (
-    <ListRow
-      title={joinDetails(
-        getRunName(run),
-        formatPower(run.peakPowerKw),
-        formatTorque(run.peakTorqueNm),
-      )}
-      subtitle={joinDetails(
-        run.atRpm !== null && `At ${formatNumber(run.atRpm)} rpm`,
-        run.note,
-        author && getFirstName(author.name),
-      )}
-      trailing={
-        <LineValue isPending={run.isPending}>
-          <PowerGainBadge run={run} firstRun={firstRun} />
-        </LineValue>
-      }
-      onPress={
-        isEditable ? () => onOpenSheet({ kind: "dynoRun", run }) : undefined
-      }
-    />
+    <>
+      {" "}
+      <ListRow
+        title={joinDetails(
+          getRunName(run),
+          formatPower(run.peakPowerKw),
+          formatTorque(run.peakTorqueNm),
+        )}
+        subtitle={joinDetails(
+          run.atRpm !== null && `At ${formatNumber(run.atRpm)} rpm`,
+          run.note,
+          author && getFirstName(author.name),
+        )}
+        trailing={
+          <LineValue isPending={run.isPending}>
+            <PowerGainBadge run={run} firstRun={firstRun} />
+          </LineValue>
+        }
+        onPress={
+          isEditable ? () => onOpenSheet({ kind: "dynoRun", run }) : undefined
+        }
+      />
+      <GraphPhotoLink
+        jobId={run.jobId}
+        photoId={run.photoId}
+        onOpenSheet={onOpenSheet}
+      />
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { useDeleteLine } from "../../../hooks/useDeleteLine";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { useDynoRunActions, useDynoUnits } from "../../../hooks/useDynoRuns";
 import type { DynoRun } from "../../../types/api";
+import { GraphPhotoField } from "../photos/GraphPhotoField";
 import {
   buildDynoRunFields,
   buildDynoRunPatch,
@@ -74,6 +75,7 @@ export function DynoRunSheet({ jobId, run, onClose }: Props) {
         label="Note"
         placeholder="What changed for this run"
       />
+      <GraphPhotoField name="photoId" jobId={jobId} onCloseSheet={onClose} />
     </FormSheet>
   );
 }
