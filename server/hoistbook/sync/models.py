@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Identity, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -60,10 +60,20 @@ class MutationReceipt(ShopScopedModel):
     """The outcome of the mutation with this `id`."""
 
     __tablename__ = "mutation_receipts"
+    __table_args__ = (Index(None, "shop_id", "job_id", "changed_at", "sequence_no"),)
 
     sync_version: Mapped[int] = mapped_column(BigInteger)
     error_code: Mapped[ErrorCode | None]
     error_message: Mapped[str | None]
+    # Orders receipts that have the same `changed_at`.
+    sequence_no: Mapped[int] = mapped_column(BigInteger, Identity())
+
+    # The activity columns, which are null unless the mutation changed a job card.
+    job_id: Mapped[UUID | None]
+    actor_id: Mapped[UUID | None]
+    action: Mapped[str | None]
+    changed_at: Mapped[datetime | None]
+    details: Mapped[dict[str, object] | None] = mapped_column(JSONB(none_as_null=True))
 
 
 def create_shop_reference(column_name: str, table_name: str) -> ForeignKeyConstraint:

@@ -3,8 +3,9 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 
+from hoistbook.activity.mutations import find_job_version, set_mutation_activity
 from hoistbook.errors import ApiError, ErrorBody
 from hoistbook.sync.models import MutationReceipt
 from hoistbook.sync.mutations import Mutation, apply_mutation
@@ -37,41 +38,49 @@ def apply_mutations(
 def apply_valid_mutations(
     transaction: ShopTransaction, mutations: Sequence[Mutation]
 ) -> dict[UUID, MutationResult]:
-    stored_results = load_receipts(transaction, [mutation.id for mutation in mutations])
+    stored_receipts = load_receipts(transaction, [mutation.id for mutation in mutations])
     transaction.cache.preload_records([mutation.record_id for mutation in mutations])
-    new_results: dict[UUID, MutationResult] = {}
+    new_receipts: dict[UUID, MutationReceipt] = {}
     for mutation in mutations:
-        if mutation.id not in stored_results and mutation.id not in new_results:
-            new_results[mutation.id] = attempt_mutation(transaction, mutation)
-    save_receipts(transaction, new_results.values())
-    return stored_results | new_results
+        if mutation.id not in stored_receipts and mutation.id not in new_receipts:
+            new_receipts[mutation.id] = attempt_mutation(transaction, mutation)
+    transaction.session.add_all(new_receipts.values())
+    return {
+        mutation_id: convert_receipt_to_result(receipt)
+        for mutation_id, receipt in (stored_receipts | new_receipts).items()
+    }
 
 
 def attempt_mutation(
     transaction: ShopTransaction, mutation: Mutation
-) -> MutationResult:
+) -> MutationReceipt:
     # Clamping stops a device with a fast clock from winning every later conflict.
     transaction.changed_at = min(mutation.updated_at, transaction.now)
-    error_body = None
+    receipt = MutationReceipt(
+        shop_id=transaction.shop_id, id=mutation.id, sync_version=transaction.sync_version
+    )
+    previous_job_version = find_job_version(transaction, mutation.record_id)
     try:
         apply_mutation(transaction, mutation)
     except ApiError as error:
-        error_body = error.body
-    return MutationResult(
-        mutation_id=mutation.id, sync_version=transaction.sync_version, error=error_body
-    )
+        receipt.error_code = error.body.code
+        receipt.error_message = error.body.message
+    # An edit that loses to a later one is accepted, but is not activity.
+    if find_job_version(transaction, mutation.record_id) != previous_job_version:
+        set_mutation_activity(transaction, receipt, mutation)
+    return receipt
 
 
 def load_receipts(
     transaction: ShopTransaction, mutation_ids: Collection[UUID]
-) -> dict[UUID, MutationResult]:
+) -> dict[UUID, MutationReceipt]:
     receipts = transaction.session.scalars(
         select(MutationReceipt).where(
             MutationReceipt.shop_id == transaction.shop_id,
             MutationReceipt.id.in_(mutation_ids),
         )
     )
-    return {receipt.id: convert_receipt_to_result(receipt) for receipt in receipts}
+    return {receipt.id: receipt for receipt in receipts}
 
 
 def convert_receipt_to_result(receipt: MutationReceipt) -> MutationResult:
@@ -80,24 +89,4 @@ def convert_receipt_to_result(receipt: MutationReceipt) -> MutationResult:
         error = ErrorBody(code=receipt.error_code, message=receipt.error_message)
     return MutationResult(
         mutation_id=receipt.id, sync_version=receipt.sync_version, error=error
-    )
-
-
-def save_receipts(
-    transaction: ShopTransaction, results: Collection[MutationResult]
-) -> None:
-    if not results:
-        return
-    transaction.session.execute(
-        insert(MutationReceipt),
-        [
-            {
-                "shop_id": transaction.shop_id,
-                "id": result.mutation_id,
-                "sync_version": result.sync_version,
-                "error_code": result.error and result.error.code,
-                "error_message": result.error and result.error.message,
-            }
-            for result in results
-        ],
     )
