@@ -1,6 +1,7 @@
-import { searchCustomersByName } from "../services/customerService";
+import { searchCustomersByName, updateCustomer } from "../services/customerService";
 import type { Customer } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
+import { useServiceFunction } from "./useServiceFunction";
 
 const SUGGESTION_LIMIT = 4;
 
@@ -13,4 +14,8 @@ export function useCustomerSuggestions(nameText: string): Customer[] {
     keepsPreviousData: true,
   });
   return data;
+}
+
+export function useCustomerActions() {
+  return { updateCustomer: useServiceFunction(updateCustomer) };
 }

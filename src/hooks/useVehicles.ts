@@ -1,8 +1,13 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { findVehicleHistory, type VehicleHistory } from "../services/vehicleHistoryService";
+import { listVehicleSummaries, type VehicleSummary } from "../services/vehicleListService";
 import {
-  searchVehiclesByRegistration,
+ changeVehicleOwner, searchVehiclesByRegistration, updateVehicle,
   type VehicleWithOwner,
 } from "../services/vehicleService";
 import { useLocalQuery } from "./useLocalQuery";
+import { useServiceFunction } from "./useServiceFunction";
 
 const SUGGESTION_LIMIT = 3;
 
@@ -21,4 +26,28 @@ export function useVehicleSuggestions(
     keepsPreviousData: true,
   });
   return data;
+}
+
+export function useVehicleSummaries(searchText: string, limit: number): UseQueryResult<VehicleSummary[]> {
+  return useLocalQuery({
+    queryKey: ["vehicleSummaries", searchText, limit],
+    tableNames: ["vehicles", "customers", "jobs"],
+    queryFn: (services) => listVehicleSummaries(services, searchText, limit),
+    keepsPreviousData: true,
+  });
+}
+
+export function useVehicleHistory(vehicleId: string): UseQueryResult<VehicleHistory | null> {
+  return useLocalQuery({
+    queryKey: ["vehicleHistory", vehicleId],
+    tableNames: ["vehicles", "customers", "jobs", "partLines", "labourEntries", "dynoRuns"],
+    queryFn: (services) => findVehicleHistory(services, vehicleId),
+  });
+}
+
+export function useVehicleActions() {
+  return {
+    updateVehicle: useServiceFunction(updateVehicle),
+    changeVehicleOwner: useServiceFunction(changeVehicleOwner),
+  };
 }

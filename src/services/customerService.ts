@@ -38,3 +38,7 @@ export function resolveCustomer(
     ],
   };
 }
+
+export function updateCustomer({ replica }: ShopServices, recordId: string, fields: Schemas["CustomerPatch"]): Promise<void> {
+  return replica.enqueueMutations({ type: "customer.update", recordId, fields });
+}

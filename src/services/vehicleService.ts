@@ -1,6 +1,7 @@
 import { normaliseRegistration } from "../domain/registration";
-import type { MutationInput, Vehicle } from "../types/api";
+import type { MutationInput, Schemas, Vehicle } from "../types/api";
 import { pickChangedFields } from "../utils/changedFields";
+import { type CustomerSelection, resolveCustomer } from "./customerService";
 import { matchPrefix } from "./database/expressions";
 import type { ShopServices } from "./shopServices";
 
@@ -14,32 +15,46 @@ export interface VehicleWithOwner extends Vehicle {
   customerPhone: string | null;
 }
 
+/**
+ * Selects the most recently changed vehicle of each registration, with its owner.
+ * Two offline devices can create the same registration.
+ */
+export function selectLatestVehicles({ database }: ShopServices) {
+  return database
+    .selectFrom("vehicles")
+    .innerJoin("customers", "customers.id", "vehicles.customerId")
+    .selectAll("vehicles")
+    .select(["customers.name as customerName", "customers.phone as customerPhone"])
+    .where("vehicles.id", "=", ({ selectFrom }) =>
+      selectFrom("vehicles as candidates")
+        .select("candidates.id")
+        .whereRef("candidates.registration", "=", "vehicles.registration")
+        .where("candidates.deletedAt", "is", null)
+        .orderBy("candidates.updatedAt", "desc")
+        .orderBy("candidates.id")
+        .limit(1),
+    );
+}
+
 /** Lists the most recently changed vehicle for each registration that starts with `text`. */
 export async function searchVehiclesByRegistration(
-  { database }: ShopServices,
+  services: ShopServices,
   text: string,
   limit: number,
 ): Promise<VehicleWithOwner[]> {
   const prefix = normaliseRegistration(text);
   if (!prefix) return [];
-  return (
-    database
-      .selectFrom("vehicles")
-      .innerJoin("customers", "customers.id", "vehicles.customerId")
-      .selectAll("vehicles")
-      .select([
-        "customers.name as customerName",
-        "customers.phone as customerPhone",
-      ])
-      // With max(), SQLite takes a group's other columns from the row that has the maximum.
-      .select(({ fn }) => fn.max("vehicles.updatedAt").as("updatedAt"))
-      .where(matchPrefix("registration", prefix))
-      .where("vehicles.deletedAt", "is", null)
-      .groupBy("registration")
-      .orderBy("registration")
-      .limit(limit)
-      .execute()
-  );
+  return selectLatestVehicles(services)
+    .where(matchPrefix("vehicles.registration", prefix))
+    .orderBy("vehicles.registration")
+    .limit(limit)
+    .execute();
+}
+
+/** Finds the most recently changed vehicle that has the registration of `vehicleId`. */
+export function findLatestVehicle(services: ShopServices, vehicleId: string): Promise<VehicleWithOwner | undefined> {
+  const registration = services.database.selectFrom("vehicles").select("registration").where("id", "=", vehicleId);
+  return selectLatestVehicles(services).where("vehicles.registration", "=", registration).executeTakeFirst();
 }
 
 /**
@@ -76,4 +91,37 @@ export async function resolveVehicle(
       ? [{ type: "vehicle.update", recordId: vehicle.id, fields }]
       : [],
   };
+}
+
+/**
+ * Builds an update for each vehicle with this registration, so that a new registration
+ * keeps the whole history. Duplicates also adopt the other details of `vehicle`,
+ * because any of them can become the most recently changed.
+ */
+async function buildVehicleUpdates({ database }: ShopServices, vehicle: Vehicle, patch: Schemas["VehiclePatch"]): Promise<MutationInput[]> {
+  const { customerId, make, model, year, odometer } = vehicle;
+  const duplicatePatch = { customerId, make, model, year, odometer, ...patch };
+  const vehicles = await database
+    .selectFrom("vehicles")
+    .select("id")
+    .where("registration", "=", vehicle.registration)
+    .where("deletedAt", "is", null)
+    .execute();
+  return vehicles.map(({ id }) => ({
+    type: "vehicle.update",
+    recordId: id,
+    fields: id === vehicle.id ? patch : duplicatePatch,
+  }));
+}
+
+export async function updateVehicle(services: ShopServices, vehicle: Vehicle, patch: Schemas["VehiclePatch"]): Promise<void> {
+  const updates = await buildVehicleUpdates(services, vehicle, patch);
+  await services.replica.enqueueMutations(...updates);
+}
+
+/** Creates the customer if it is new. Existing jobs keep their own customer. */
+export async function changeVehicleOwner(services: ShopServices, vehicle: Vehicle, owner: CustomerSelection): Promise<void> {
+  const { customerId, mutations } = resolveCustomer(services, owner);
+  const updates = await buildVehicleUpdates(services, vehicle, { customerId });
+  await services.replica.enqueueMutations(...mutations, ...updates);
 }

@@ -8,25 +8,41 @@ import { JobFields } from "../../components/form/JobFields";
 import { SubmitError } from "../../components/form/SubmitError";
 import { VehicleSection } from "../../components/form/VehicleSection";
 import { CustomerSection } from "../../components/form/CustomerSection";
+import { QueryContent } from "../../components/QueryContent";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { SectionCard, SectionContent } from "../../components/SectionCard";
 import { useShop } from "../../context/ShopProvider";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useJobActions } from "../../hooks/useJobs";
+import { useVehicleHistory } from "../../hooks/useVehicles";
+import type { VehicleWithOwner } from "../../services/vehicleService";
 import type { ScreenProps } from "../../types/navigation";
 import {
   buildNewJob,
   createNewJobSchema,
-  EMPTY_NEW_JOB_VALUES,
+  getInitialValues,
 } from "./newJobForm";
 
-export function NewJobScreen({ navigation }: ScreenProps<"NewJob">) {
+type NavigationProps = Pick<ScreenProps<"NewJob">, "navigation">;
+
+export function NewJobScreen({ navigation, route }: ScreenProps<"NewJob">) {
+  const vehicleId = route.params?.vehicleId;
+  return vehicleId ? <PrefilledNewJobForm navigation={navigation} vehicleId={vehicleId} /> : <NewJobForm navigation={navigation} />;
+}
+
+/** Waits for the vehicle, because the form reads its initial values once. */
+function PrefilledNewJobForm({ navigation, vehicleId }: NavigationProps & { vehicleId: string }) {
+  const query = useVehicleHistory(vehicleId);
+  return <QueryContent query={query}>{(history) => <NewJobForm navigation={navigation} vehicle={history?.vehicle} />}</QueryContent>;
+}
+
+function NewJobForm({ navigation, vehicle }: NavigationProps & { vehicle?: VehicleWithOwner }) {
   const shop = useShop();
   const { createJob } = useJobActions();
   const form = useDraftForm({
-    draftKey: "job/new",
-    initialValues: EMPTY_NEW_JOB_VALUES,
+    draftKey: vehicle ? `job/new/${vehicle.id}` : "job/new",
+    initialValues: getInitialValues(vehicle),
     schema: createNewJobSchema(shop.country, dayjs().year()),
     async onSubmit(output) {
       const jobId = await createJob(buildNewJob(output));

@@ -1,20 +1,21 @@
-import { boolean, type InferType, object, string } from "yup";
+import { boolean, type InferType, object } from "yup";
 
+import { buildCustomerSelection, createCustomerSelectionSchema } from "../../components/form/customerSelectionForm";
 import { jobFieldsSchema } from "../../components/form/JobFields";
 import {
   type CustomerValues,
   EMPTY_CUSTOMER_VALUES,
   EMPTY_VEHICLE_VALUES,
+  getSelectedVehicleValues,
   type VehicleValues,
 } from "../../components/form/vehicleAndCustomerValues";
 import {
   createModelYearSchema,
-  createPhoneSchema,
-  emailSchema,
   registrationSchema,
   shortTextSchema,
 } from "../../domain/fieldSchemas";
 import type { NewJob } from "../../services/newJobService";
+import type { VehicleWithOwner } from "../../services/vehicleService";
 
 export interface NewJobValues extends VehicleValues, CustomerValues {
   description: string;
@@ -22,13 +23,17 @@ export interface NewJobValues extends VehicleValues, CustomerValues {
   assignedMemberId: string | null;
 }
 
-export const EMPTY_NEW_JOB_VALUES: NewJobValues = {
+const EMPTY_NEW_JOB_VALUES: NewJobValues = {
   ...EMPTY_VEHICLE_VALUES,
   ...EMPTY_CUSTOMER_VALUES,
   description: "",
   odometer: "",
   assignedMemberId: null,
 };
+
+export function getInitialValues(vehicle?: VehicleWithOwner): NewJobValues {
+  return { ...EMPTY_NEW_JOB_VALUES, ...(vehicle && getSelectedVehicleValues(vehicle)) };
+}
 
 export function createNewJobSchema(country: string, currentYear: number) {
   return object({
@@ -37,31 +42,16 @@ export function createNewJobSchema(country: string, currentYear: number) {
     make: shortTextSchema,
     model: shortTextSchema,
     year: createModelYearSchema(currentYear),
-    customerId: string().nullable().defined(),
-    customerName: shortTextSchema.required("Enter the customer’s name."),
-    phone: createPhoneSchema(country),
-    email: emailSchema,
-  }).concat(jobFieldsSchema);
+  }).concat(createCustomerSelectionSchema(country)).concat(jobFieldsSchema);
 }
 
 export function buildNewJob(
   output: InferType<ReturnType<typeof createNewJobSchema>>,
 ): NewJob {
-  const {
-    registration,
-    make,
-    model,
-    year,
-    customerId,
-    customerName,
-    phone,
-    email,
-  } = output;
+  const { registration, make, model, year } = output;
   return {
-    vehicle: { registration, make, model, year },
-    customer: customerId
-      ? { id: customerId }
-      : { name: customerName, phone, email, address: null },
+ vehicle: { registration, make, model, year },
+ customer: buildCustomerSelection(output),
     description: output.description,
     odometer: output.odometer,
     assignedMemberId: output.assignedMemberId,

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { ConnectionPill } from "../../components/ConnectionPill";
+import { EmptyState } from "../../components/EmptyState";
+import { Screen } from "../../components/Screen";
+import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { SearchField } from "../../components/SearchField";
+import { SplitView } from "../../components/SplitView";
+import { useShop } from "../../context/ShopProvider";
+import { useIsWideLayout } from "../../hooks/useIsWideLayout";
+import { VehicleHistoryPane } from "./VehicleHistoryPane";
+import { VehicleList } from "./VehicleList";
+
+export function VehiclesScreen() {
+  const navigation = useNavigation();
+  const shop = useShop();
+  const isWide = useIsWideLayout();
+  const [searchText, setSearchText] = useState("");
+  const [selectedVehicleId, setSelectedVehicleId] = useState<string | null>(null);
+
+  function openVehicle(vehicleId: string): void {
+    Keyboard.dismiss();
+    if (isWide) setSelectedVehicleId(vehicleId);
+    else navigation.navigate("VehicleHistory", { vehicleId });
+  }
+
+  return (
+    <SplitView
+      list={
+        <Screen>
+          <ScreenHeader>
+            <HeaderTitle overline={shop.name} title="Vehicles">
+              <ConnectionPill />
+            </HeaderTitle>
+            <SearchField accessibilityLabel="Search vehicles" placeholder="Registration, name or phone" value={searchText} onChangeText={setSearchText} />
+          </ScreenHeader>
+          <VehicleList searchText={searchText} selectedVehicleId={isWide ? selectedVehicleId : null} onOpenVehicle={openVehicle} />
+        </Screen>
+      }
+      detail={
+        selectedVehicleId ? (
+          <VehicleHistoryPane key={selectedVehicleId} vehicleId={selectedVehicleId} />
+        ) : (
+          <EmptyState icon="car-sport-outline" title="Choose a vehicle" message="Its owner and every job it has had appear here." />
+        )
+      }
+    />
+  );
+}
