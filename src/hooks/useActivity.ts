@@ -1,7 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useServices } from "../context/ServicesProvider";
-import { findStoredActivity, refreshActivity } from "../services/activityService";
+import {
+  findStoredActivity,
+  refreshActivity,
+} from "../services/activityService";
 import type { ActivityEntry, Job } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
 import { useSyncStatus } from "./useSync";
@@ -41,7 +44,8 @@ export function useActivity(job: Job, limit: number): Activity {
 
   return {
     entries: entries.slice(0, limit),
-    hasMoreEntries: entries.length > limit || (!isOffline && Boolean(storedPage?.nextCursor)),
+    hasMoreEntries:
+      entries.length > limit || (!isOffline && Boolean(storedPage?.nextCursor)),
     status: getStatus(),
     retryRefresh: () => void refreshQuery.refetch(),
   };

@@ -1,4 +1,7 @@
-import { searchCustomersByName, updateCustomer } from "../services/customerService";
+import {
+  searchCustomersByName,
+  updateCustomer,
+} from "../services/customerService";
 import type { Customer } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
 import { useServiceFunction } from "./useServiceFunction";

@@ -1,9 +1,17 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { findVehicleHistory, type VehicleHistory } from "../services/vehicleHistoryService";
-import { listVehicleSummaries, type VehicleSummary } from "../services/vehicleListService";
 import {
- changeVehicleOwner, searchVehiclesByRegistration, updateVehicle,
+  findVehicleHistory,
+  type VehicleHistory,
+} from "../services/vehicleHistoryService";
+import {
+  listVehicleSummaries,
+  type VehicleSummary,
+} from "../services/vehicleListService";
+import {
+  changeVehicleOwner,
+  searchVehiclesByRegistration,
+  updateVehicle,
   type VehicleWithOwner,
 } from "../services/vehicleService";
 import { useLocalQuery } from "./useLocalQuery";
@@ -28,7 +36,10 @@ export function useVehicleSuggestions(
   return data;
 }
 
-export function useVehicleSummaries(searchText: string, limit: number): UseQueryResult<VehicleSummary[]> {
+export function useVehicleSummaries(
+  searchText: string,
+  limit: number,
+): UseQueryResult<VehicleSummary[]> {
   return useLocalQuery({
     queryKey: ["vehicleSummaries", searchText, limit],
     tableNames: ["vehicles", "customers", "jobs"],
@@ -37,10 +48,19 @@ export function useVehicleSummaries(searchText: string, limit: number): UseQuery
   });
 }
 
-export function useVehicleHistory(vehicleId: string): UseQueryResult<VehicleHistory | null> {
+export function useVehicleHistory(
+  vehicleId: string,
+): UseQueryResult<VehicleHistory | null> {
   return useLocalQuery({
     queryKey: ["vehicleHistory", vehicleId],
-    tableNames: ["vehicles", "customers", "jobs", "partLines", "labourEntries", "dynoRuns"],
+    tableNames: [
+      "vehicles",
+      "customers",
+      "jobs",
+      "partLines",
+      "labourEntries",
+      "dynoRuns",
+    ],
     queryFn: (services) => findVehicleHistory(services, vehicleId),
   });
 }

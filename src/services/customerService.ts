@@ -39,6 +39,14 @@ export function resolveCustomer(
   };
 }
 
-export function updateCustomer({ replica }: ShopServices, recordId: string, fields: Schemas["CustomerPatch"]): Promise<void> {
-  return replica.enqueueMutations({ type: "customer.update", recordId, fields });
+export function updateCustomer(
+  { replica }: ShopServices,
+  recordId: string,
+  fields: Schemas["CustomerPatch"],
+): Promise<void> {
+  return replica.enqueueMutations({
+    type: "customer.update",
+    recordId,
+    fields,
+  });
 }

@@ -23,8 +23,14 @@ export interface VehicleHistory {
   bestPowerKw: string | null;
 }
 
-async function listHistoryJobs({ database }: ShopServices, registration: string): Promise<HistoryJob[]> {
-  const vehicleIds = database.selectFrom("vehicles").select("id").where("registration", "=", registration);
+async function listHistoryJobs(
+  { database }: ShopServices,
+  registration: string,
+): Promise<HistoryJob[]> {
+  const vehicleIds = database
+    .selectFrom("vehicles")
+    .select("id")
+    .where("registration", "=", registration);
   const jobs = await database
     .selectFrom("jobs")
     .innerJoin("customers", "customers.id", "jobs.customerId")
@@ -62,14 +68,19 @@ async function listHistoryJobs({ database }: ShopServices, registration: string)
   const dynoRunsByJobId = groupBy(dynoRuns, ({ jobId }) => jobId);
   return jobs.map((job) => ({
     ...job,
-    partDescriptions: partLinesByJobId.get(job.id)?.map((line) => line.description) ?? [],
+    partDescriptions:
+      partLinesByJobId.get(job.id)?.map((line) => line.description) ?? [],
     labourMinutes: sumMinutes(labourEntriesByJobId.get(job.id) ?? []),
-    peakPowersKw: dynoRunsByJobId.get(job.id)?.map((run) => run.peakPowerKw) ?? [],
+    peakPowersKw:
+      dynoRunsByJobId.get(job.id)?.map((run) => run.peakPowerKw) ?? [],
   }));
 }
 
 /** Loads the jobs of every vehicle that shares the registration of `vehicleId`. */
-export async function findVehicleHistory(services: ShopServices, vehicleId: string): Promise<VehicleHistory | null> {
+export async function findVehicleHistory(
+  services: ShopServices,
+  vehicleId: string,
+): Promise<VehicleHistory | null> {
   const vehicle = await findLatestVehicle(services, vehicleId);
   if (!vehicle) return null;
   const owner = await services.database
@@ -78,6 +89,8 @@ export async function findVehicleHistory(services: ShopServices, vehicleId: stri
     .where("id", "=", vehicle.customerId)
     .executeTakeFirstOrThrow();
   const jobs = await listHistoryJobs(services, vehicle.registration);
-  const [bestPowerKw = null] = jobs.flatMap((job) => job.peakPowersKw).sort((left, right) => Big(right).cmp(left));
+  const [bestPowerKw = null] = jobs
+    .flatMap((job) => job.peakPowersKw)
+    .sort((left, right) => Big(right).cmp(left));
   return { vehicle, owner, jobs, bestPowerKw };
 }

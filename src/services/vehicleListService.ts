@@ -2,7 +2,11 @@ import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 
 import { normaliseRegistration } from "../domain/registration";
 import { normaliseSearchText } from "../domain/searchText";
-import { matchPrefix, matchSubstring, selectJsonValues } from "./database/expressions";
+import {
+  matchPrefix,
+  matchSubstring,
+  selectJsonValues,
+} from "./database/expressions";
 import type { DatabaseSchema } from "./database/schema";
 import type { ShopServices } from "./shopServices";
 import { selectLatestVehicles, type VehicleWithOwner } from "./vehicleService";
@@ -22,9 +26,12 @@ function matchSearchText(
 ): Expression<SqlBool> {
   const searchText = normaliseSearchText(text);
   const registration = normaliseRegistration(text);
-  const phoneDigits = PHONE_DIGITS.exec(searchText.replace(PHONE_PUNCTUATION, ""))?.[1];
+  const phoneDigits = PHONE_DIGITS.exec(
+    searchText.replace(PHONE_PUNCTUATION, ""),
+  )?.[1];
   const matches = [matchSubstring("customers.searchText", searchText)];
-  if (registration) matches.push(matchPrefix("vehicles.registration", registration));
+  if (registration)
+    matches.push(matchPrefix("vehicles.registration", registration));
   if (phoneDigits) matches.push(matchSubstring("customers.phone", phoneDigits));
   return builder.or(matches);
 }
@@ -33,12 +40,19 @@ function matchSearchText(
  * Lists the vehicles whose registration starts with `text`, then those whose owner's
  * name or phone number contains it. Blank `text` matches every vehicle.
  */
-export async function listVehicleSummaries(services: ShopServices, text: string, limit: number): Promise<VehicleSummary[]> {
+export async function listVehicleSummaries(
+  services: ShopServices,
+  text: string,
+  limit: number,
+): Promise<VehicleSummary[]> {
   const vehicles = await selectLatestVehicles(services)
     .$if(text.trim() !== "", (query) =>
       query
         .where((builder) => matchSearchText(builder, text))
-        .orderBy(matchPrefix("vehicles.registration", normaliseRegistration(text)), "desc"),
+        .orderBy(
+          matchPrefix("vehicles.registration", normaliseRegistration(text)),
+          "desc",
+        ),
     )
     .orderBy("vehicles.registration")
     .limit(limit)
@@ -58,7 +72,9 @@ export async function listVehicleSummaries(services: ShopServices, text: string,
     .groupBy("registration")
     .execute();
 
-  const statisticsByRegistration = new Map(jobStatistics.map((row) => [row.registration, row]));
+  const statisticsByRegistration = new Map(
+    jobStatistics.map((row) => [row.registration, row]),
+  );
   return vehicles.map((vehicle) => ({
     ...vehicle,
     jobCount: 0,

@@ -24,7 +24,10 @@ export function selectLatestVehicles({ database }: ShopServices) {
     .selectFrom("vehicles")
     .innerJoin("customers", "customers.id", "vehicles.customerId")
     .selectAll("vehicles")
-    .select(["customers.name as customerName", "customers.phone as customerPhone"])
+    .select([
+      "customers.name as customerName",
+      "customers.phone as customerPhone",
+    ])
     .where("vehicles.id", "=", ({ selectFrom }) =>
       selectFrom("vehicles as candidates")
         .select("candidates.id")
@@ -52,9 +55,17 @@ export async function searchVehiclesByRegistration(
 }
 
 /** Finds the most recently changed vehicle that has the registration of `vehicleId`. */
-export function findLatestVehicle(services: ShopServices, vehicleId: string): Promise<VehicleWithOwner | undefined> {
-  const registration = services.database.selectFrom("vehicles").select("registration").where("id", "=", vehicleId);
-  return selectLatestVehicles(services).where("vehicles.registration", "=", registration).executeTakeFirst();
+export function findLatestVehicle(
+  services: ShopServices,
+  vehicleId: string,
+): Promise<VehicleWithOwner | undefined> {
+  const registration = services.database
+    .selectFrom("vehicles")
+    .select("registration")
+    .where("id", "=", vehicleId);
+  return selectLatestVehicles(services)
+    .where("vehicles.registration", "=", registration)
+    .executeTakeFirst();
 }
 
 /**
@@ -98,7 +109,11 @@ export async function resolveVehicle(
  * keeps the whole history. Duplicates also adopt the other details of `vehicle`,
  * because any of them can become the most recently changed.
  */
-async function buildVehicleUpdates({ database }: ShopServices, vehicle: Vehicle, patch: Schemas["VehiclePatch"]): Promise<MutationInput[]> {
+async function buildVehicleUpdates(
+  { database }: ShopServices,
+  vehicle: Vehicle,
+  patch: Schemas["VehiclePatch"],
+): Promise<MutationInput[]> {
   const { customerId, make, model, year, odometer } = vehicle;
   const duplicatePatch = { customerId, make, model, year, odometer, ...patch };
   const vehicles = await database
@@ -114,13 +129,21 @@ async function buildVehicleUpdates({ database }: ShopServices, vehicle: Vehicle,
   }));
 }
 
-export async function updateVehicle(services: ShopServices, vehicle: Vehicle, patch: Schemas["VehiclePatch"]): Promise<void> {
+export async function updateVehicle(
+  services: ShopServices,
+  vehicle: Vehicle,
+  patch: Schemas["VehiclePatch"],
+): Promise<void> {
   const updates = await buildVehicleUpdates(services, vehicle, patch);
   await services.replica.enqueueMutations(...updates);
 }
 
 /** Creates the customer if it is new. Existing jobs keep their own customer. */
-export async function changeVehicleOwner(services: ShopServices, vehicle: Vehicle, owner: CustomerSelection): Promise<void> {
+export async function changeVehicleOwner(
+  services: ShopServices,
+  vehicle: Vehicle,
+  owner: CustomerSelection,
+): Promise<void> {
   const { customerId, mutations } = resolveCustomer(services, owner);
   const updates = await buildVehicleUpdates(services, vehicle, { customerId });
   await services.replica.enqueueMutations(...mutations, ...updates);

@@ -23,7 +23,10 @@ const FIXED_DESCRIPTIONS: Record<string, string> = {
 export function describeActivity(
   { action, details }: ActivityEntry,
   members: readonly Member[],
-  { formatMoney, formatNumber }: Pick<Formatters, "formatMoney" | "formatNumber">,
+  {
+    formatMoney,
+    formatNumber,
+  }: Pick<Formatters, "formatMoney" | "formatNumber">,
 ): string {
   const { description, invoiceNo, runNo, unitPrice } = details;
   const partLine = `${formatNumber(details.qty ?? 0)}× ${description}`;
@@ -38,8 +41,12 @@ export function describeActivity(
     case "dynoRun.update":
       return `Edited dyno run ${runNo}`;
     case "job.assign": {
-      const assignee = members.find(({ id }) => id === details.assignedMemberId);
-      return assignee ? `Assigned the job to ${getFirstName(assignee.name)}` : "Unassigned the job";
+      const assignee = members.find(
+        ({ id }) => id === details.assignedMemberId,
+      );
+      return assignee
+        ? `Assigned the job to ${getFirstName(assignee.name)}`
+        : "Unassigned the job";
     }
     case "job.invoice":
       return `Invoiced the job as ${invoiceNo}`;
@@ -54,7 +61,9 @@ export function describeActivity(
     case "partLine.delete":
       return `Deleted ${partLine}`;
     case "partLine.price":
-      return unitPrice ? `Priced ${description} at ${formatMoney(unitPrice)}` : `Removed the price of ${description}`;
+      return unitPrice
+        ? `Priced ${description} at ${formatMoney(unitPrice)}`
+        : `Removed the price of ${description}`;
     case "partLine.restore":
       return `Restored ${partLine}`;
     case "partLine.update":

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from datetime import datetime, timedelta
 from typing import NamedTuple
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from dev.seed.records import derive_record_id
 from hoistbook.activity.recording import record_activity
@@ -40,7 +40,9 @@ def seed_activity(transaction: ShopTransaction) -> None:
             record_activity(transaction, record, seed.action)
 
 
-def generate_activity(record: SyncedModel, front_desk_id: UUID) -> Iterator[ActivitySeed]:
+def generate_activity(
+    record: SyncedModel, front_desk_id: UUID
+) -> Iterator[ActivitySeed]:
     if action := CREATE_ACTIONS_BY_TABLE_NAME.get(record.__tablename__):
         yield ActivitySeed(action, record.created_by, record.created_at)
     if isinstance(record, PartLine) and record.unit_price is not None:
@@ -48,7 +50,7 @@ def generate_activity(record: SyncedModel, front_desk_id: UUID) -> Iterator[Acti
         yield ActivitySeed("partLine.price", front_desk_id, priced_at)
     if isinstance(record, LabourEntry) and record.ended_at:
         yield ActivitySeed("labourEntry.stop", record.member_id, record.ended_at)
-    if isinstance(record, Job) and record.completed_at:
-        yield ActivitySeed("job.complete", record.assigned_member_id, record.completed_at)
-    if isinstance(record, Job) and record.invoiced_at:
-        yield ActivitySeed("job.invoice", front_desk_id, record.invoiced_at)
+    if isinstance(record, Job) and record.completed_at and not record.invoiced_at:
+        yield ActivitySeed(
+            "job.complete", record.assigned_member_id, record.completed_at
+        )

@@ -3,10 +3,10 @@
 from uuid import UUID
 
 from hoistbook.activity.recording import set_activity_columns
-from hoistbook.sync.models import SyncedModel
 from hoistbook.jobs.models import Job, JobLine
 from hoistbook.jobs.schemas import UpdateJob
 from hoistbook.parts.schemas import UpdatePartLine
+from hoistbook.sync.models import MutationReceipt, SyncedModel
 from hoistbook.sync.mutations import Mutation
 from hoistbook.sync.transaction import ShopTransaction
 
@@ -22,7 +22,9 @@ def find_job_version(transaction: ShopTransaction, record_id: UUID) -> int | Non
 def set_mutation_activity(
     transaction: ShopTransaction, receipt: MutationReceipt, mutation: Mutation
 ) -> None:
-    record = transaction.get_record(SyncedModel, mutation.record_id, include_deleted=True)
+    record = transaction.get_record(
+        SyncedModel, mutation.record_id, include_deleted=True
+    )
     action = get_activity_action(mutation)
     set_activity_columns(transaction, receipt, record=record, action=action)
 

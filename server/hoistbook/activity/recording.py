@@ -26,7 +26,11 @@ def record_activity(
 
 
 def set_activity_columns(
-    transaction: ShopTransaction, receipt: MutationReceipt, *, record: SyncedModel, action: str
+    transaction: ShopTransaction,
+    receipt: MutationReceipt,
+    *,
+    record: SyncedModel,
+    action: str,
 ) -> None:
     receipt.job_id = record.job_id if isinstance(record, JobLine) else record.id
     receipt.actor_id = transaction.actor_id

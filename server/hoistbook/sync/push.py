@@ -38,7 +38,9 @@ def apply_mutations(
 def apply_valid_mutations(
     transaction: ShopTransaction, mutations: Sequence[Mutation]
 ) -> dict[UUID, MutationResult]:
-    stored_receipts = load_receipts(transaction, [mutation.id for mutation in mutations])
+    stored_receipts = load_receipts(
+        transaction, [mutation.id for mutation in mutations]
+    )
     transaction.cache.preload_records([mutation.record_id for mutation in mutations])
     new_receipts: dict[UUID, MutationReceipt] = {}
     for mutation in mutations:
@@ -57,7 +59,9 @@ def attempt_mutation(
     # Clamping stops a device with a fast clock from winning every later conflict.
     transaction.changed_at = min(mutation.updated_at, transaction.now)
     receipt = MutationReceipt(
-        shop_id=transaction.shop_id, id=mutation.id, sync_version=transaction.sync_version
+        shop_id=transaction.shop_id,
+        id=mutation.id,
+        sync_version=transaction.sync_version,
     )
     previous_job_version = find_job_version(transaction, mutation.record_id)
     try:

@@ -11,7 +11,10 @@ TABLE_NAME = "mutation_receipts"
 
 
 def upgrade() -> None:
-    op.add_column(TABLE_NAME, sa.Column("sequence_no", sa.BigInteger(), sa.Identity(), nullable=False))
+    op.add_column(
+        TABLE_NAME,
+        sa.Column("sequence_no", sa.BigInteger(), sa.Identity(), nullable=False),
+    )
     op.add_column(TABLE_NAME, sa.Column("job_id", sa.Uuid()))
     op.add_column(TABLE_NAME, sa.Column("actor_id", sa.Uuid()))
     op.add_column(TABLE_NAME, sa.Column("action", sa.Text()))

@@ -1,7 +1,11 @@
 /** Validates and reads the values that `CustomerSection` edits. */
 import { type InferType, object, string } from "yup";
 
-import { createPhoneSchema, emailSchema, shortTextSchema } from "../../domain/fieldSchemas";
+import {
+  createPhoneSchema,
+  emailSchema,
+  shortTextSchema,
+} from "../../domain/fieldSchemas";
 import type { CustomerSelection } from "../../services/customerService";
 
 export function createCustomerSelectionSchema(country: string) {
@@ -13,6 +17,15 @@ export function createCustomerSelectionSchema(country: string) {
   });
 }
 
-export function buildCustomerSelection({ customerId, customerName, phone, email }: InferType<ReturnType<typeof createCustomerSelectionSchema>>): CustomerSelection {
-  return customerId ? { id: customerId } : { name: customerName, phone, email, address: null };
+export function buildCustomerSelection({
+  customerId,
+  customerName,
+  phone,
+  email,
+}: InferType<
+  ReturnType<typeof createCustomerSelectionSchema>
+>): CustomerSelection {
+  return customerId
+    ? { id: customerId }
+    : { name: customerName, phone, email, address: null };
 }

@@ -28,16 +28,32 @@ type NavigationProps = Pick<ScreenProps<"NewJob">, "navigation">;
 
 export function NewJobScreen({ navigation, route }: ScreenProps<"NewJob">) {
   const vehicleId = route.params?.vehicleId;
-  return vehicleId ? <PrefilledNewJobForm navigation={navigation} vehicleId={vehicleId} /> : <NewJobForm navigation={navigation} />;
+  return vehicleId ? (
+    <PrefilledNewJobForm navigation={navigation} vehicleId={vehicleId} />
+  ) : (
+    <NewJobForm navigation={navigation} />
+  );
 }
 
 /** Waits for the vehicle, because the form reads its initial values once. */
-function PrefilledNewJobForm({ navigation, vehicleId }: NavigationProps & { vehicleId: string }) {
+function PrefilledNewJobForm({
+  navigation,
+  vehicleId,
+}: NavigationProps & { vehicleId: string }) {
   const query = useVehicleHistory(vehicleId);
-  return <QueryContent query={query}>{(history) => <NewJobForm navigation={navigation} vehicle={history?.vehicle} />}</QueryContent>;
+  return (
+    <QueryContent query={query}>
+      {(history) => (
+        <NewJobForm navigation={navigation} vehicle={history?.vehicle} />
+      )}
+    </QueryContent>
+  );
 }
 
-function NewJobForm({ navigation, vehicle }: NavigationProps & { vehicle?: VehicleWithOwner }) {
+function NewJobForm({
+  navigation,
+  vehicle,
+}: NavigationProps & { vehicle?: VehicleWithOwner }) {
   const shop = useShop();
   const { createJob } = useJobActions();
   const form = useDraftForm({

@@ -1,6 +1,9 @@
 import { boolean, type InferType, object } from "yup";
 
-import { buildCustomerSelection, createCustomerSelectionSchema } from "../../components/form/customerSelectionForm";
+import {
+  buildCustomerSelection,
+  createCustomerSelectionSchema,
+} from "../../components/form/customerSelectionForm";
 import { jobFieldsSchema } from "../../components/form/JobFields";
 import {
   type CustomerValues,
@@ -32,7 +35,10 @@ const EMPTY_NEW_JOB_VALUES: NewJobValues = {
 };
 
 export function getInitialValues(vehicle?: VehicleWithOwner): NewJobValues {
-  return { ...EMPTY_NEW_JOB_VALUES, ...(vehicle && getSelectedVehicleValues(vehicle)) };
+  return {
+    ...EMPTY_NEW_JOB_VALUES,
+    ...(vehicle && getSelectedVehicleValues(vehicle)),
+  };
 }
 
 export function createNewJobSchema(country: string, currentYear: number) {
@@ -42,7 +48,9 @@ export function createNewJobSchema(country: string, currentYear: number) {
     make: shortTextSchema,
     model: shortTextSchema,
     year: createModelYearSchema(currentYear),
-  }).concat(createCustomerSelectionSchema(country)).concat(jobFieldsSchema);
+  })
+    .concat(createCustomerSelectionSchema(country))
+    .concat(jobFieldsSchema);
 }
 
 export function buildNewJob(
@@ -50,8 +58,8 @@ export function buildNewJob(
 ): NewJob {
   const { registration, make, model, year } = output;
   return {
- vehicle: { registration, make, model, year },
- customer: buildCustomerSelection(output),
+    vehicle: { registration, make, model, year },
+    customer: buildCustomerSelection(output),
     description: output.description,
     odometer: output.odometer,
     assignedMemberId: output.assignedMemberId,

@@ -3,7 +3,12 @@ import { object } from "yup";
 import { TextField } from "../../components/form/TextField";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { useShop } from "../../context/ShopProvider";
-import { createPhoneSchema, emailSchema, longTextSchema, shortTextSchema } from "../../domain/fieldSchemas";
+import {
+  createPhoneSchema,
+  emailSchema,
+  longTextSchema,
+  shortTextSchema,
+} from "../../domain/fieldSchemas";
 import { formatPhoneNumber } from "../../domain/phoneNumber";
 import { useCustomerActions } from "../../hooks/useCustomers";
 import { useDraftForm } from "../../hooks/useDraftForm";
@@ -18,7 +23,13 @@ function createCustomerSchema(country: string) {
   });
 }
 
-export function EditCustomerSheet({ customer, onClose }: { customer: Customer; onClose(): void }) {
+export function EditCustomerSheet({
+  customer,
+  onClose,
+}: {
+  customer: Customer;
+  onClose(): void;
+}) {
   const { country } = useShop();
   const { updateCustomer } = useCustomerActions();
   const form = useDraftForm({
@@ -35,11 +46,33 @@ export function EditCustomerSheet({ customer, onClose }: { customer: Customer; o
     },
   });
   return (
-    <FormSheet title="Edit customer" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField name="name" label="Customer name" autoCapitalize="words" autoCorrect={false} />
+    <FormSheet
+      title="Edit customer"
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TextField
+        name="name"
+        label="Customer name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <TextField name="phone" label="Phone" inputMode="tel" />
-      <TextField name="email" label="E-mail" inputMode="email" autoCapitalize="none" autoCorrect={false} />
-      <TextField name="address" label="Address" hint="Printed on this customer’s next invoices." autoCapitalize="words" multiline />
+      <TextField
+        name="email"
+        label="E-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        name="address"
+        label="Address"
+        hint="Printed on this customer’s next invoices."
+        autoCapitalize="words"
+        multiline
+      />
     </FormSheet>
   );
 }

@@ -6,10 +6,18 @@ import { FieldRow } from "../../components/form/FieldLayout";
 import { TextField } from "../../components/form/TextField";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { useShop } from "../../context/ShopProvider";
-import { createModelYearSchema, odometerSchema, registrationSchema, shortTextSchema } from "../../domain/fieldSchemas";
+import {
+  createModelYearSchema,
+  odometerSchema,
+  registrationSchema,
+  shortTextSchema,
+} from "../../domain/fieldSchemas";
 import { normaliseRegistration } from "../../domain/registration";
 import { useDraftForm } from "../../hooks/useDraftForm";
-import { useVehicleActions, useVehicleSuggestions } from "../../hooks/useVehicles";
+import {
+  useVehicleActions,
+  useVehicleSuggestions,
+} from "../../hooks/useVehicles";
 import type { Vehicle } from "../../types/api";
 
 function createVehicleSchema(currentYear: number) {
@@ -22,7 +30,13 @@ function createVehicleSchema(currentYear: number) {
   });
 }
 
-export function EditVehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose(): void }) {
+export function EditVehicleSheet({
+  vehicle,
+  onClose,
+}: {
+  vehicle: Vehicle;
+  onClose(): void;
+}) {
   const { distanceUnit } = useShop();
   const { updateVehicle } = useVehicleActions();
   const form = useDraftForm({
@@ -41,11 +55,23 @@ export function EditVehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClo
   });
   const registration = normaliseRegistration(form.formik.values.registration);
   const [suggestion] = useVehicleSuggestions(registration);
-  const isRegistrationInUse = registration !== vehicle.registration && registration === suggestion?.registration;
+  const isRegistrationInUse =
+    registration !== vehicle.registration &&
+    registration === suggestion?.registration;
 
   return (
-    <FormSheet title="Edit vehicle" form={form} submitLabel={isRegistrationInUse ? "Save and join histories" : "Save"} onClose={onClose}>
-      <TextField name="registration" label="Registration" autoCapitalize="characters" autoCorrect={false} />
+    <FormSheet
+      title="Edit vehicle"
+      form={form}
+      submitLabel={isRegistrationInUse ? "Save and join histories" : "Save"}
+      onClose={onClose}
+    >
+      <TextField
+        name="registration"
+        label="Registration"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       {isRegistrationInUse && (
         <Banner
           tone="warning"
@@ -56,11 +82,20 @@ export function EditVehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClo
       )}
       <FieldRow>
         <TextField name="make" label="Make" autoCapitalize="words" />
-        <TextField name="model" label="Model" autoCapitalize="words" autoCorrect={false} />
+        <TextField
+          name="model"
+          label="Model"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
       </FieldRow>
       <FieldRow>
         <TextField name="year" label="Year" inputMode="numeric" />
-        <TextField name="odometer" label={`Odometer (${distanceUnit})`} inputMode="numeric" />
+        <TextField
+          name="odometer"
+          label={`Odometer (${distanceUnit})`}
+          inputMode="numeric"
+        />
       </FieldRow>
     </FormSheet>
   );

@@ -10,18 +10,31 @@ import { createStylesHook } from "../../context/BrandThemeProvider";
 import { useFormatters } from "../../context/ShopProvider";
 import type { HistoryJob } from "../../services/vehicleHistoryService";
 import { radii, spacing } from "../../theme/tokens";
-import { formatCount, formatDuration, getHeadline, joinDetails } from "../../utils/formatText";
+import {
+  formatCount,
+  formatDuration,
+  getHeadline,
+  joinDetails,
+} from "../../utils/formatText";
 
 const MARKER_SIZE = 12;
 const MARKER_OFFSET = 21;
 const MAX_LISTED_PART_COUNT = 2;
 
-function describeWork({ peakPowersKw, partDescriptions, labourMinutes }: HistoryJob): string {
-  const listedParts = partDescriptions.slice(0, MAX_LISTED_PART_COUNT).join(", ");
+function describeWork({
+  peakPowersKw,
+  partDescriptions,
+  labourMinutes,
+}: HistoryJob): string {
+  const listedParts = partDescriptions
+    .slice(0, MAX_LISTED_PART_COUNT)
+    .join(", ");
   const unlistedCount = partDescriptions.length - MAX_LISTED_PART_COUNT;
   return joinDetails(
     peakPowersKw.length > 0 && formatCount(peakPowersKw.length, "dyno run"),
-    unlistedCount > 0 ? `${listedParts} and ${unlistedCount} more` : listedParts,
+    unlistedCount > 0
+      ? `${listedParts} and ${unlistedCount} more`
+      : listedParts,
     labourMinutes > 0 && formatDuration(labourMinutes),
   );
 }
@@ -34,27 +47,55 @@ function TimelineRow({ job, ownerId }: { job: HistoryJob; ownerId: string }) {
   return (
     <View style={styles.row}>
       <View style={styles.marker} />
-      <Touchable onPress={() => navigation.navigate("JobCard", { jobId: job.id })} style={styles.fill}>
+      <Touchable
+        onPress={() => navigation.navigate("JobCard", { jobId: job.id })}
+        style={styles.fill}
+      >
         <Card style={styles.card}>
           <View style={styles.heading}>
             <AppText variant="caption" color="muted" style={styles.fill}>
-              {joinDetails(formatDay(job.createdAt), job.odometer !== null && formatDistance(job.odometer))}
+              {joinDetails(
+                formatDay(job.createdAt),
+                job.odometer !== null && formatDistance(job.odometer),
+              )}
             </AppText>
             <JobStatusBadge status={job.status} />
           </View>
-          <AppText variant="bodyStrong" numberOfLines={2}>{getHeadline(job.description)}</AppText>
-          {workDescription !== "" && <AppText variant="detail" color="muted">{workDescription}</AppText>}
-          {job.customerId !== ownerId && <AppText variant="captionStrong" color="muted">Owner at the time: {job.customerName}</AppText>}
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {getHeadline(job.description)}
+          </AppText>
+          {workDescription !== "" && (
+            <AppText variant="detail" color="muted">
+              {workDescription}
+            </AppText>
+          )}
+          {job.customerId !== ownerId && (
+            <AppText variant="captionStrong" color="muted">
+              Owner at the time: {job.customerName}
+            </AppText>
+          )}
         </Card>
       </Touchable>
     </View>
   );
 }
 
-export function JobTimeline({ jobs, ownerId }: { jobs: readonly HistoryJob[]; ownerId: string }) {
+export function JobTimeline({
+  jobs,
+  ownerId,
+}: {
+  jobs: readonly HistoryJob[];
+  ownerId: string;
+}) {
   const styles = useStyles();
   if (jobs.length === 0) {
-    return <EmptyState icon="time-outline" title="No jobs on this vehicle" message="Each job it comes in for is listed here, newest first." />;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="No jobs on this vehicle"
+        message="Each job it comes in for is listed here, newest first."
+      />
+    );
   }
   return (
     <View style={styles.timeline}>
@@ -69,9 +110,22 @@ export function JobTimeline({ jobs, ownerId }: { jobs: readonly HistoryJob[]; ow
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     timeline: { gap: spacing.md },
-    axis: { position: "absolute", top: MARKER_OFFSET, bottom: 0, left: MARKER_SIZE / 2 - 1, width: 2, backgroundColor: colors.border },
+    axis: {
+      position: "absolute",
+      top: MARKER_OFFSET,
+      bottom: 0,
+      left: MARKER_SIZE / 2 - 1,
+      width: 2,
+      backgroundColor: colors.border,
+    },
     row: { flexDirection: "row", gap: spacing.md },
-    marker: { width: MARKER_SIZE, height: MARKER_SIZE, marginTop: MARKER_OFFSET, borderRadius: radii.pill, backgroundColor: colors.link },
+    marker: {
+      width: MARKER_SIZE,
+      height: MARKER_SIZE,
+      marginTop: MARKER_OFFSET,
+      borderRadius: radii.pill,
+      backgroundColor: colors.link,
+    },
     fill: { flex: 1 },
     card: { paddingHorizontal: spacing.lg, paddingVertical: 14, gap: 2 },
     heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },

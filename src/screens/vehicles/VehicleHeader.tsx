@@ -20,28 +20,56 @@ interface Props {
   onEdit?(): void;
 }
 
-function VehicleStatistics({ history: { vehicle, jobs, bestPowerKw } }: Pick<Props, "history">) {
+function VehicleStatistics({
+  history: { vehicle, jobs, bestPowerKw },
+}: Pick<Props, "history">) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const { distanceUnit } = useShop();
   const { formatNumber, formatPower } = useFormatters();
-  const statistics = [{ value: formatNumber(jobs.length), label: jobs.length === 1 ? "job" : "jobs" }];
-  if (vehicle.odometer !== null) statistics.push({ value: formatNumber(vehicle.odometer), label: distanceUnit });
-  if (bestPowerKw !== null) statistics.push({ value: formatPower(bestPowerKw), label: "best run" });
+  const statistics = [
+    {
+      value: formatNumber(jobs.length),
+      label: jobs.length === 1 ? "job" : "jobs",
+    },
+  ];
+  if (vehicle.odometer !== null)
+    statistics.push({
+      value: formatNumber(vehicle.odometer),
+      label: distanceUnit,
+    });
+  if (bestPowerKw !== null)
+    statistics.push({ value: formatPower(bestPowerKw), label: "best run" });
 
   if (height / fontScale < MIN_HEIGHT_FOR_TILES) {
     return (
       <AppText variant="detailStrong" color="onBrand">
-        {joinDetails(...statistics.map(({ value, label }) => `${value} ${label}`))}
+        {joinDetails(
+          ...statistics.map(({ value, label }) => `${value} ${label}`),
+        )}
       </AppText>
     );
   }
   return (
     <View style={styles.tiles}>
       {statistics.map(({ value, label }) => (
-        <View key={label} accessible accessibilityLabel={`${value} ${label}`} style={styles.tile}>
-          <AppText variant="subheading" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>{value}</AppText>
-          <AppText variant="caption" color="onBrand">{label}</AppText>
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${value} ${label}`}
+          style={styles.tile}
+        >
+          <AppText
+            variant="subheading"
+            color="onBrand"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {value}
+          </AppText>
+          <AppText variant="caption" color="onBrand">
+            {label}
+          </AppText>
         </View>
       ))}
     </View>
@@ -62,8 +90,14 @@ export function VehicleHeader({ history, onBack, onEdit }: Props) {
         <CallButton customer={owner} />
       </View>
       <View style={styles.titles}>
-        {vehicleName !== "" && <AppText variant="heading" color="onBrand" numberOfLines={1}>{vehicleName}</AppText>}
-        <AppText variant="detail" color="onBrand" numberOfLines={1}>{owner.name}</AppText>
+        {vehicleName !== "" && (
+          <AppText variant="heading" color="onBrand" numberOfLines={1}>
+            {vehicleName}
+          </AppText>
+        )}
+        <AppText variant="detail" color="onBrand" numberOfLines={1}>
+          {owner.name}
+        </AppText>
       </View>
       <VehicleStatistics history={history} />
     </ScreenHeader>
@@ -72,9 +106,21 @@ export function VehicleHeader({ history, onBack, onEdit }: Props) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    registrationRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: spacing.md },
+    registrationRow: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "space-between",
+      gap: spacing.md,
+    },
     titles: { marginTop: -spacing.xs },
     tiles: { flexDirection: "row", gap: spacing.sm },
-    tile: { flex: 1, maxWidth: 180, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.field, backgroundColor: colors.brandOverlay },
+    tile: {
+      flex: 1,
+      maxWidth: 180,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.field,
+      backgroundColor: colors.brandOverlay,
+    },
   }),
 );

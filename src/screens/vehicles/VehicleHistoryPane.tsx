@@ -2,7 +2,10 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { EmptyState } from "../../components/EmptyState";
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../components/FloatingButton";
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from "../../components/FloatingButton";
 import { QueryContent } from "../../components/QueryContent";
 import { Screen, ScreenContent } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
@@ -36,7 +39,13 @@ export function VehicleHistoryPane({ vehicleId, onBack }: Props) {
         </ScreenHeader>
         <ScreenContent>
           <QueryContent query={query}>
-            {() => <EmptyState icon="car-sport-outline" title="This vehicle is no longer here" message="It could not be saved. Create a job to add it again." />}
+            {() => (
+              <EmptyState
+                icon="car-sport-outline"
+                title="This vehicle is no longer here"
+                message="It could not be saved. Create a job to add it again."
+              />
+            )}
           </QueryContent>
         </ScreenContent>
       </Screen>
@@ -44,13 +53,25 @@ export function VehicleHistoryPane({ vehicleId, onBack }: Props) {
   }
   return (
     <Screen>
-      <VehicleHeader history={history} onBack={onBack} onEdit={canEditVehicle(member) ? () => setSheetKind("menu") : undefined} />
+      <VehicleHeader
+        history={history}
+        onBack={onBack}
+        onEdit={canEditVehicle(member) ? () => setSheetKind("menu") : undefined}
+      />
       <ScreenContent contentContainerStyle={styles.content}>
         <JobTimeline jobs={history.jobs} ownerId={history.owner.id} />
         <OwnerCard owner={history.owner} />
       </ScreenContent>
-      {canCreateJob(member) && <FloatingButton label="New job" onPress={startNewJob} />}
-      {sheetKind && <VehicleSheet kind={sheetKind} history={history} onChangeSheet={setSheetKind} />}
+      {canCreateJob(member) && (
+        <FloatingButton label="New job" onPress={startNewJob} />
+      )}
+      {sheetKind && (
+        <VehicleSheet
+          kind={sheetKind}
+          history={history}
+          onChangeSheet={setSheetKind}
+        />
+      )}
     </Screen>
   );
 }

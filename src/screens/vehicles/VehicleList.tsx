@@ -21,13 +21,25 @@ interface Props {
 
 function VehicleListEmptyState({ searchText }: Pick<Props, "searchText">) {
   return searchText.trim() === "" ? (
-    <EmptyState icon="car-sport-outline" title="No vehicles yet" message="A vehicle is added with its first job, and its history builds up here." />
+    <EmptyState
+      icon="car-sport-outline"
+      title="No vehicles yet"
+      message="A vehicle is added with its first job, and its history builds up here."
+    />
   ) : (
-    <EmptyState icon="search" title="No vehicles match" message="Try the start of the registration, or part of the owner’s name or phone number." />
+    <EmptyState
+      icon="search"
+      title="No vehicles match"
+      message="Try the start of the registration, or part of the owner’s name or phone number."
+    />
   );
 }
 
-export function VehicleList({ searchText, selectedVehicleId, onOpenVehicle }: Props) {
+export function VehicleList({
+  searchText,
+  selectedVehicleId,
+  onOpenVehicle,
+}: Props) {
   const listRef = useRef<FlashListRef<VehicleSummary>>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useVehicleSummaries(searchText, limit);
@@ -45,7 +57,9 @@ export function VehicleList({ searchText, selectedVehicleId, onOpenVehicle }: Pr
   if (vehicles.length === 0) {
     return (
       <ScreenContent>
-        <QueryContent query={query}>{() => <VehicleListEmptyState searchText={searchText} />}</QueryContent>
+        <QueryContent query={query}>
+          {() => <VehicleListEmptyState searchText={searchText} />}
+        </QueryContent>
       </ScreenContent>
     );
   }
@@ -54,7 +68,13 @@ export function VehicleList({ searchText, selectedVehicleId, onOpenVehicle }: Pr
       ref={listRef}
       data={vehicles}
       keyExtractor={({ registration }) => registration}
-      renderItem={({ item }) => <VehicleRow vehicle={item} isSelected={item.id === selectedVehicleId} onPress={() => onOpenVehicle(item.id)} />}
+      renderItem={({ item }) => (
+        <VehicleRow
+          vehicle={item}
+          isSelected={item.id === selectedVehicleId}
+          onPress={() => onOpenVehicle(item.id)}
+        />
+      )}
       onEndReached={loadNextPage}
       refreshing={isSyncing}
       onRefresh={syncNow}

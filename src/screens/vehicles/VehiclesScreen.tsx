@@ -18,7 +18,9 @@ export function VehiclesScreen() {
   const shop = useShop();
   const isWide = useIsWideLayout();
   const [searchText, setSearchText] = useState("");
-  const [selectedVehicleId, setSelectedVehicleId] = useState<string | null>(null);
+  const [selectedVehicleId, setSelectedVehicleId] = useState<string | null>(
+    null,
+  );
 
   function openVehicle(vehicleId: string): void {
     Keyboard.dismiss();
@@ -34,16 +36,32 @@ export function VehiclesScreen() {
             <HeaderTitle overline={shop.name} title="Vehicles">
               <ConnectionPill />
             </HeaderTitle>
-            <SearchField accessibilityLabel="Search vehicles" placeholder="Registration, name or phone" value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              accessibilityLabel="Search vehicles"
+              placeholder="Registration, name or phone"
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           </ScreenHeader>
-          <VehicleList searchText={searchText} selectedVehicleId={isWide ? selectedVehicleId : null} onOpenVehicle={openVehicle} />
+          <VehicleList
+            searchText={searchText}
+            selectedVehicleId={isWide ? selectedVehicleId : null}
+            onOpenVehicle={openVehicle}
+          />
         </Screen>
       }
       detail={
         selectedVehicleId ? (
-          <VehicleHistoryPane key={selectedVehicleId} vehicleId={selectedVehicleId} />
+          <VehicleHistoryPane
+            key={selectedVehicleId}
+            vehicleId={selectedVehicleId}
+          />
         ) : (
-          <EmptyState icon="car-sport-outline" title="Choose a vehicle" message="Its owner and every job it has had appear here." />
+          <EmptyState
+            icon="car-sport-outline"
+            title="Choose a vehicle"
+            message="Its owner and every job it has had appear here."
+          />
         )
       }
     />

@@ -8,7 +8,11 @@ import type { ActivityEntry } from "../../../types/api";
 import { describeActivity } from "../../../utils/describeActivity";
 import { abbreviateName, joinDetails } from "../../../utils/formatText";
 
-export const ActivityRow = memo(function ActivityRow({ entry }: { entry: ActivityEntry }) {
+export const ActivityRow = memo(function ActivityRow({
+  entry,
+}: {
+  entry: ActivityEntry;
+}) {
   const formatters = useFormatters();
   const members = useMembers();
   const actor = useMember(entry.actorId);
@@ -16,7 +20,10 @@ export const ActivityRow = memo(function ActivityRow({ entry }: { entry: Activit
     <ListRow
       leading={<MemberAvatar memberId={entry.actorId} />}
       title={describeActivity(entry, members, formatters)}
-      subtitle={joinDetails(actor && abbreviateName(actor.name), formatters.formatDayAndTime(entry.changedAt))}
+      subtitle={joinDetails(
+        actor && abbreviateName(actor.name),
+        formatters.formatDayAndTime(entry.changedAt),
+      )}
     />
   );
 });

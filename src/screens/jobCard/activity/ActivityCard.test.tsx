@@ -1,0 +1,59 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildNoteActivity } from "../../../../test/builders/activity";
+import { buildJobCard } from "../../../../test/builders/jobs";
+import { renderApp, type TestApp } from "../../../../test/renderApp";
+import { flushUpdates, pressButton } from "../../../../test/userActions";
+
+const { job, records } = buildJobCard();
+
+async function renderJobList(entryCount: number): Promise<TestApp> {
+  const app = await renderApp({ records });
+  app.server.activityByJobId.set(job.id, buildNoteActivity(entryCount));
+  return app;
+}
+
+test("the activity refreshes when the job's version changes", async () => {
+  const { server } = await renderJobList(1);
+  await pressButton(/AB12CD/);
+
+  server.activityByJobId.set(job.id, buildNoteActivity(2));
+  server.records.saveRecord("jobs", { ...job, version: job.version + 1 });
+  await flushUpdates();
+
+  expect(screen.getAllByText("Added a note")).toHaveLength(2);
+});
+
+test("earlier entries are shown on request", async () => {
+  await renderJobList(8);
+  await pressButton(/AB12CD/);
+
+  await pressButton("Show earlier activity");
+
+  expect(screen.getAllByText("Added a note")).toHaveLength(8);
+});
+
+test("loaded entries survive an offline restart", async () => {
+  const { network, restartApp } = await renderJobList(1);
+  await pressButton(/AB12CD/);
+  network.isOffline = true;
+
+  await restartApp();
+  await pressButton(/AB12CD/);
+
+  expect(screen.getByText("Added a note")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Newer activity will appear when you reconnect."),
+  ).toBeOnTheScreen();
+});
+
+test("a failed request can be retried", async () => {
+  const { network } = await renderJobList(1);
+  network.failingPath = `/jobs/${job.id}/activity`;
+  await pressButton(/AB12CD/);
+  network.failingPath = null;
+
+  await pressButton("Reload activity");
+
+  expect(screen.getByText("Added a note")).toBeOnTheScreen();
+});
