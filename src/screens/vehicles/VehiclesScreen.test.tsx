@@ -58,7 +58,7 @@ test("a job in the history opens its card", async () => {
 test("the job card links to the history", async () => {
   await renderJobCard(jobCard);
 
-  await pressButton("Vehicle history");
+  await pressButton("History of AB12CD");
 
   expect(screen.getByRole("heading", { name: "Owner" })).toBeOnTheScreen();
 });

@@ -74,6 +74,16 @@ function Series({ values, band, color, getX, formatValue }: SeriesProps) {
             stroke={color}
             strokeWidth={2.5}
           />
+          {/* The outline keeps a label legible where a line crosses it. */}
+          <ChartLabel
+            x={x}
+            y={y - VALUE_LABEL_OFFSET}
+            stroke={colors.surface}
+            strokeWidth={5}
+            strokeLinejoin="round"
+          >
+            {label}
+          </ChartLabel>
           <ChartLabel x={x} y={y - VALUE_LABEL_OFFSET} fill={color}>
             {label}
           </ChartLabel>
