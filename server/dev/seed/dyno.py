@@ -18,7 +18,7 @@ class DynoRunSeed(NamedTuple):
 
 DYNO_RUNS = [
     DynoRunSeed(168, 342, 5600, "Baseline", 64),
-    DynoRunSeed(187, 378, 5800, "New plugs, first map", 41),
+    DynoRunSeed(187, 378, 5800, "New plugs", 41),
     DynoRunSeed(204, 405, 5900, "Final map", 12),
 ]
 

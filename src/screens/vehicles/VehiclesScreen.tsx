@@ -57,11 +57,14 @@ export function VehiclesScreen() {
             vehicleId={selectedVehicleId}
           />
         ) : (
-          <EmptyState
-            icon="car-sport-outline"
-            title="Choose a vehicle"
-            message="Its owner and every job it has had appear here."
-          />
+          <Screen>
+            <ScreenHeader isBesideList />
+            <EmptyState
+              icon="car-sport-outline"
+              title="Choose a vehicle"
+              message="Its owner and every job it has had appear here."
+            />
+          </Screen>
         )
       }
     />

@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import { ChangeHighlight } from "../../../components/ChangeHighlight";
 import { QueryContent } from "../../../components/QueryContent";
 import { SectionCard, SectionMessage } from "../../../components/SectionCard";
 import { useDynoRuns } from "../../../hooks/useDynoRuns";
@@ -31,17 +32,16 @@ export const DynoSection = memo(function DynoSection({
           >
             {runs.length > 1 && <DynoChart runs={runs} />}
             {firstRun ? (
-              [...runs]
-                .reverse()
-                .map((run) => (
+              [...runs].reverse().map((run) => (
+                <ChangeHighlight key={run.id} recordId={run.id}>
                   <DynoRunRow
-                    key={run.id}
                     run={run}
                     firstRun={firstRun}
                     isEditable={isEditable}
                     onOpenSheet={onOpenSheet}
                   />
-                ))
+                </ChangeHighlight>
+              ))
             ) : (
               <SectionMessage>No dyno runs on this job.</SectionMessage>
             )}
