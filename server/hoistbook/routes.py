@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 from fastapi.routing import APIRoute
 
+from hoistbook.activity.router import router as activity_router
 from hoistbook.auth.router import router as auth_router
 from hoistbook.catalogue.router import router as catalogue_router
 from hoistbook.errors import ErrorBody
@@ -22,6 +23,7 @@ api_router = APIRouter(
     generate_unique_id_function=get_operation_id,
 )
 api_router.include_router(sync_router)
+api_router.include_router(activity_router)
 api_router.include_router(auth_router)
 api_router.include_router(catalogue_router)
 api_router.include_router(health_router)

@@ -27,6 +27,10 @@ export function canCreateJob(member: Member): boolean {
   return hasRole(member, "front_desk");
 }
 
+export function canEditVehicle(member: Member): boolean {
+  return hasRole(member, "front_desk");
+}
+
 export function canReopenJob(member: Member): boolean {
   return hasRole(member, "front_desk");
 }

@@ -12,6 +12,7 @@ import { NewJobScreen } from "../screens/newJob/NewJobScreen";
 import { RejectedMutationsScreen } from "../screens/rejectedMutations/RejectedMutationsScreen";
 import { SettingsPageScreen } from "../screens/settings/SettingsPageScreen";
 import { LongTimerPrompt } from "../screens/timer/LongTimerPrompt";
+import { VehicleHistoryScreen } from "../screens/vehicles/VehicleHistoryScreen";
 import type { Theme } from "../theme/createTheme";
 import type { AppRouteParams } from "../types/navigation";
 import { TabNavigator } from "./TabNavigator";
@@ -50,6 +51,7 @@ export function StackNavigator() {
           component={RejectedMutationsScreen}
         />
         <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
+        <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
       </Stack.Navigator>
       <LongTimerPrompt />
     </NavigationContainer>

@@ -14,6 +14,7 @@ import { JobsScreen } from "../screens/jobs/JobsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useSettingsTab } from "../screens/settings/useSettingsTab";
 import { TimerBar } from "../screens/timer/TimerBar";
+import { VehiclesScreen } from "../screens/vehicles/VehiclesScreen";
 import { fonts } from "../theme/tokens";
 import type { TabRouteParams } from "../types/navigation";
 
@@ -67,6 +68,11 @@ export function TabNavigator() {
         name="Jobs"
         component={JobsScreen}
         options={createTabOptions("Jobs", "clipboard", "clipboard-outline")}
+      />
+      <Tab.Screen
+        name="Vehicles"
+        component={VehiclesScreen}
+        options={createTabOptions("Vehicles", "car-sport", "car-sport-outline")}
       />
       <Tab.Screen
         name="Settings"

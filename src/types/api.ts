@@ -3,6 +3,8 @@ import type { components } from "./api.generated";
 export type Schemas = components["schemas"];
 
 export type Account = Schemas["Account"];
+export type ActivityEntry = Schemas["ActivityEntry"];
+export type ActivityPage = Schemas["ActivityPage"];
 export type BrokerCredentials = Schemas["BrokerCredentials"];
 export type ErrorCode = Schemas["ErrorCode"];
 export type JobStatus = Schemas["JobStatus"];

@@ -6,14 +6,16 @@ import type { SettingsPageName } from "./settings";
 export type TabRouteParams = {
   Jobs: undefined;
   Settings: undefined;
+  Vehicles: undefined;
 };
 
 export type AppRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   JobCard: { jobId: string };
-  NewJob: undefined;
+  NewJob: { vehicleId?: string } | undefined;
   RejectedMutations: undefined;
   SettingsPage: { page: SettingsPageName };
+  VehicleHistory: { vehicleId: string };
 };
 
 export type ScreenProps<RouteName extends keyof AppRouteParams> =

@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import type { Account, ErrorCode, Member, Mutation, MutationResult, Schemas } from "../../src/types/api";
+import type { Account, ActivityEntry, ErrorCode, Member, Mutation, MutationResult, Schemas } from "../../src/types/api";
 import { ApiError, type FakeRequest, type FakeResponse } from "./http";
 import { RecordStore } from "./RecordStore";
 import { ROUTES } from "./routes";
 
 /** The API of one shop, in memory. `test/contract` checks it against the real server. */
 export class FakeServer {
+  /** Newest first. Tests set it; a push does not add to it. */
+  readonly activityByJobId = new Map<string, ActivityEntry[]>();
   readonly records = new RecordStore();
   /** The text of each uploaded file, by storage key. */
   readonly objects = new Map<string, string>();

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from dev.logins import DEMO_TEAM, FREE_TEAM, Team
+from dev.seed.activity import seed_activity
 from dev.seed.bookings import seed_bookings
 from dev.seed.customers import seed_customers
 from dev.seed.dyno import seed_dyno_runs
@@ -35,6 +36,7 @@ def seed_demo_records(transaction: ShopTransaction) -> None:
     seed_labour_entries(transaction)
     seed_bookings(transaction)
     seed_dyno_runs(transaction)
+    seed_activity(transaction)
 
 
 def get_team(kind: ShopKind) -> Team:

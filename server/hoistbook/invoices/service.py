@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from hoistbook.activity.recording import record_activity
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.invoices.models import Invoice
 from hoistbook.invoices.schemas import InvoiceSnapshot, IssueInvoiceRequest
@@ -85,6 +86,7 @@ def add_invoice(
             "locked_totals": snapshot.totals.model_dump(mode="json"),
         },
     )
+    record_activity(transaction, job, "job.invoice")
     return invoice
 
 
@@ -102,6 +104,7 @@ def supersede_invoice(
         return invoice
     require_current_invoice(invoice)
     require_job_capacity(transaction)
+    record_activity(transaction, job, "job.reopen")
     transaction.patch_record(invoice, {"superseded_at": transaction.now})
     overwrite_job_fields(
         transaction,

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "activity"
-down_revision = "calendar"
+down_revision = "settings"
 
 TABLE_NAME = "mutation_receipts"
 

@@ -16,6 +16,7 @@ import {
   type CustomerValues,
   EMPTY_CUSTOMER_VALUES,
   EMPTY_VEHICLE_VALUES,
+  getSelectedVehicleValues,
   type VehicleValues,
 } from "./vehicleAndCustomerValues";
 
@@ -26,18 +27,7 @@ export function VehicleSection() {
   const suggestions = useVehicleSuggestions(values.registration);
 
   function selectVehicle(vehicle: VehicleWithOwner): void {
-    void setValues({
-      ...values,
-      isVehicleSelected: true,
-      registration: vehicle.registration,
-      make: vehicle.make ?? "",
-      model: vehicle.model ?? "",
-      year: String(vehicle.year ?? ""),
-      customerId: vehicle.customerId,
-      customerName: vehicle.customerName,
-      phone: vehicle.customerPhone ?? "",
-      email: "",
-    });
+    void setValues({ ...values, ...getSelectedVehicleValues(vehicle) });
   }
 
   function clearVehicle(): void {

@@ -1,4 +1,5 @@
 /** The form values that `VehicleSection` and `CustomerSection` edit. */
+import type { VehicleWithOwner } from "../../services/vehicleService";
 
 export interface VehicleValues {
   /** True once the user has picked a suggested vehicle. */
@@ -31,3 +32,19 @@ export const EMPTY_CUSTOMER_VALUES: CustomerValues = {
   phone: "",
   email: "",
 };
+
+export function getSelectedVehicleValues(
+  vehicle: VehicleWithOwner,
+): VehicleValues & CustomerValues {
+  return {
+    isVehicleSelected: true,
+    registration: vehicle.registration,
+    make: vehicle.make ?? "",
+    model: vehicle.model ?? "",
+    year: String(vehicle.year ?? ""),
+    customerId: vehicle.customerId,
+    customerName: vehicle.customerName,
+    phone: vehicle.customerPhone ?? "",
+    email: "",
+  };
+}

@@ -6,6 +6,7 @@ import { Screen } from "../../components/Screen";
 import { isJobLocked } from "../../domain/permissions";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
+import { ActivityCard } from "./activity/ActivityCard";
 import { DynoSection } from "./dyno/DynoSection";
 import { JobCardFooter } from "./JobCardFooter";
 import { JobCardLayout } from "./JobCardLayout";
@@ -55,7 +56,12 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
             ? () => setSheetRequest({ kind: "menu" })
             : undefined
         }
-        sideColumn={<>{totalsPosition === "sideColumn" && totals}</>}
+        sideColumn={
+          <>
+            {totalsPosition === "sideColumn" && totals}
+            <ActivityCard job={job} />
+          </>
+        }
       >
         <RejectedMutationBanner
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { CallButton } from "../../components/CallButton";
 import { JobStatusBadge } from "../../components/JobStatusBadge";
-import { RegistrationPlate } from "../../components/RegistrationPlate";
 import { useFormatters } from "../../context/ShopProvider";
 import { useRecentChangeLabel } from "../../hooks/useRecentChange";
 import { spacing } from "../../theme/tokens";
 import type { Customer, Job, Vehicle } from "../../types/api";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
+import { VehicleHistoryLink } from "./VehicleHistoryLink";
 
 // Not the whole job, whose version changes with every line.
 interface Props extends Pick<Job, "status" | "odometer"> {
@@ -32,7 +32,7 @@ export const JobCardHeader = memo(function JobCardHeader({
   return (
     <>
       <View style={styles.row}>
-        <RegistrationPlate registration={vehicle.registration} isLarge />
+        <VehicleHistoryLink vehicle={vehicle} />
         <ChangeAuthor jobId={jobId} />
         <JobStatusBadge status={status} />
         {menuButton}

@@ -1,15 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
-import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import { canCreateJob } from "../../domain/permissions";
-import { hasJobCapacity } from "../../domain/planLimits";
 import { useActiveJobCount, useJobCounts } from "../../hooks/useJobs";
+import { useStartNewJob } from "../../hooks/useStartNewJob";
 import type { JobFilter } from "../../services/jobListService";
 import type { JobStatus } from "../../types/api";
 import { JobFilterBar } from "./JobFilterBar";
@@ -23,7 +21,6 @@ interface Props {
 }
 
 export function JobListPane({ selectedJobId, onOpenJob }: Props) {
-  const navigation = useNavigation();
   const shop = useShop();
   const member = useCurrentMember();
   const activeJobCount = useActiveJobCount();
@@ -33,13 +30,8 @@ export function JobListPane({ selectedJobId, onOpenJob }: Props) {
     searchText: "",
     assignedMemberId: null,
   });
-  const { openPaywall } = usePaywall();
+  const startNewJob = useStartNewJob();
   const isShopEmpty = activeJobCount === 0 && invoicedJobCount === 0;
-
-  function startNewJob(): void {
-    if (hasJobCapacity(shop, activeJobCount)) navigation.navigate("NewJob");
-    else openPaywall("jobLimit", () => navigation.navigate("NewJob"));
-  }
 
   return (
     <Screen>

@@ -1,6 +1,7 @@
 import type { Kysely } from "kysely";
 
 import type {
+  ActivityPage,
   ErrorCode,
   Mutation,
   SyncedRecord,
@@ -47,6 +48,7 @@ type SyncedTables = { [Table in SyncedTableName]: SyncedRecord<Table> };
 
 export interface DatabaseSchema extends SyncedTables {
   customers: SyncedTables["customers"] & { searchText: string };
+  jobActivity: { jobId: string; activityPage: ActivityPage };
   partUsage: PartUsage;
   rejectedMutations: RejectedMutation;
   serverCopies: ServerCopy;
@@ -73,6 +75,7 @@ export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
 
 // SQLite has neither type, so the driver decodes result columns with these names.
 export const JSON_COLUMN_NAMES = [
+  "activityPage",
   "lockedTotals",
   "mutation",
   "record",

@@ -1,4 +1,5 @@
 import type { Route } from "../http";
+import { activityRoutes } from "./activityRoutes";
 import { authRoutes } from "./authRoutes";
 import { catalogueRoutes } from "./catalogueRoutes";
 import { liveUpdateRoutes } from "./liveUpdateRoutes";
@@ -6,4 +7,5 @@ import { photoRoutes } from "./photoRoutes";
 import { shopRoutes } from "./shopRoutes";
 import { syncRoutes } from "./syncRoutes";
 
+export const ROUTES: Route[] = [...activityRoutes, ...authRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];
 export const ROUTES: Route[] = [...authRoutes, ...catalogueRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];

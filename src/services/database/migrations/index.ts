@@ -2,6 +2,7 @@ import { addCatalogueUrl } from "./addCatalogueUrl";
 import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
+import { createJobActivityTable } from "./createJobActivityTable";
 import { createJobCardTables } from "./createJobCardTables";
 import { createPartUsage } from "./createPartUsage";
 import { createPhotoTable } from "./createPhotoTable";
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createPhotoTable,
   createPartUsage,
   addCatalogueUrl,
+  createJobActivityTable,
 ];
