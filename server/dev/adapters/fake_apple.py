@@ -7,6 +7,8 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from jwt.algorithms import RSAAlgorithm
 
 from hoistbook.adapters.apple_identity import APPLE_ISSUER
+from hoistbook.adapters.apple_oauth import AppleGrant, SignInFlow
+from hoistbook.errors import ApiError, ErrorCode
 
 AUDIENCE = "app.hoistbook.dev"
 KEY_ID = "development"
@@ -33,3 +35,17 @@ class FakeAppleKeySource:
         if key_id != KEY_ID:
             return None
         return jwt.PyJWK(RSAAlgorithm.to_jwk(PRIVATE_KEY.public_key(), as_dict=True))
+
+
+class FakeAppleOAuth:
+    """The login picker replaces both flows, and sends the subject as the code."""
+
+    def build_authorization_url(self, *, state: str, nonce: str) -> str:
+        message = "The development server has no browser sign-in"
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, message)
+
+    def exchange_code(self, code: str, *, flow: SignInFlow) -> AppleGrant:
+        return AppleGrant(subject=code, client_id=AUDIENCE, refresh_token="unused")
+
+    def revoke_token(self, refresh_token: str, *, client_id: str) -> None:
+        pass

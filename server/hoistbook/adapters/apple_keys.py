@@ -9,7 +9,6 @@ from pydantic import BaseModel
 
 from hoistbook.clock import Clock
 from hoistbook.errors import ApiError, ErrorCode
-from hoistbook.settings import EnvironmentSettings
 
 CACHE_LIFETIME = timedelta(hours=24)
 # Bounds the downloads that tokens with an invented kid can cause.
@@ -17,10 +16,6 @@ MIN_RELOAD_INTERVAL = timedelta(minutes=1)
 # Stops sign-ins from occupying every request thread, each waiting for a timeout.
 FAILURE_RETRY_DELAY = timedelta(seconds=10)
 TIMEOUT_SECONDS = 5
-
-
-class AppleSettings(EnvironmentSettings):
-    apple_bundle_id: str
 
 
 class KeysResponse(BaseModel):

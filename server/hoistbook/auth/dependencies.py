@@ -9,6 +9,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
 
 from hoistbook.auth.models import DeviceSession
+from hoistbook.auth.service import renew_device_session
 from hoistbook.auth.session_tokens import decode_session_token
 from hoistbook.dependencies import Context
 from hoistbook.errors import ApiError, ErrorCode
@@ -41,8 +42,15 @@ def authenticate_user(context: Context, bearer: BearerCredentials) -> Authentica
     device_session_id = decode_session_token(
         bearer.credentials, context.settings.session_secret
     )
+    now = context.adapters.clock()
     query = (
-        select(DeviceSession.user_id, Member.id, Member.shop_id, Member.role)
+        select(
+            DeviceSession.user_id,
+            DeviceSession.expires_at,
+            Member.id,
+            Member.shop_id,
+            Member.role,
+        )
         .outerjoin(
             Member,
             (Member.user_id == DeviceSession.user_id)
@@ -50,14 +58,18 @@ def authenticate_user(context: Context, bearer: BearerCredentials) -> Authentica
         )
         .where(
             DeviceSession.id == device_session_id,
-            DeviceSession.expires_at > context.adapters.clock(),
+            DeviceSession.expires_at > now,
         )
     )
-    with context.session_factory() as session:
+    with context.session_factory.begin() as session:
         row = session.execute(query).one_or_none()
-    if row is None:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session is expired or revoked")
-    user_id, member_id, shop_id, role = row
+        if row is None:
+            message = "The session is expired or revoked"
+            raise ApiError(ErrorCode.UNAUTHENTICATED, message)
+        user_id, expires_at, member_id, shop_id, role = row
+        renew_device_session(
+            session, device_session_id=device_session_id, expires_at=expires_at, now=now
+        )
     member = (
         AuthenticatedMember(member_id, shop_id, role, device_session_id)
         if member_id

@@ -1,50 +1,19 @@
-import logging
 from http import HTTPStatus
 
 from fastapi import APIRouter
 
+from hoistbook.auth.account_deletion import delete_user_account
 from hoistbook.auth.dependencies import CurrentUser
-from hoistbook.auth.nonces import issue_nonce
-from hoistbook.auth.schemas import (
-    Account,
-    AppleSignInRequest,
-    NonceResponse,
-    SignInResponse,
-)
-from hoistbook.auth.service import (
-    create_device_session,
-    delete_device_session,
-    load_account,
-)
-from hoistbook.auth.session_tokens import encode_session_token
+from hoistbook.auth.schemas import Account, AccountDeletion, AccountDeletionRequest
+from hoistbook.auth.service import delete_device_session, load_account
+from hoistbook.auth.sign_in_router import router as sign_in_router
+from hoistbook.auth.tasks import revoke_orphaned_apple_tokens
 from hoistbook.dependencies import Context
-from hoistbook.errors import ApiError
+from hoistbook.live_updates.grants import revoke_stale_broker_grants
+from hoistbook.worker.scans import request_scan
 
-logger = logging.getLogger(__name__)
 router = APIRouter(prefix="/auth", tags=["auth"])
-
-
-@router.post("/nonce")
-def create_nonce(context: Context) -> NonceResponse:
-    """Issue the nonce that the app passes to Apple."""
-    with context.session_factory.begin() as session:
-        return NonceResponse(nonce=issue_nonce(session, now=context.adapters.clock()))
-
-
-@router.post("/apple")
-def sign_in_with_apple(context: Context, body: AppleSignInRequest) -> SignInResponse:
-    """Exchange an Apple identity token for a session token."""
-    identity = context.adapters.identity_verifier.verify_token(body.identity_token)
-    with context.session_factory.begin() as session:
-        device_session = create_device_session(
-            session,
-            identity=identity,
-            full_name=body.full_name,
-            now=context.adapters.clock(),
-        )
-        account = load_account(session, user_id=device_session.user_id)
-    token = encode_session_token(device_session.id, context.settings.session_secret)
-    return SignInResponse(session_token=token, account=account)
+router.include_router(sign_in_router)
 
 
 @router.get("/account")
@@ -53,13 +22,22 @@ def get_account(context: Context, user: CurrentUser) -> Account:
         return load_account(session, user_id=user.id)
 
 
+@router.post("/account/deletion")
+def delete_account(
+    context: Context, user: CurrentUser, body: AccountDeletionRequest
+) -> AccountDeletion:
+    """Delete the caller's account, and their shop if they are its only member."""
+    deletion = delete_user_account(context, user_id=user.id, shop_name=body.shop_name)
+    request_scan(context, revoke_orphaned_apple_tokens)
+    if user.member:
+        revoke_stale_broker_grants(context, shop_id=user.member.shop_id)
+    return deletion
+
+
 @router.delete("/session", status_code=HTTPStatus.NO_CONTENT)
 def revoke_session(context: Context, user: CurrentUser) -> None:
     """Sign this device out, revoking its session token and broker credentials."""
     with context.session_factory.begin() as session:
         delete_device_session(session, device_session_id=user.device_session_id)
-    username = str(user.device_session_id)
-    try:
-        context.adapters.broker_access_control.revoke_access(username=username)
-    except ApiError as error:
-        logger.warning("Revoking broker username=%s failed: %s", username, error)
+    if user.member:
+        revoke_stale_broker_grants(context, shop_id=user.member.shop_id)

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hoistbook.auth.models import User
-from hoistbook.sync.models import SyncedModel
+from hoistbook.mail.models import MailOwner
 
 
 class Role(StrEnum):
@@ -23,7 +23,7 @@ class MemberStatus(StrEnum):
     REMOVED = auto()
 
 
-class Member(SyncedModel):
+class Member(MailOwner):
     __tablename__ = "members"
     __table_args__ = (
         Index(
@@ -38,7 +38,9 @@ class Member(SyncedModel):
         ForeignKey(User.id, ondelete="SET NULL"), index=True
     )
     name: Mapped[str]
-    email: Mapped[str | None]
+    email: Mapped[str | None] = mapped_column(index=True)
+    invite_code_hash: Mapped[str | None] = mapped_column(unique=True)
+    invite_expires_at: Mapped[datetime | None]
     role: Mapped[Role]
     status: Mapped[MemberStatus]
     last_synced_at: Mapped[datetime | None]

@@ -1,6 +1,9 @@
 from uuid import UUID
 
+from hoistbook.mail.addresses import MailboxAddress
+from hoistbook.mail.models import MailStatus
 from hoistbook.members.models import MemberStatus, Role
+from hoistbook.schemas import ApiModel, ShortText, Timestamp
 from hoistbook.sync.base_schemas import SyncedRecord
 
 
@@ -10,3 +13,22 @@ class MemberRecord(SyncedRecord):
     email: str | None
     role: Role
     status: MemberStatus
+    invite_expires_at: Timestamp | None
+    mail_status: MailStatus | None
+
+
+class InviteRequest(ApiModel):
+    email: MailboxAddress
+    role: Role
+
+
+class MemberNameRequest(ApiModel):
+    name: ShortText
+
+
+class InviteCodeRequest(MemberNameRequest):
+    code: ShortText
+
+
+class MemberRoleRequest(ApiModel):
+    role: Role

@@ -1,0 +1,69 @@
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+
+from hoistbook.auth.models import AppleRefreshToken
+from hoistbook.auth.schemas import AccountDeletion
+from hoistbook.auth.service import lock_user_without_shop
+from hoistbook.context import ServerContext
+from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.members.models import Member, MemberStatus
+from hoistbook.members.service import end_membership, list_active_members
+from hoistbook.sync.models import SyncCounter
+from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
+
+ANONYMOUS_MEMBER_NAME = "Former member"
+
+
+def delete_user_account(
+    context: ServerContext, *, user_id: UUID, shop_name: str | None
+) -> AccountDeletion:
+    """Erase each membership in its own transaction, then the user. A retry resumes."""
+    with context.session_factory() as session:
+        memberships = session.execute(
+            select(Member.shop_id, Member.id)
+            .where(Member.user_id == user_id)
+            # Only the active membership can refuse, so it precedes every change.
+            .order_by(Member.status != MemberStatus.ACTIVE)
+        ).all()
+    for shop_id, member_id in memberships:
+        with open_shop_transaction(
+            context, shop_id=shop_id, actor_id=None
+        ) as transaction:
+            erase_membership(transaction, member_id=member_id, shop_name=shop_name)
+    with context.session_factory.begin() as session:
+        user = lock_user_without_shop(session, user_id=user_id)
+        has_apple_token = session.scalars(
+            select(exists().where(AppleRefreshToken.user_id == user_id))
+        ).one()
+        session.delete(user)
+    return AccountDeletion(needs_manual_apple_revocation=not has_apple_token)
+
+
+def erase_membership(
+    transaction: ShopTransaction, *, member_id: UUID, shop_name: str | None
+) -> None:
+    member = transaction.get_record(Member, member_id)
+    if list_active_members(transaction) == [member]:
+        delete_shop(transaction, shop_name=shop_name)
+        return
+    if member.status == MemberStatus.ACTIVE:
+        end_membership(transaction, member)
+    member.name = ANONYMOUS_MEMBER_NAME
+    member.email = member.user_id = None
+    transaction.mark_changed(member)
+
+
+def delete_shop(transaction: ShopTransaction, *, shop_name: str | None) -> None:
+    expected_name = normalise_shop_name(transaction.get_shop().name)
+    if shop_name is None or normalise_shop_name(shop_name) != expected_name:
+        message = f"shop_name must be the name of shop_id={transaction.shop_id}"
+        raise ApiError(ErrorCode.SHOP_NAME_MISMATCH, message)
+    transaction.session.execute(
+        delete(SyncCounter).where(SyncCounter.shop_id == transaction.shop_id)
+    )
+
+
+def normalise_shop_name(name: str) -> str:
+    """Keep letters and digits, because phone keyboards substitute punctuation."""
+    return "".join(filter(str.isalnum, name.casefold()))
