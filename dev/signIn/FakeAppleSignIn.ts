@@ -1,12 +1,12 @@
+import { AppleButton } from "../../src/components/AppleButton";
 import type { AppleCredential, AppleSignIn } from "../../src/types/adapters";
 import type { DevApiClient } from "../DevApiClient";
 import { getTestOverrides } from "../testOverrides";
-import { FakeAppleButton } from "./FakeAppleButton";
 import type { LoginPromptStore } from "./LoginPromptStore";
 
 /** Replaces Apple's sheet with a list of test logins, whose tokens the dev server signs. */
 export class FakeAppleSignIn implements AppleSignIn {
-  readonly Button = FakeAppleButton;
+  readonly Button = AppleButton;
 
   constructor(
     private readonly devApi: DevApiClient,
@@ -19,6 +19,10 @@ export class FakeAppleSignIn implements AppleSignIn {
     const login = await this.promptStore.requestLogin(logins);
     if (!login) return null;
     const identityToken = await this.devApi.createIdentityToken(login, nonce);
-    return { identityToken, fullName: login.name };
+    return {
+      identityToken,
+      authorizationCode: login.subject,
+      fullName: login.name,
+    };
   }
 }

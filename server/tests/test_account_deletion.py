@@ -7,6 +7,7 @@ from sqlalchemy import select
 from hoistbook.auth.models import AppleRefreshToken
 from hoistbook.auth.tasks import revoke_orphaned_apple_tokens
 from hoistbook.jobs.models import Job
+from hoistbook.shop_deletion.tasks import purge_deleted_shop_objects
 from hoistbook.shops.models import Shop
 from tests.support.apple import BUNDLE_ID
 from tests.support.auth import create_identity_token
@@ -129,3 +130,13 @@ def test_only_member_deletes_shop(admin_client, job, context):
 
     with context.session_factory() as session:
         assert session.get(Job, (admin_client.shop_id, job.id)) is None
+
+
+def test_scan_purges_objects_of_deleted_shop(admin_client, context, object_store):
+    key = f"{admin_client.shop_id}/logo.png"
+    object_store.put_object(key, b"logo", content_type="image/png")
+    post_deletion(admin_client, pull_record(admin_client, admin_client.shop_id).name)
+
+    purge_deleted_shop_objects(context)
+
+    assert object_store.find_object(key) is None

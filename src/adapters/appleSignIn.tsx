@@ -5,10 +5,12 @@ import {
   AppleAuthenticationScope,
   signInAsync,
 } from "expo-apple-authentication";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { radii, sizes } from "../theme/tokens";
 import type { AppleCredential, AppleSignIn } from "../types/adapters";
+import type { BrowserAppleSignIn } from "../types/browserAppleSignIn";
+import { browserAppleSignIn } from "./browserAppleSignIn";
 
 function AppleSignInButton({ onPress }: { onPress: () => void }) {
   return (
@@ -34,7 +36,7 @@ async function requestCredential(
   nonce: string,
 ): Promise<AppleCredential | null> {
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce,
       requestedScopes: [
         AppleAuthenticationScope.FULL_NAME,
@@ -46,17 +48,17 @@ async function requestCredential(
     const name = [fullName?.givenName, fullName?.familyName]
       .filter(Boolean)
       .join(" ");
-    return { identityToken, fullName: name || null };
+    return { identityToken, authorizationCode, fullName: name || null };
   } catch (error) {
     if (isCancellation(error)) return null;
     throw error;
   }
 }
 
-export const appleSignIn: AppleSignIn = {
-  Button: AppleSignInButton,
-  requestCredential,
-};
+export const appleSignIn: AppleSignIn | BrowserAppleSignIn =
+  Platform.OS === "ios"
+    ? { Button: AppleSignInButton, requestCredential }
+    : browserAppleSignIn;
 
 const styles = StyleSheet.create({
   button: { height: sizes.mainAction },

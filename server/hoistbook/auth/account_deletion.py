@@ -1,15 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import exists, select
 
 from hoistbook.auth.models import AppleRefreshToken
 from hoistbook.auth.schemas import AccountDeletion
 from hoistbook.auth.service import lock_user_without_shop
 from hoistbook.context import ServerContext
-from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.models import Member, MemberStatus
 from hoistbook.members.service import end_membership, list_active_members
-from hoistbook.sync.models import SyncCounter
+from hoistbook.shop_deletion.service import delete_shop
 from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
 
 ANONYMOUS_MEMBER_NAME = "Former member"
@@ -52,18 +51,3 @@ def erase_membership(
     member.name = ANONYMOUS_MEMBER_NAME
     member.email = member.user_id = None
     transaction.mark_changed(member)
-
-
-def delete_shop(transaction: ShopTransaction, *, shop_name: str | None) -> None:
-    expected_name = normalise_shop_name(transaction.get_shop().name)
-    if shop_name is None or normalise_shop_name(shop_name) != expected_name:
-        message = f"shop_name must be the name of shop_id={transaction.shop_id}"
-        raise ApiError(ErrorCode.SHOP_NAME_MISMATCH, message)
-    transaction.session.execute(
-        delete(SyncCounter).where(SyncCounter.shop_id == transaction.shop_id)
-    )
-
-
-def normalise_shop_name(name: str) -> str:
-    """Keep letters and digits, because phone keyboards substitute punctuation."""
-    return "".join(filter(str.isalnum, name.casefold()))

@@ -1,23 +1,25 @@
 import { FormikProvider } from "formik";
 
 import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
 import { FooterButton } from "../../components/FooterButton";
 import { FieldRow } from "../../components/form/FieldLayout";
 import { SelectField } from "../../components/form/SelectField";
 import { SubmitError } from "../../components/form/SubmitError";
 import { TextField } from "../../components/form/TextField";
+import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListRow } from "../../components/ListRow";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
 import { SectionCard, SectionContent } from "../../components/SectionCard";
-import { TextButton } from "../../components/TextButton";
 import { useAdapters } from "../../context/AdaptersContext";
-import { useFeedback } from "../../context/FeedbackProvider";
-import { useSessionManager } from "../../context/SessionProvider";
 import { getCountryDefaults } from "../../domain/countries";
 import { useCreateShop } from "../../hooks/useCreateShop";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import type { SignedInState } from "../../services/SessionManager";
 import { COUNTRY_OPTIONS, CURRENCY_OPTIONS } from "../../utils/regionOptions";
+import { DeleteAccountButton } from "../account/DeleteAccountButton";
+import { WelcomeHeader } from "../account/WelcomeHeader";
 import {
   buildCreateShopRequest,
   createShopSchema,
@@ -25,10 +27,13 @@ import {
   getInitialValues,
 } from "./createShopForm";
 
-export function CreateShopScreen({ session }: { session: SignedInState }) {
+interface Props {
+  session: SignedInState;
+  onJoinShop(): void;
+}
+
+export function CreateShopScreen({ session, onJoinShop }: Props) {
   const { device } = useAdapters();
-  const sessionManager = useSessionManager();
-  const { showError } = useFeedback();
   const createShop = useCreateShop(session);
   const { formik, submitForm } = useValidatedForm({
     initialValues: getInitialValues(session.account, device),
@@ -46,17 +51,18 @@ export function CreateShopScreen({ session }: { session: SignedInState }) {
 
   return (
     <Screen>
-      <ScreenHeader>
-        <HeaderTitle overline="Welcome to Hoistbook" title="Set up your shop">
-          <TextButton
-            color="onBrand"
-            label="Sign out"
-            onPress={() => sessionManager.signOut().catch(showError)}
-          />
-        </HeaderTitle>
-      </ScreenHeader>
+      <WelcomeHeader title="Set up your shop" />
       <FormikProvider value={formik}>
         <ScreenContent>
+          <Card>
+            <ListRow
+              leading={<IconTile icon="people" />}
+              title="Joining a team?"
+              subtitle="Enter the code from your invite e-mail"
+              trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+              onPress={onJoinShop}
+            />
+          </Card>
           <SectionCard icon="storefront" title="Your workshop">
             <SectionContent>
               <TextField
@@ -106,6 +112,7 @@ export function CreateShopScreen({ session }: { session: SignedInState }) {
           <AppText variant="caption" color="muted">
             You start on the free plan, with up to 5 jobs at a time.
           </AppText>
+          <DeleteAccountButton />
         </ScreenContent>
       </FormikProvider>
       <ScreenFooter>

@@ -8,6 +8,7 @@ import {
   createPercentSchema,
   shortTextSchema,
 } from "../../domain/fieldSchemas";
+import { ownNameSchema } from "../../domain/teamSchemas";
 import type { Device } from "../../types/adapters";
 import type { Account, Schemas } from "../../types/api";
 
@@ -18,7 +19,7 @@ export type ShopFormValues = CountryValues &
 export function createShopSchema(locale: string) {
   return object({
     name: shortTextSchema.required("Enter your shop’s name."),
-    adminName: shortTextSchema.required("Enter your name."),
+    adminName: ownNameSchema,
     country: string().required("Choose a country."),
     currency: string().required("Choose a currency."),
     taxPercent: createPercentSchema(locale).required(

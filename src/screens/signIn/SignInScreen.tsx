@@ -9,15 +9,12 @@ import { BrandGradient } from "../../components/BrandGradient";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useBrandTheme } from "../../context/BrandThemeProvider";
 import { useSessionManager } from "../../context/SessionProvider";
+import type { SignedOutState } from "../../services/SessionManager";
 import { spacing } from "../../theme/tokens";
 import { getErrorMessage, getFailureMessage } from "../../utils/errorMessages";
 import { SignInIllustration } from "./SignInIllustration";
 
-export function SignInScreen({
-  isSessionExpired,
-}: {
-  isSessionExpired: boolean;
-}) {
+export function SignInScreen({ session }: { session: SignedOutState }) {
   const insets = useSafeAreaInsets();
   const { colors } = useBrandTheme();
   const { appleSignIn } = useAdapters();
@@ -76,11 +73,23 @@ export function SignInScreen({
         {errorMessage && (
           <Banner tone="danger" icon="alert-circle" title={errorMessage} />
         )}
-        {!errorMessage && isSessionExpired && (
+        {!errorMessage && session.isExpired && (
           <Banner
             tone="warning"
             icon="key"
             title={getFailureMessage("unauthenticated")}
+          />
+        )}
+        {!errorMessage && session.deletedAccount && (
+          <Banner
+            tone="success"
+            icon="checkmark-circle"
+            title="Your account has been deleted."
+            message={
+              session.deletedAccount.needsManualAppleRevocation
+                ? "To finish, remove Hoistbook under Sign in with Apple in your Apple Account settings."
+                : undefined
+            }
           />
         )}
         <appleSignIn.Button onPress={handleSignIn} />

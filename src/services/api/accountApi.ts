@@ -33,3 +33,56 @@ export async function createShop(
   const { data } = await http.post<Account>("/shops", request);
   return data;
 }
+
+export async function requestAuthorizationUrl(
+  http: HttpClient,
+  request: Schemas["BrowserSignInRequest"],
+): Promise<string> {
+  const { data } = await http.post<Schemas["BrowserSignInResponse"]>(
+    "/auth/apple/browser",
+    request,
+  );
+  return data.authorizationUrl;
+}
+
+export async function exchangeBrowserCode(
+  http: HttpClient,
+  request: Schemas["BrowserCodeRequest"],
+): Promise<Schemas["SignInResponse"]> {
+  const { data } = await http.post<Schemas["SignInResponse"]>(
+    "/auth/apple/browser/session",
+    request,
+  );
+  return data;
+}
+
+export async function deleteAccount(
+  http: HttpClient,
+  request: Schemas["AccountDeletionRequest"],
+): Promise<Schemas["AccountDeletion"]> {
+  const { data } = await http.post<Schemas["AccountDeletion"]>(
+    "/auth/account/deletion",
+    request,
+  );
+  return data;
+}
+
+export async function acceptInvite(
+  http: HttpClient,
+  inviteId: string,
+  request: Schemas["MemberNameRequest"],
+): Promise<Account> {
+  const { data } = await http.post<Account>(
+    `/invites/${inviteId}/accept`,
+    request,
+  );
+  return data;
+}
+
+export async function acceptInviteCode(
+  http: HttpClient,
+  request: Schemas["InviteCodeRequest"],
+): Promise<Account> {
+  const { data } = await http.post<Account>("/invites/accept-code", request);
+  return data;
+}

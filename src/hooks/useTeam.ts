@@ -1,0 +1,37 @@
+import { useServices } from "../context/ServicesProvider";
+import { useMembers } from "../context/ShopProvider";
+import {
+  createInvite,
+  removeMember,
+  resendInvite,
+  revokeInvite,
+  setMemberRole,
+  setOwnName,
+} from "../services/teamService";
+import type { Member } from "../types/api";
+import { useServiceFunction } from "./useServiceFunction";
+
+/** Omits revoked invites, which are tombstones. */
+export function useMembersWithStatus(status: Member["status"]): Member[] {
+  return useMembers().filter(
+    (member) => member.status === status && !member.deletedAt,
+  );
+}
+
+export function useIsInviteExpired({ inviteExpiresAt }: Member): boolean {
+  const { clock } = useServices();
+  return (
+    inviteExpiresAt !== null && Date.parse(inviteExpiresAt) <= clock.getTimeMs()
+  );
+}
+
+export function useTeamActions() {
+  return {
+    createInvite: useServiceFunction(createInvite),
+    removeMember: useServiceFunction(removeMember),
+    resendInvite: useServiceFunction(resendInvite),
+    revokeInvite: useServiceFunction(revokeInvite),
+    setMemberRole: useServiceFunction(setMemberRole),
+    setOwnName: useServiceFunction(setOwnName),
+  };
+}

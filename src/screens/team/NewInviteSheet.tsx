@@ -1,0 +1,36 @@
+import { TextField } from "../../components/form/TextField";
+import { FormSheet } from "../../components/sheet/FormSheet";
+import { inviteSchema } from "../../domain/teamSchemas";
+import { useDraftForm } from "../../hooks/useDraftForm";
+import { useTeamActions } from "../../hooks/useTeam";
+import { RoleField } from "./RoleField";
+
+export function NewInviteSheet({ onClose }: { onClose(): void }) {
+  const { createInvite } = useTeamActions();
+  const form = useDraftForm({
+    draftKey: "invite/new",
+    initialValues: { email: "", role: "mechanic" },
+    schema: inviteSchema,
+    onSubmit: createInvite,
+  });
+  return (
+    <FormSheet
+      title="Invite someone"
+      form={form}
+      submitLabel="Send invite"
+      onClose={onClose}
+    >
+      <TextField
+        name="email"
+        label="E-mail"
+        placeholder="name@example.com"
+        hint="Any address works. The invite includes a code."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+      <RoleField />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,123 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildInvite } from "../../../test/builders/invites";
+import { MEMBERS } from "../../../test/builders/members";
+import { renderApp, type RenderAppOptions } from "../../../test/renderApp";
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+  pressControl,
+} from "../../../test/userActions";
+
+async function renderTeam(options?: RenderAppOptions) {
+  const app = await renderApp(options);
+  await pressControl("tab", /Settings/);
+  await pressButton(/^Team/);
+  return app;
+}
+
+async function sendInvite(email: string): Promise<void> {
+  await pressButton("Invite someone");
+  await fillField("E-mail", email);
+  await pressControl("radio", /^Front desk/);
+  await pressButton("Send invite");
+}
+
+function getRow(name: RegExp) {
+  return screen.getByRole("button", { name });
+}
+
+test("a new invite is listed with its role and mail status", async () => {
+  await renderTeam();
+
+  await sendInvite(" casey@example.com ");
+
+  expect(getRow(/^casey@/)).toHaveTextContent(/Front desk.*Sending/);
+});
+
+test("a duplicate invite names the cause", async () => {
+  await renderTeam({ records: { members: [buildInvite()] } });
+
+  await sendInvite("casey@example.com");
+
+  expect(screen.getByText(/already has an invite/)).toBeOnTheScreen();
+});
+
+test("inviting offline keeps the address", async () => {
+  const { network } = await renderTeam();
+  network.isOffline = true;
+
+  await sendInvite("casey@example.com");
+
+  expect(screen.getByText(/Can’t reach Hoistbook/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(
+    "casey@example.com",
+  );
+});
+
+test("the free plan cannot open the invite form", async () => {
+  await renderTeam({ shop: { plan: "free" } });
+
+  await pressButton("Invite someone");
+
+  expect(screen.queryByLabelText("E-mail")).not.toBeOnTheScreen();
+});
+
+test("resending renews an expired invite", async () => {
+  const invite = buildInvite({ inviteExpiresAt: "2020-01-01T00:00:00.000Z" });
+  await renderTeam({ records: { members: [invite] } });
+
+  await pressButton(/Expired/);
+  await pressButton(/Resend invite/);
+
+  expect(getRow(/^casey@/)).toHaveTextContent(/Sending/);
+});
+
+test("a revoked invite leaves the list", async () => {
+  await renderTeam({ records: { members: [buildInvite()] } });
+
+  await pressButton(/^casey@/);
+  await pressButton(/Revoke invite/);
+
+  expect(screen.queryByText("casey@example.com")).not.toBeOnTheScreen();
+});
+
+test("a role change shows in the list", async () => {
+  await renderTeam();
+
+  await pressButton(/Mick Taylor/);
+  await pressControl("radio", /^Front desk/);
+  await pressButton("Save role");
+
+  expect(getRow(/Mick Taylor/)).toHaveTextContent(/Front desk/);
+});
+
+test("a removed member is listed as removed", async () => {
+  await renderTeam();
+
+  await pressButton(/Mick Taylor/);
+  await pressButton("Remove");
+  await pressButton("Remove");
+
+  expect(screen.getByRole("heading", { name: "Removed" })).toBeOnTheScreen();
+});
+
+test("the last admin cannot leave", async () => {
+  await renderTeam();
+
+  await pressButton(/Ada Nguyen/);
+  await pressButton("Leave shop");
+  await pressButton("Leave shop");
+
+  expect(screen.getByText(/needs at least one admin/)).toBeOnTheScreen();
+});
+
+test("the screen closes when its admin is demoted", async () => {
+  const { server } = await renderTeam();
+
+  server.records.saveRecord("members", { ...MEMBERS.admin, role: "mechanic" });
+  await flushUpdates();
+
+  expect(screen.queryByText("Invite someone")).not.toBeOnTheScreen();
+});
