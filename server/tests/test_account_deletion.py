@@ -7,13 +7,14 @@ from sqlalchemy import select
 from hoistbook.auth.models import AppleRefreshToken
 from hoistbook.auth.tasks import revoke_orphaned_apple_tokens
 from hoistbook.jobs.models import Job
-from hoistbook.shop_deletion.tasks import purge_deleted_shop_objects
+from hoistbook.shop_deletion.tasks import purge_deleted_shops
 from hoistbook.shops.models import Shop
 from tests.support.apple import BUNDLE_ID
 from tests.support.auth import create_identity_token
 from tests.support.errors import get_error
 from tests.support.shops import set_record_fields
 from tests.support.sync import pull_record
+from tests.support.team import post_invite_code
 
 
 def post_deletion(client, shop_name=None):
@@ -127,6 +128,7 @@ def test_only_member_deletes_shop(admin_client, job, context):
     set_record_fields(admin_client, Shop, admin_client.shop_id, name="Jo\u2019s Garage")
 
     post_deletion(admin_client, "jo's garage").raise_for_status()
+    purge_deleted_shops(context)
 
     with context.session_factory() as session:
         assert session.get(Job, (admin_client.shop_id, job.id)) is None
@@ -137,6 +139,14 @@ def test_scan_purges_objects_of_deleted_shop(admin_client, context, object_store
     object_store.put_object(key, b"logo", content_type="image/png")
     post_deletion(admin_client, pull_record(admin_client, admin_client.shop_id).name)
 
-    purge_deleted_shop_objects(context)
+    purge_deleted_shops(context)
 
     assert object_store.find_object(key) is None
+
+
+def test_deleted_shop_cannot_be_joined(admin_client, user_client, invite_code):
+    post_deletion(admin_client, pull_record(admin_client, admin_client.shop_id).name)
+
+    response = post_invite_code(user_client, invite_code)
+
+    assert get_error(response) == (404, "invalid_invite_code")

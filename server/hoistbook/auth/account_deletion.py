@@ -8,7 +8,7 @@ from hoistbook.auth.service import lock_user_without_shop
 from hoistbook.context import ServerContext
 from hoistbook.members.models import Member, MemberStatus
 from hoistbook.members.service import end_membership, list_active_members
-from hoistbook.shop_deletion.service import delete_shop
+from hoistbook.shop_deletion.service import schedule_shop_deletion
 from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
 
 ANONYMOUS_MEMBER_NAME = "Former member"
@@ -44,9 +44,8 @@ def erase_membership(
 ) -> None:
     member = transaction.get_record(Member, member_id)
     if list_active_members(transaction) == [member]:
-        delete_shop(transaction, shop_name=shop_name)
-        return
-    if member.status == MemberStatus.ACTIVE:
+        schedule_shop_deletion(transaction, shop_name=shop_name)
+    elif member.status == MemberStatus.ACTIVE:
         end_membership(transaction, member)
     member.name = ANONYMOUS_MEMBER_NAME
     member.email = member.user_id = None

@@ -10,6 +10,7 @@ from hoistbook.auth.sign_in_router import router as sign_in_router
 from hoistbook.auth.tasks import revoke_orphaned_apple_tokens
 from hoistbook.dependencies import Context
 from hoistbook.live_updates.grants import revoke_stale_broker_grants
+from hoistbook.shop_deletion.tasks import purge_deleted_shops
 from hoistbook.worker.scans import request_scan
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -29,6 +30,7 @@ def delete_account(
     """Delete the caller's account, and their shop if they are its only member."""
     deletion = delete_user_account(context, user_id=user.id, shop_name=body.shop_name)
     request_scan(context, revoke_orphaned_apple_tokens)
+    request_scan(context, purge_deleted_shops)
     if user.member:
         revoke_stale_broker_grants(context, shop_id=user.member.shop_id)
     return deletion

@@ -6,7 +6,7 @@ from hoistbook.database import Base
 
 
 class DeletedShop(Base):
-    """A shop whose rows are deleted, but whose stored objects may remain."""
+    """A shop whose rows and stored objects are waiting to be purged."""
 
     __tablename__ = "deleted_shops"
 

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "team"
-down_revision = "photos"
+down_revision = "calendar"
 
 
 def upgrade() -> None:

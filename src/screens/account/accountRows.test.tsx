@@ -4,15 +4,11 @@ import { MEMBERS } from "../../../test/builders/members";
 import { buildShop } from "../../../test/builders/shops";
 import { renderApp } from "../../../test/renderApp";
 import { FakeServer } from "../../../test/server/FakeServer";
-import {
-  fillField,
-  pressButton,
-  pressControl,
-} from "../../../test/userActions";
+import { fillField, pressButton, pressTab } from "../../../test/userActions";
 
 async function renderMechanicProfile() {
   const app = await renderApp({ role: "mechanic" });
-  await pressControl("tab", /Profile/);
+  await pressTab("Profile");
   return app;
 }
 
@@ -23,7 +19,7 @@ async function renderOnlyMemberProfile(): Promise<void> {
     members: [MEMBERS.admin],
   });
   await renderApp({ server });
-  await pressControl("tab", /Settings/);
+  await pressTab("Settings");
   await pressButton(/Ada Nguyen/);
 }
 

@@ -8,11 +8,12 @@ import {
   flushUpdates,
   pressButton,
   pressControl,
+  pressTab,
 } from "../../../test/userActions";
 
 async function renderTeam(options?: RenderAppOptions) {
   const app = await renderApp(options);
-  await pressControl("tab", /Settings/);
+  await pressTab("Settings");
   await pressButton(/^Team/);
   return app;
 }
