@@ -39,3 +39,9 @@ export async function fillField(label: Name, text: string): Promise<void> {
   fireEvent.changeText(getTopLayer().getByLabelText(label), text);
   await flushUpdates();
 }
+
+/** Finds the tab by label, because its role is "button" on iOS and "tab" on Android. */
+export async function pressTab(label: string): Promise<void> {
+  fireEvent.press(screen.getByLabelText(label));
+  await flushUpdates();
+}

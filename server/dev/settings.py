@@ -12,6 +12,8 @@ class DevSettings(Settings, MqttSettings):
     # Constant, so that devices stay signed in when the server restarts.
     session_secret: SecretStr = SecretStr("hoistbook-development-session-secret")
     encryption_key: SecretStr = SecretStr("hoistbook-development-encryption-key")
+    # End-to-end tests all sign in from one address.
+    sign_in_requests_per_minute: int = 1_000_000
     mqtt_public_url: str = "ws://127.0.0.1:8412"
     mqtt_host: str = "127.0.0.1"
     mqtt_port: int = 8411

@@ -4,7 +4,8 @@ from fastapi import FastAPI
 
 from hoistbook.adapters import Adapters
 from hoistbook.adapters.apple_identity import APPLE_ISSUER, AppleIdentityVerifier
-from hoistbook.adapters.apple_keys import AppleKeySource, AppleSettings
+from hoistbook.adapters.apple_keys import AppleKeySource
+from hoistbook.adapters.apple_oauth import AppleOAuthClient, AppleSettings
 from hoistbook.adapters.inventree import CatalogueSettings, create_inventree_catalogue
 from hoistbook.adapters.mosquitto import MosquittoAccessControl
 from hoistbook.adapters.mqtt_client import MqttSettings
@@ -26,7 +27,13 @@ def create_production_adapters() -> Adapters:
         clock=get_system_time,
         identity_verifier=AppleIdentityVerifier(
             key_source=AppleKeySource(base_url=APPLE_ISSUER, clock=get_system_time),
-            audiences=[apple_settings.apple_bundle_id],
+            audiences=[
+                apple_settings.apple_bundle_id,
+                apple_settings.apple_services_id,
+            ],
+        ),
+        apple_oauth=AppleOAuthClient(
+            apple_settings, base_url=APPLE_ISSUER, clock=get_system_time
         ),
         event_publisher=MqttEventPublisher(mqtt_settings),
         broker_access_control=MosquittoAccessControl(mqtt_settings),

@@ -8,6 +8,7 @@ from hoistbook.errors import ErrorBody
 from hoistbook.health.router import router as health_router
 from hoistbook.invoices.router import router as invoices_router
 from hoistbook.live_updates.router import router as live_updates_router
+from hoistbook.members.router import router as members_router
 from hoistbook.members.sync_status import router as member_sync_status_router
 from hoistbook.photos.router import router as photos_router
 from hoistbook.shops.router import router as shops_router
@@ -29,6 +30,7 @@ api_router.include_router(catalogue_router)
 api_router.include_router(health_router)
 api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)
+api_router.include_router(members_router)
 api_router.include_router(member_sync_status_router)
 api_router.include_router(photos_router)
 api_router.include_router(shops_router)

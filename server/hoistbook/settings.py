@@ -16,3 +16,5 @@ class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     mqtt_public_url: str = Field(pattern=r"^wss?://")
     encryption_key: SecretStr = Field(min_length=32)
+    sign_in_requests_per_minute: int = Field(default=120, ge=1)
+    android_package_name: str = "app.hoistbook"

@@ -1,6 +1,4 @@
 import json
-import secrets
-import socket
 import subprocess
 import sys
 
@@ -9,11 +7,15 @@ from fastapi.testclient import TestClient
 from pydantic import ValidationError
 
 from hoistbook.main import create_production_app
-from tests.support.apple import BUNDLE_ID
 from tests.support.database import SERVER_DIRECTORY
 
 REQUIRED_VARIABLES = [
     "APPLE_BUNDLE_ID",
+    "APPLE_KEY_ID",
+    "APPLE_PRIVATE_KEY_PATH",
+    "APPLE_REDIRECT_URL",
+    "APPLE_SERVICES_ID",
+    "APPLE_TEAM_ID",
     "CELERY_BROKER_URL",
     "DATABASE_URL",
     "ENCRYPTION_KEY",
@@ -31,34 +33,7 @@ REQUIRED_VARIABLES = [
 ]
 
 
-@pytest.fixture
-def closed_port():
-    """A port that this test has bound, and that refuses connections."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
-
-
-@pytest.fixture(autouse=True)
-def production_environment(monkeypatch, database_url, closed_port):
-    monkeypatch.setenv("APPLE_BUNDLE_ID", BUNDLE_ID)
-    monkeypatch.setenv("AWS_EC2_METADATA_DISABLED", "true")
-    monkeypatch.setenv("CELERY_BROKER_URL", f"redis://127.0.0.1:{closed_port}")
-    monkeypatch.setenv("DATABASE_URL", database_url)
-    monkeypatch.setenv("ENCRYPTION_KEY", secrets.token_urlsafe(32))
-    monkeypatch.setenv("MQTT_HOST", "127.0.0.1")
-    monkeypatch.setenv("MQTT_PASSWORD", "test-password")
-    monkeypatch.setenv("MQTT_PORT", str(closed_port))
-    monkeypatch.setenv("MQTT_PUBLIC_URL", "wss://broker.invalid")
-    monkeypatch.setenv("MQTT_USERNAME", "hoistbook-server")
-    monkeypatch.setenv("S3_ACCESS_KEY_ID", "test-access-key")
-    monkeypatch.setenv("S3_BUCKET", "hoistbook")
-    monkeypatch.setenv("S3_ENDPOINT_URL", f"http://127.0.0.1:{closed_port}")
-    monkeypatch.setenv("S3_SECRET_ACCESS_KEY", "test-secret-key")
-    monkeypatch.setenv("SESSION_SECRET", secrets.token_urlsafe(32))
-    monkeypatch.setenv("SMTP_FROM_ADDRESS", "mail@hoistbook.example")
-    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
-    monkeypatch.setenv("SMTP_PORT", str(closed_port))
+pytestmark = pytest.mark.usefixtures("production_environment")
 
 
 def test_server_starts_with_broker_down():

@@ -14,6 +14,7 @@ import { deleteFormerShopData } from "../services/shopStorage";
 /** Opens the services of the session's membership, and closes them when that ends. */
 export function useShopServicesLifecycle(
   session: SignedInState | null,
+  deletedUserId?: string,
 ): ShopServices | null {
   const adapters = useAdapters();
   // A database must be closed before it is deleted or opened again.
@@ -47,6 +48,15 @@ export function useShopServicesLifecycle(
         .catch(logUnexpectedError);
     };
   }, [adapters, mutex, http, userId, shopId, memberId]);
+
+  useEffect(() => {
+    if (!deletedUserId) return;
+    mutex
+      .runExclusive(() =>
+        deleteFormerShopData(adapters, deletedUserId, undefined),
+      )
+      .catch(logUnexpectedError);
+  }, [adapters, mutex, deletedUserId]);
 
   if (error) throw error;
   return services?.http === http && services?.memberId === memberId

@@ -1,8 +1,8 @@
 import type { Adapters } from "../types/adapters";
-import type { Account } from "../types/api";
+import type { Account, Schemas } from "../types/api";
 import type { HttpRequestError } from "../types/HttpRequestError";
 import { EventChannel } from "../utils/EventChannel";
-import { fetchAccount, revokeSession } from "./api/accountApi";
+import { deleteAccount, fetchAccount, revokeSession } from "./api/accountApi";
 import { createHttpClient, type HttpClient } from "./api/httpClient";
 import { logUnexpectedError } from "./logUnexpectedError";
 import {
@@ -18,15 +18,21 @@ export interface SignedInState extends Session {
   http: HttpClient;
 }
 
+export interface SignedOutState {
+  status: "signedOut";
+  isExpired: boolean;
+  deletedAccount?: Schemas["AccountDeletion"] & { userId: string };
+}
+
 export type SessionState =
-  | { status: "loading" }
-  | { status: "signedOut"; isExpired: boolean }
-  | SignedInState;
+  { status: "loading" } | SignedOutState | SignedInState;
 
 /** Holds who is signed in. Ending a session never deletes that user's queued changes. */
 export class SessionManager {
   readonly stateChanges = new EventChannel();
   private state: SessionState = { status: "loading" };
+  /** Background requests fail during a deletion, which is not an expiry. */
+  private isDeletingAccount = false;
 
   constructor(private readonly adapters: Adapters) {}
 
@@ -58,6 +64,21 @@ export class SessionManager {
     await revokeSession(http).catch(logUnexpectedError);
   }
 
+  async deleteAccount(
+    request: Schemas["AccountDeletionRequest"],
+  ): Promise<void> {
+    if (this.state.status !== "signedIn") return;
+    const { http, account } = this.state;
+    this.isDeletingAccount = true;
+    try {
+      const deletion = await deleteAccount(http, request);
+      const deletedAccount = { ...deletion, userId: account.userId };
+      await this.endSession({ isExpired: false, deletedAccount });
+    } finally {
+      this.isDeletingAccount = false;
+    }
+  }
+
   async updateAccount(account: Account): Promise<void> {
     if (
       this.state.status !== "signedIn" ||
@@ -80,7 +101,7 @@ export class SessionManager {
       onError: (error) => {
         const isCurrentSession =
           this.state.status === "signedIn" && this.state.http === http;
-        if (isCurrentSession)
+        if (isCurrentSession && !this.isDeletingAccount)
           this.handleRequestError(error).catch(logUnexpectedError);
       },
     });
@@ -93,13 +114,11 @@ export class SessionManager {
       await this.refreshAccount();
   }
 
-  private async endSession({
-    isExpired,
-  }: {
-    isExpired: boolean;
-  }): Promise<void> {
+  private async endSession(
+    reason: Omit<SignedOutState, "status">,
+  ): Promise<void> {
     await deleteSession(this.adapters.secureStore);
-    this.setState({ status: "signedOut", isExpired });
+    this.setState({ status: "signedOut", ...reason });
   }
 
   private setState(state: SessionState): void {

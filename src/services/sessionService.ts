@@ -2,6 +2,7 @@ import type { Adapters, SecureStore } from "../types/adapters";
 import type { Schemas } from "../types/api";
 import { exchangeIdentityToken, requestNonce } from "./api/accountApi";
 import { createHttpClient } from "./api/httpClient";
+import { signInWithBrowser } from "./browserSignInService";
 
 const SESSION_KEY = "hoistbook.session";
 
@@ -13,6 +14,8 @@ export async function signInWithApple({
   appleSignIn,
 }: Adapters): Promise<Session | null> {
   const http = createHttpClient(api);
+  if ("openAuthorizationUrl" in appleSignIn)
+    return signInWithBrowser(http, appleSignIn);
   const credential = await appleSignIn.requestCredential(
     await requestNonce(http),
   );

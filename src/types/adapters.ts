@@ -3,6 +3,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 
 import type { BrokerCredentials } from "./api";
+import type { BrowserAppleSignIn } from "./browserAppleSignIn";
 import type { Camera } from "./camera";
 import type { FileStore, Images } from "./media";
 
@@ -18,6 +19,7 @@ export interface ApiConfig {
 
 export interface AppleCredential {
   identityToken: string;
+  authorizationCode?: string | null;
   fullName: string | null;
 }
 
@@ -104,7 +106,7 @@ export interface DateTimePickerProps {
 /** Everything that an entry point hands to `App`. */
 export interface Adapters {
   api: ApiConfig;
-  appleSignIn: AppleSignIn;
+  appleSignIn: AppleSignIn | BrowserAppleSignIn;
   camera: Camera;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;

@@ -15,6 +15,7 @@ export type AppRouteParams = {
   NewJob: { vehicleId?: string } | undefined;
   RejectedMutations: undefined;
   SettingsPage: { page: SettingsPageName };
+  Team: undefined;
   VehicleHistory: { vehicleId: string };
 };
 

@@ -6,6 +6,8 @@ const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   already_a_member: "You already belong to a shop.",
   already_exists: "This was already saved.",
+  already_invited:
+    "That e-mail already has an invite. Tap it in the team list to resend it.",
   catalogue_key_forbidden:
     "That key isn’t allowed to view parts. Give its user the Part role in InvenTree.",
   catalogue_key_invalid:
@@ -18,6 +20,7 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   catalogue_url_forbidden:
     "That address is on a private network. Use one that’s reachable from the internet.",
   currency_locked: "The currency can’t change after your first invoice.",
+  email_in_use: "Someone with that e-mail is already on your team.",
   forbidden: "You don’t have permission to do that. Ask your shop’s admin.",
   image_file_too_large: "That picture is over 15 MB. Choose a smaller one.",
   image_resolution_too_high:
@@ -27,8 +30,12 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
     "Apple couldn’t confirm your sign-in. Please try again.",
   invalid_image:
     "That file isn’t a picture Hoistbook can open. Choose a JPEG or PNG.",
+  invalid_invite_code:
+    "That code is wrong or no longer works. Check your latest invite e-mail.",
   invalid_request:
     "Some of these details weren’t accepted. Check them and try again.",
+  invite_expired: "This invite has expired. Ask the shop’s admin to resend it.",
+  invite_not_pending: "This invite was already accepted or revoked.",
   invoice_number_too_low: "The next invoice number can only be raised.",
   invoice_number_used:
     "That prefix and number would repeat an invoice you’ve issued. Use another prefix or a higher number.",
@@ -38,6 +45,10 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   job_invoiced: "Job was invoiced; your change was not saved.",
   job_limit_reached:
     "All 5 free job slots are in use. Free one up, then try again.",
+  last_admin:
+    "A shop needs at least one admin. Make someone else an admin first.",
+  member_limit_reached:
+    "This shop is on the free plan, which is for one person. Ask its admin to upgrade.",
   not_a_member: "You’re no longer a member of this shop.",
   not_found: "This belongs to something that wasn’t saved.",
   parts_unpriced: "Price all parts first.",
@@ -47,6 +58,7 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   record_deleted:
     "This was deleted on another device; your change was not saved.",
   service_unavailable: "Hoistbook is unavailable right now. Try again shortly.",
+  shop_name_mismatch: "That isn’t the shop’s name. Check it and try again.",
   sync_reset_required: UNEXPECTED_ERROR_MESSAGE,
   timer_running: "A timer is still running. Stop it, then invoice.",
   unauthenticated:

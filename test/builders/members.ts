@@ -11,6 +11,8 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     email: null,
     role: "mechanic",
     status: "active",
+    inviteExpiresAt: null,
+    mailStatus: null,
     ...overrides,
   };
 }

@@ -1,9 +1,18 @@
 import { randomUUID } from "node:crypto";
 
-import type { Account, ActivityEntry, ErrorCode, Member, Mutation, MutationResult, Schemas } from "../../src/types/api";
+import type {
+  Account,
+  ActivityEntry,
+  ErrorCode,
+  Member,
+  Mutation,
+  MutationResult,
+  Schemas,
+} from "../../src/types/api";
 import { ApiError, type FakeRequest, type FakeResponse } from "./http";
 import { RecordStore } from "./RecordStore";
 import { ROUTES } from "./routes";
+import { getAccountTeamFields } from "./routes/teamRoutes";
 
 /** The API of one shop, in memory. `test/contract` checks it against the real server. */
 export class FakeServer {
@@ -36,9 +45,23 @@ export class FakeServer {
 
   getAccount(userId: string): Account {
     const member = this.findActiveMember(userId);
-    if (!member) return { userId, name: null, email: null, membership: null };
+    const teamFields = getAccountTeamFields(this.records, userId);
+    if (!member)
+      return {
+        userId,
+        name: null,
+        email: null,
+        membership: null,
+        ...teamFields,
+      };
     const { id: memberId, shopId, name, email } = member;
-    return { userId, name, email, membership: { shopId, memberId } };
+    return {
+      userId,
+      name,
+      email,
+      membership: { shopId, memberId },
+      ...teamFields,
+    };
   }
 
   requireUserId({ sessionToken }: FakeRequest): string {
@@ -54,14 +77,17 @@ export class FakeServer {
   }
 
   private findActiveMember(userId: string): Member | undefined {
-    return this.records.listRecords("members").find((member) => member.userId === userId && member.status === "active");
+    return this.records
+      .listRecords("members")
+      .find((member) => member.userId === userId && member.status === "active");
   }
 
   private dispatchRequest(request: FakeRequest): FakeResponse {
     for (const route of ROUTES) {
       const pattern = `^${route.path.replace(/:\w+/g, "([^/]+)")}$`;
       const match = request.path.match(pattern);
-      if (match && route.method === request.method) return route.handleRequest(this, request, match.slice(1));
+      if (match && route.method === request.method)
+        return route.handleRequest(this, request, match.slice(1));
     }
     throw new ApiError(404, "not_found");
   }

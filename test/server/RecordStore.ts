@@ -1,4 +1,8 @@
-import type { ChangedRecords, SyncedRecord, SyncedTableName } from "../../src/types/api";
+import type {
+  ChangedRecords,
+  SyncedRecord,
+  SyncedTableName,
+} from "../../src/types/api";
 import { EventChannel } from "../../src/utils/EventChannel";
 
 export type RecordsByTable = Partial<ChangedRecords>;
@@ -16,23 +20,35 @@ export class RecordStore {
   syncVersion = 0;
   private changes: Change[] = [];
 
-  listRecords<Table extends SyncedTableName>(tableName: Table): SyncedRecord<Table>[] {
+  listRecords<Table extends SyncedTableName>(
+    tableName: Table,
+  ): SyncedRecord<Table>[] {
     return this.changes
       .filter((change) => change.tableName === tableName)
       .map(({ record }) => record as SyncedRecord<Table>);
   }
 
-  findRecord<Table extends SyncedTableName>(tableName: Table, recordId: string | null): SyncedRecord<Table> | null {
-    return this.listRecords(tableName).find(({ id }) => id === recordId) ?? null;
+  findRecord<Table extends SyncedTableName>(
+    tableName: Table,
+    recordId: string | null,
+  ): SyncedRecord<Table> | null {
+    return (
+      this.listRecords(tableName).find(({ id }) => id === recordId) ?? null
+    );
   }
 
   listChangesAfter(syncVersion: number): Change[] {
     return this.changes.filter((change) => change.syncVersion > syncVersion);
   }
 
-  saveRecord<Table extends SyncedTableName>(tableName: Table, record: SyncedRecord<Table>): void {
+  saveRecord<Table extends SyncedTableName>(
+    tableName: Table,
+    record: SyncedRecord<Table>,
+  ): void {
     this.syncVersion += 1;
-    this.changes = this.changes.filter((change) => change.record.id !== record.id);
+    this.changes = this.changes.filter(
+      (change) => change.record.id !== record.id,
+    );
     this.changes.push({ tableName, record, syncVersion: this.syncVersion });
     this.commits.emitEvent(this.syncVersion);
   }
@@ -40,12 +56,15 @@ export class RecordStore {
   /** Starts a new epoch, which invalidates every cursor. */
   restoreBackup({ missingRecordId }: { missingRecordId?: string } = {}): void {
     this.epoch += 1;
-    this.changes = this.changes.filter(({ record }) => record.id !== missingRecordId);
+    this.changes = this.changes.filter(
+      ({ record }) => record.id !== missingRecordId,
+    );
   }
 
   saveRecords(recordsByTable: RecordsByTable): void {
     for (const [tableName, records] of Object.entries(recordsByTable)) {
-      for (const record of records) this.saveRecord(tableName as SyncedTableName, record);
+      for (const record of records)
+        this.saveRecord(tableName as SyncedTableName, record);
     }
   }
 }

@@ -10,9 +10,15 @@ export interface ShopOptions {
 }
 
 /** Creates a server that holds a Pro shop, a member for each role, and `records`. */
-export function createShopServer({ shop, records = {} }: ShopOptions = {}): FakeServer {
+export function createShopServer({
+  shop,
+  records = {},
+}: ShopOptions = {}): FakeServer {
   const server = new FakeServer();
-  server.records.saveRecords({ shops: [buildShop(shop)], members: Object.values(MEMBERS) });
+  server.records.saveRecords({
+    shops: [buildShop(shop)],
+    members: Object.values(MEMBERS),
+  });
   server.records.saveRecords(records);
   return server;
 }

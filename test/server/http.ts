@@ -20,12 +20,19 @@ export interface Route {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   /** The value of each `:name` segment is passed in `pathParameters`. */
   path: string;
-  handleRequest(server: FakeServer, request: FakeRequest, pathParameters: string[]): FakeResponse;
+  handleRequest(
+    server: FakeServer,
+    request: FakeRequest,
+    pathParameters: string[],
+  ): FakeResponse;
 }
 
 /** Thrown by a route to respond with the API's error body. */
 export class ApiError extends Error {
-  constructor(readonly status: number, readonly code: ErrorCode) {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode,
+  ) {
     super(`status=${status} code=${code}`);
   }
 }

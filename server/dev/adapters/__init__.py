@@ -2,7 +2,7 @@ from dev.adapters.directory_object_store import (
     DirectoryObjectStore,
     get_object_directory,
 )
-from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource
+from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource, FakeAppleOAuth
 from dev.adapters.fake_broker_access_control import FakeBrokerAccessControl
 from dev.adapters.fake_parts_catalogue import FakePartsCatalogue
 from dev.adapters.file_mail_sender import FileMailSender
@@ -23,6 +23,7 @@ def create_dev_adapters(
         identity_verifier=AppleIdentityVerifier(
             key_source=FakeAppleKeySource(), audiences=[AUDIENCE]
         ),
+        apple_oauth=FakeAppleOAuth(),
         event_publisher=event_publisher,
         broker_access_control=FakeBrokerAccessControl(settings),
         mail_sender=FileMailSender(settings.mail_directory),

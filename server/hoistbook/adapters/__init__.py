@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from hoistbook.adapters.apple_identity import AppleIdentityVerifier
+from hoistbook.adapters.apple_oauth import AppleOAuth
 from hoistbook.adapters.broker import BrokerAccessControl, EventPublisher
 from hoistbook.adapters.mail_sender import MailSender
 from hoistbook.adapters.object_store import ObjectStore
@@ -15,6 +16,7 @@ from hoistbook.clock import Clock
 class Adapters:
     clock: Clock
     identity_verifier: AppleIdentityVerifier
+    apple_oauth: AppleOAuth
     event_publisher: EventPublisher
     broker_access_control: BrokerAccessControl
     mail_sender: MailSender

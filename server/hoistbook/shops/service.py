@@ -2,10 +2,8 @@ from uuid import UUID
 
 from babel.numbers import get_currency_precision
 
-from hoistbook.auth.models import User
-from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.auth.service import lock_user_without_shop
 from hoistbook.members.models import Member, MemberStatus, Role
-from hoistbook.members.queries import find_active_member
 from hoistbook.shops.models import Shop
 from hoistbook.shops.schemas import CreateShopRequest
 from hoistbook.sync.transaction import ShopTransaction
@@ -15,11 +13,7 @@ def create_shop_with_admin(
     transaction: ShopTransaction, *, user_id: UUID, request: CreateShopRequest
 ) -> None:
     """Create the transaction's shop, and its actor as the shop's first admin."""
-    # The user's row lock serialises concurrent requests from the same user.
-    user = transaction.session.get_one(User, user_id, with_for_update=True)
-    if find_active_member(transaction.session, user_id=user_id):
-        message = f"user_id={user_id} is already a member of a shop"
-        raise ApiError(ErrorCode.ALREADY_A_MEMBER, message)
+    user = lock_user_without_shop(transaction.session, user_id=user_id)
     user.name = request.admin_name
     transaction.add_record(
         Shop(

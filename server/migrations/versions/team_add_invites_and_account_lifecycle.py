@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "team"
-down_revision = "calendar"
+down_revision = "activity"
 
 
 def upgrade() -> None:

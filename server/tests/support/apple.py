@@ -7,6 +7,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from jwt.algorithms import RSAAlgorithm
 
 BUNDLE_ID = "com.example.hoistbook"
+SERVICES_ID = "com.example.hoistbook.browser"
 
 
 class FakeAppleIssuer:

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { useFeedback } from "../../context/FeedbackProvider";
 import type { DraftForm } from "../../hooks/useDraftForm";
+import type { ValidatedForm } from "../../hooks/useValidatedForm";
 import { FooterButton } from "../FooterButton";
 import { DraftNotice } from "../form/DraftNotice";
 import { SubmitError } from "../form/SubmitError";
@@ -11,8 +12,9 @@ import { Sheet } from "./Sheet";
 
 interface Props<Values extends FormikValues> {
   title: string;
-  form: DraftForm<Values>;
+  form: ValidatedForm<Values> | DraftForm<Values>;
   submitLabel: string;
+  submitVariant?: "primary" | "destructive";
   /** A button before the submit button. */
   secondaryAction?: ReactNode;
   deleteAction?: { label: string; onDelete(): Promise<void> };
@@ -25,6 +27,7 @@ export function FormSheet<Values extends FormikValues>({
   title,
   form,
   submitLabel,
+  submitVariant,
   secondaryAction,
   deleteAction,
   onClose,
@@ -60,6 +63,7 @@ export function FormSheet<Values extends FormikValues>({
         <>
           {secondaryAction}
           <FooterButton
+            variant={submitVariant}
             label={submitLabel}
             isLoading={form.formik.isSubmitting}
             onPress={handleSubmit}
@@ -68,7 +72,9 @@ export function FormSheet<Values extends FormikValues>({
       }
     >
       <FormikProvider value={form.formik}>
-        {form.hasRestoredDraft && <DraftNotice onDiscard={form.discardDraft} />}
+        {"hasRestoredDraft" in form && form.hasRestoredDraft && (
+          <DraftNotice onDiscard={form.discardDraft} />
+        )}
         <SubmitError />
         {children}
       </FormikProvider>

@@ -2,11 +2,14 @@ import { useState } from "react";
 
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
+import { Divider } from "../../components/Divider";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { MemberAvatar } from "../../components/MemberAvatar";
 import { useCurrentMember } from "../../context/ShopProvider";
 import { ROLE_LABELS } from "../../utils/formatText";
+import { DeleteAccountRow } from "../account/DeleteAccountRow";
+import { EditNameRow } from "../account/EditNameRow";
 import { SignOutSheet } from "./SignOutSheet";
 import { SyncCard } from "./SyncCard";
 
@@ -22,6 +25,8 @@ export function ProfileCards() {
           subtitle={member.email}
           trailing={<Badge tone="brand" label={ROLE_LABELS[member.role]} />}
         />
+        <Divider isInset />
+        <EditNameRow />
       </Card>
       <SyncCard />
       <Card>
@@ -31,6 +36,8 @@ export function ProfileCards() {
           titleColor="danger"
           onPress={() => setIsConfirmingSignOut(true)}
         />
+        <Divider isInset />
+        <DeleteAccountRow />
       </Card>
       {isConfirmingSignOut && (
         <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />

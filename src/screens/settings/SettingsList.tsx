@@ -2,6 +2,7 @@ import { Card } from "../../components/Card";
 import { ProfileRow } from "../profile/ProfileRow";
 import { BrandingRow } from "./branding/BrandingRow";
 import { CatalogueRow } from "./catalogue/CatalogueRow";
+import { TeamRow } from "../team/TeamRow";
 import { SettingsGroup } from "./SettingsGroup";
 import {
   NumberingRow,
@@ -21,6 +22,7 @@ export function SettingsList() {
         <ShopDetailsRow />
         <BrandingRow />
         <RegionRow />
+        <TeamRow />
       </SettingsGroup>
       <SettingsGroup title="Invoices">
         <RatesRow />

@@ -9,13 +9,18 @@ export const activityRoutes: Route[] = [
     path: "/jobs/:jobId/activity",
     handleRequest(server, request, [jobId = ""]) {
       server.requireMember(request);
-      if (!server.records.findRecord("jobs", jobId)) throw new ApiError(404, "not_found");
+      if (!server.records.findRecord("jobs", jobId))
+        throw new ApiError(404, "not_found");
       const allEntries = server.activityByJobId.get(jobId) ?? [];
-      const startIndex = allEntries.findIndex(({ id }) => id === request.query.before) + 1;
+      const startIndex =
+        allEntries.findIndex(({ id }) => id === request.query.before) + 1;
       const entries = allEntries.slice(startIndex, startIndex + PAGE_SIZE);
       const lastEntry = entries.at(-1);
       const hasNextPage = lastEntry && lastEntry !== allEntries.at(-1);
-      const body: ActivityPage = { entries, nextCursor: hasNextPage ? lastEntry.id : null };
+      const body: ActivityPage = {
+        entries,
+        nextCursor: hasNextPage ? lastEntry.id : null,
+      };
       return { status: 200, body };
     },
   },

@@ -4,7 +4,11 @@ import type { Schemas } from "../../../src/types/api";
 import type { Route } from "../http";
 
 export const authRoutes: Route[] = [
-  { method: "POST", path: "/auth/nonce", handleRequest: () => ({ status: 200, body: { nonce: randomUUID() } }) },
+  {
+    method: "POST",
+    path: "/auth/nonce",
+    handleRequest: () => ({ status: 200, body: { nonce: randomUUID() } }),
+  },
   {
     method: "POST",
     path: "/auth/apple",
@@ -17,7 +21,10 @@ export const authRoutes: Route[] = [
   {
     method: "GET",
     path: "/auth/account",
-    handleRequest: (server, request) => ({ status: 200, body: server.getAccount(server.requireUserId(request)) }),
+    handleRequest: (server, request) => ({
+      status: 200,
+      body: server.getAccount(server.requireUserId(request)),
+    }),
   },
   {
     method: "DELETE",

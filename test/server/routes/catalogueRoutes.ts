@@ -12,15 +12,24 @@ const PARTS: Schemas["CatalogueMatch"][] = [
 ];
 const STATUS_RESPONSE = { status: 200, body: { partCount: PARTS.length } };
 
-function setCatalogueUrl({ records }: FakeServer, catalogueUrl: string | null): void {
-  records.saveRecords({ shops: records.listRecords("shops").map((shop) => ({ ...shop, catalogueUrl })) });
+function setCatalogueUrl(
+  { records }: FakeServer,
+  catalogueUrl: string | null,
+): void {
+  records.saveRecords({
+    shops: records
+      .listRecords("shops")
+      .map((shop) => ({ ...shop, catalogueUrl })),
+  });
 }
 
 function requireWorkingCatalogue({ records }: FakeServer): void {
   const catalogueUrl = records.listRecords("shops")[0]?.catalogueUrl;
   if (!catalogueUrl) throw new ApiError(409, "catalogue_not_connected");
-  if (catalogueUrl === REVOKED_CATALOGUE_URL) throw new ApiError(424, "catalogue_key_invalid");
-  if (catalogueUrl === UNAVAILABLE_CATALOGUE_URL) throw new ApiError(424, "catalogue_unavailable");
+  if (catalogueUrl === REVOKED_CATALOGUE_URL)
+    throw new ApiError(424, "catalogue_key_invalid");
+  if (catalogueUrl === UNAVAILABLE_CATALOGUE_URL)
+    throw new ApiError(424, "catalogue_unavailable");
 }
 
 export const catalogueRoutes: Route[] = [
@@ -28,8 +37,10 @@ export const catalogueRoutes: Route[] = [
     method: "PUT",
     path: "/catalogue",
     handleRequest(server, request) {
-      const { baseUrl, apiKey } = request.body as Schemas["ConnectCatalogueRequest"];
-      if (apiKey.includes("wrong")) throw new ApiError(424, "catalogue_key_invalid");
+      const { baseUrl, apiKey } =
+        request.body as Schemas["ConnectCatalogueRequest"];
+      if (apiKey.includes("wrong"))
+        throw new ApiError(424, "catalogue_key_invalid");
       setCatalogueUrl(server, baseUrl);
       return STATUS_RESPONSE;
     },
@@ -56,7 +67,9 @@ export const catalogueRoutes: Route[] = [
     handleRequest(server, request) {
       requireWorkingCatalogue(server);
       const query = String(request.query.query).toLowerCase();
-      const parts = PARTS.filter(({ name }) => name.toLowerCase().includes(query));
+      const parts = PARTS.filter(({ name }) =>
+        name.toLowerCase().includes(query),
+      );
       return { status: 200, body: { parts, totalCount: parts.length } };
     },
   },

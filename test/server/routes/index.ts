@@ -6,6 +6,15 @@ import { liveUpdateRoutes } from "./liveUpdateRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { shopRoutes } from "./shopRoutes";
 import { syncRoutes } from "./syncRoutes";
+import { teamRoutes } from "./teamRoutes";
 
-export const ROUTES: Route[] = [...activityRoutes, ...authRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];
-export const ROUTES: Route[] = [...authRoutes, ...catalogueRoutes, ...liveUpdateRoutes, ...photoRoutes, ...shopRoutes, ...syncRoutes];
+export const ROUTES: Route[] = [
+  ...activityRoutes,
+  ...authRoutes,
+  ...catalogueRoutes,
+  ...liveUpdateRoutes,
+  ...photoRoutes,
+  ...shopRoutes,
+  ...syncRoutes,
+  ...teamRoutes,
+];

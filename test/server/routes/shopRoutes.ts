@@ -9,8 +9,10 @@ export const shopRoutes: Route[] = [
     path: "/shops",
     handleRequest(server, request) {
       const userId = server.requireUserId(request);
-      if (server.getAccount(userId).membership) throw new ApiError(409, "already_a_member");
-      const { adminName, ...fields } = request.body as Schemas["CreateShopRequest"];
+      if (server.getAccount(userId).membership)
+        throw new ApiError(409, "already_a_member");
+      const { adminName, ...fields } =
+        request.body as Schemas["CreateShopRequest"];
       server.records.saveRecords({
         shops: [buildShop({ ...fields, plan: "free" })],
         members: [buildMember({ userId, name: adminName, role: "admin" })],

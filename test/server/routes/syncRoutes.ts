@@ -1,26 +1,53 @@
 import { SYNCED_TABLE_NAMES } from "../../../src/services/database/schema";
 import { getJobId } from "../../../src/services/sync/rebuildRecords";
-import { getMutationTarget, replayMutation } from "../../../src/services/sync/replay";
-import type { ChangedRecords, ErrorCode, Member, Mutation, MutationResult, PullResponse, Schemas } from "../../../src/types/api";
+import {
+  getMutationTarget,
+  replayMutation,
+} from "../../../src/services/sync/replay";
+import type {
+  ChangedRecords,
+  ErrorCode,
+  Member,
+  Mutation,
+  MutationResult,
+  PullResponse,
+  Schemas,
+} from "../../../src/types/api";
 import { getTimestamp } from "../../clock";
 import type { FakeServer } from "../FakeServer";
-import { ApiError, type FakeRequest, type FakeResponse, type Route } from "../http";
+import {
+  ApiError,
+  type FakeRequest,
+  type FakeResponse,
+  type Route,
+} from "../http";
 
 /** Applies `mutation` with the app's own replay functions, or returns why it cannot. */
-function applyMutation({ records }: FakeServer, member: Member, mutation: Mutation): ErrorCode | null {
+function applyMutation(
+  { records }: FakeServer,
+  member: Member,
+  mutation: Mutation,
+): ErrorCode | null {
   const target = getMutationTarget(mutation);
   const author = { shopId: member.shopId, memberId: member.id };
   const storedRecord = records.findRecord(target.tableName, target.recordId);
   const record = replayMutation(storedRecord, mutation, author);
   const jobId = getJobId(target, record);
   if (!record) return "not_found";
-  if (records.findRecord("jobs", jobId)?.status === "invoiced") return "job_invoiced";
+  if (records.findRecord("jobs", jobId)?.status === "invoiced")
+    return "job_invoiced";
   records.saveRecord(target.tableName, record);
   return null;
 }
 
-function createReceipt(server: FakeServer, member: Member, mutation: Mutation): MutationResult {
-  const code = server.getRejectionCode(mutation) ?? applyMutation(server, member, mutation);
+function createReceipt(
+  server: FakeServer,
+  member: Member,
+  mutation: Mutation,
+): MutationResult {
+  const code =
+    server.getRejectionCode(mutation) ??
+    applyMutation(server, member, mutation);
   const receipt = {
     mutationId: mutation.id,
     syncVersion: server.records.syncVersion,
@@ -39,7 +66,11 @@ function getPushStatus(results: MutationResult[]): number {
 function pushMutations(server: FakeServer, request: FakeRequest): FakeResponse {
   const member = server.requireMember(request);
   const { mutations } = request.body as Schemas["PushRequest"];
-  const results = mutations.map((mutation) => server.receipts.get(mutation.id) ?? createReceipt(server, member, mutation));
+  const results = mutations.map(
+    (mutation) =>
+      server.receipts.get(mutation.id) ??
+      createReceipt(server, member, mutation),
+  );
   return { status: getPushStatus(results), body: { results } };
 }
 
@@ -54,7 +85,9 @@ function pullChanges(server: FakeServer, request: FakeRequest): FakeResponse {
   const page = unreadChanges.slice(0, Number(request.query.limit ?? pageSize));
   const tables = SYNCED_TABLE_NAMES.map((name) => [
     name,
-    page.filter(({ tableName }) => tableName === name).map(({ record }) => record),
+    page
+      .filter(({ tableName }) => tableName === name)
+      .map(({ record }) => record),
   ]);
   const body: PullResponse = {
     changes: Object.fromEntries(tables) as ChangedRecords,

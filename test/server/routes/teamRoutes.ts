@@ -1,33 +1,61 @@
 import type { Account, Member, Schemas } from "../../../src/types/api";
 import { buildInvite } from "../../builders/invites";
 import type { FakeServer } from "../FakeServer";
-import { ApiError, type FakeRequest, type FakeResponse, type Route } from "../http";
+import {
+  ApiError,
+  type FakeRequest,
+  type FakeResponse,
+  type Route,
+} from "../http";
 import type { RecordStore } from "../RecordStore";
 
 /** The code of every invite. */
 export const INVITE_CODE = "7KQ2M-X9D4T";
 
 /** Treats `<userId>@example.com` as the user's verified address. */
-export function getAccountTeamFields(records: RecordStore, userId: string): Pick<Account, "invites" | "formerShopName"> {
+export function getAccountTeamFields(
+  records: RecordStore,
+  userId: string,
+): Pick<Account, "invites" | "formerShopName"> {
   const shopName = records.listRecords("shops")[0]?.name ?? "";
   const members = records.listRecords("members");
-  const isRemoved = members.some((member) => member.userId === userId && member.status === "removed");
+  const isRemoved = members.some(
+    (member) => member.userId === userId && member.status === "removed",
+  );
   const invites = members
-    .filter(({ status, email }) => status === "invited" && email === `${userId}@example.com`)
+    .filter(
+      ({ status, email }) =>
+        status === "invited" && email === `${userId}@example.com`,
+    )
     .map(({ id, role }) => ({ id, role, shopName }));
   return { invites, formerShopName: isRemoved ? shopName : null };
 }
 
-function patchMember({ records }: FakeServer, memberId: string | undefined, fields: Partial<Member>): FakeResponse {
-  const members = records.listRecords("members").map((member) => (member.id === memberId ? { ...member, ...fields } : member));
+function patchMember(
+  { records }: FakeServer,
+  memberId: string | undefined,
+  fields: Partial<Member>,
+): FakeResponse {
+  const members = records
+    .listRecords("members")
+    .map((member) =>
+      member.id === memberId ? { ...member, ...fields } : member,
+    );
   const member = members.find(({ id }) => id === memberId);
   if (!member) throw new ApiError(404, "not_found");
-  if (!members.some(({ role, status }) => role === "admin" && status === "active")) throw new ApiError(409, "last_admin");
+  if (
+    !members.some(({ role, status }) => role === "admin" && status === "active")
+  )
+    throw new ApiError(409, "last_admin");
   records.saveRecord("members", member);
   return { status: 204 };
 }
 
-function acceptInvite(server: FakeServer, request: FakeRequest, inviteId: string | undefined): FakeResponse {
+function acceptInvite(
+  server: FakeServer,
+  request: FakeRequest,
+  inviteId: string | undefined,
+): FakeResponse {
   const userId = server.requireUserId(request);
   const { name } = request.body as Schemas["MemberNameRequest"];
   patchMember(server, inviteId, { userId, name, status: "active" });
@@ -40,8 +68,16 @@ export const teamRoutes: Route[] = [
     path: "/invites",
     handleRequest({ records }, { body }) {
       const { email, role } = body as Schemas["InviteRequest"];
-      if (records.listRecords("members").some((member) => member.email === email)) throw new ApiError(409, "already_invited");
-      const invite = buildInvite({ name: email, email, role, mailStatus: "queued" });
+      if (
+        records.listRecords("members").some((member) => member.email === email)
+      )
+        throw new ApiError(409, "already_invited");
+      const invite = buildInvite({
+        name: email,
+        email,
+        role,
+        mailStatus: "queued",
+      });
       records.saveRecord("members", invite);
       return { status: 201, body: invite };
     },
@@ -49,12 +85,20 @@ export const teamRoutes: Route[] = [
   {
     method: "POST",
     path: "/invites/:id/resend",
-    handleRequest: (server, _, [id]) => patchMember(server, id, { inviteExpiresAt: buildInvite().inviteExpiresAt, mailStatus: "queued" }),
+    handleRequest: (server, _, [id]) =>
+      patchMember(server, id, {
+        inviteExpiresAt: buildInvite().inviteExpiresAt,
+        mailStatus: "queued",
+      }),
   },
   {
     method: "DELETE",
     path: "/invites/:id",
-    handleRequest: (server, _, [id]) => patchMember(server, id, { status: "removed", deletedAt: new Date().toISOString() }),
+    handleRequest: (server, _, [id]) =>
+      patchMember(server, id, {
+        status: "removed",
+        deletedAt: new Date().toISOString(),
+      }),
   },
   {
     method: "POST",
@@ -67,24 +111,33 @@ export const teamRoutes: Route[] = [
     handleRequest(server, request) {
       const { code } = request.body as Schemas["InviteCodeRequest"];
       if (code !== INVITE_CODE) throw new ApiError(404, "invalid_invite_code");
-      const invite = server.records.listRecords("members").find(({ status }) => status === "invited");
+      const invite = server.records
+        .listRecords("members")
+        .find(({ status }) => status === "invited");
       return acceptInvite(server, request, invite?.id);
     },
   },
   {
     method: "PUT",
     path: "/members/me/name",
-    handleRequest: (server, request) => patchMember(server, server.requireMember(request).id, request.body as Schemas["MemberNameRequest"]),
+    handleRequest: (server, request) =>
+      patchMember(
+        server,
+        server.requireMember(request).id,
+        request.body as Schemas["MemberNameRequest"],
+      ),
   },
   {
     method: "PUT",
     path: "/members/:id/role",
-    handleRequest: (server, { body }, [id]) => patchMember(server, id, body as Schemas["MemberRoleRequest"]),
+    handleRequest: (server, { body }, [id]) =>
+      patchMember(server, id, body as Schemas["MemberRoleRequest"]),
   },
   {
     method: "DELETE",
     path: "/members/:id",
-    handleRequest: (server, _, [id]) => patchMember(server, id, { status: "removed" }),
+    handleRequest: (server, _, [id]) =>
+      patchMember(server, id, { status: "removed" }),
   },
   {
     method: "POST",
@@ -92,7 +145,8 @@ export const teamRoutes: Route[] = [
     handleRequest(server, { body, sessionToken }) {
       const { shopName } = body as Schemas["AccountDeletionRequest"];
       const [shop] = server.records.listRecords("shops");
-      if (shopName && shopName !== shop?.name) throw new ApiError(409, "shop_name_mismatch");
+      if (shopName && shopName !== shop?.name)
+        throw new ApiError(409, "shop_name_mismatch");
       server.userIdsBySessionToken.delete(sessionToken);
       return { status: 200, body: { needsManualAppleRevocation: true } };
     },

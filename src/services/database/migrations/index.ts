@@ -1,4 +1,5 @@
 import { addCatalogueUrl } from "./addCatalogueUrl";
+import { addInviteColumns } from "./addInviteColumns";
 import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
@@ -18,4 +19,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createPartUsage,
   addCatalogueUrl,
   createJobActivityTable,
+  addInviteColumns,
 ];
