@@ -1,6 +1,10 @@
+import type { ReactNode } from "react";
+
 import { useAdapters } from "../context/AdaptersContext";
 import { useFeedback } from "../context/FeedbackProvider";
 import { useFormatters } from "../context/ShopProvider";
+import { isJobLocked } from "../domain/permissions";
+import { useJobDetails } from "../hooks/useJobs";
 import { useRejectedMutationActions } from "../hooks/useRejectedMutations";
 import type { RejectedMutation } from "../services/database/schema";
 import { describeMutation } from "../utils/describeMutation";
@@ -33,6 +37,13 @@ export function RejectedMutationBanner({
     showToast({ message: "Details copied" });
   }
 
+  const retryButton = (
+    <TextButton
+      color="danger"
+      label="Try again"
+      onPress={() => retryRejectedMutations(rejections).catch(showError)}
+    />
+  );
   return (
     <Banner
       tone="danger"
@@ -40,11 +51,13 @@ export function RejectedMutationBanner({
       title={getFailureMessage(firstRejection.errorCode)}
       message={details}
     >
-      <TextButton
-        color="danger"
-        label="Try again"
-        onPress={() => retryRejectedMutations(rejections).catch(showError)}
-      />
+      {firstRejection.jobId ? (
+        <UnlessJobLocked jobId={firstRejection.jobId}>
+          {retryButton}
+        </UnlessJobLocked>
+      ) : (
+        retryButton
+      )}
       <TextButton
         color="danger"
         label="Copy details"
@@ -57,4 +70,16 @@ export function RejectedMutationBanner({
       />
     </Banner>
   );
+}
+
+/** A retry on an invoiced job would only be rejected again. */
+function UnlessJobLocked({
+  jobId,
+  children,
+}: {
+  jobId: string;
+  children: ReactNode;
+}) {
+  const { data: details, isPending } = useJobDetails(jobId);
+  return isPending || (details && isJobLocked(details.job)) ? null : children;
 }

@@ -11,6 +11,7 @@ import {
   selectJsonValues,
   type WithPendingState,
 } from "./database/expressions";
+import { sql } from "./database/kysely";
 import type { DatabaseSchema } from "./database/schema";
 import type { ShopServices } from "./shopServices";
 
@@ -37,6 +38,23 @@ const SORT_COLUMNS = {
 
 type JobExpressionBuilder = ExpressionBuilder<DatabaseSchema, "jobs">;
 
+/** Matches part of a current or superseded number, ignoring case, spaces and dashes. */
+function matchInvoiceNo(
+  builder: JobExpressionBuilder,
+  text: string,
+): Expression<SqlBool> {
+  const normaliseText = (value: Expression<string>) =>
+    sql`upper(replace(replace(${value}, '-', ''), ' ', ''))`;
+  const invoiceNo = normaliseText(sql.ref("invoices.invoiceNo"));
+  const jobIds = builder
+    .selectFrom("invoices")
+    .select("invoices.jobId")
+    .where(
+      sql<boolean>`instr(${invoiceNo}, ${normaliseText(sql.val(text))}) > 0`,
+    );
+  return builder("jobs.id", "in", jobIds);
+}
+
 function matchSearchText(
   builder: JobExpressionBuilder,
   text: string,
@@ -54,6 +72,8 @@ function matchSearchText(
       .where(matchPrefix("registration", registration));
     matches.push(builder("jobs.vehicleId", "in", vehicleIds));
   }
+  // Without a digit, a name such as "Ines" would start by matching the prefix "INV-".
+  if (/\d/.test(text)) matches.push(matchInvoiceNo(builder, text));
   return builder.or(matches);
 }
 

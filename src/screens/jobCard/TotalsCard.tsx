@@ -1,11 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../../components/AppText";
+import { AmountRow } from "../../components/AmountRow";
 import { Card } from "../../components/Card";
 import { Divider } from "../../components/Divider";
 import { useFormatters, useShop } from "../../context/ShopProvider";
 import { sumMinutes } from "../../domain/labour";
+import { isJobLocked } from "../../domain/permissions";
 import { countUnpricedLines } from "../../domain/totals";
+import { useCurrentInvoice } from "../../hooks/useInvoices";
 import { useJobTotals } from "../../hooks/useJobs";
 import { useLabourEntries } from "../../hooks/useLabourEntries";
 import { usePartLines } from "../../hooks/usePartLines";
@@ -14,49 +16,54 @@ import type { Job } from "../../types/api";
 import { formatDuration } from "../../utils/formatText";
 
 export function TotalsCard({ job }: { job: Job }) {
-  const { labourRate, taxName, taxRate } = useShop();
-  const { formatMoney, formatPercent } = useFormatters();
-  const { data: partLines = [] } = usePartLines(job.id);
-  const { data: labourEntries = [] } = useLabourEntries(job.id);
-  const totals = useJobTotals(job);
-  if (!totals) return null;
-
+  const { data: partLines } = usePartLines(job.id);
+  if (!partLines) return null;
   const isFinal = job.status !== "open" && countUnpricedLines(partLines) === 0;
-  const labourLabel = `Labour · ${formatDuration(sumMinutes(labourEntries))} at ${formatMoney(labourRate)}`;
   return (
-    <Card isPadded style={styles.card}>
-      <AmountRow label="Parts" amount={formatMoney(totals.parts)} />
-      <AmountRow label={labourLabel} amount={formatMoney(totals.labour)} />
-      <AmountRow
-        label={`${taxName} ${formatPercent(taxRate)}`}
-        amount={formatMoney(totals.tax)}
-      />
-      <Divider />
-      <View accessible style={styles.row}>
-        <AppText variant="subheading" style={styles.label}>
-          {isFinal ? "Total" : "Total so far"}
-        </AppText>
-        <AppText variant="heading" isTabular>
-          {formatMoney(totals.total)}
-        </AppText>
-      </View>
+    <Card isPadded>
+      <TotalsBreakdown job={job} isFinal={isFinal} />
     </Card>
   );
 }
 
-function AmountRow({ label, amount }: { label: string; amount: string }) {
+/** An invoiced job shows its invoice's rates, never the shop's current ones. */
+export function TotalsBreakdown({
+  job,
+  isFinal,
+}: {
+  job: Job;
+  isFinal: boolean;
+}) {
+  const shop = useShop();
+  const invoice = useCurrentInvoice(job);
+  const { formatMoney, formatPercent } = useFormatters();
+  const { data: labourEntries = [] } = useLabourEntries(job.id);
+  const totals = useJobTotals(job);
+  if (!totals) return null;
+
+  const rates = isJobLocked(job) ? invoice?.snapshot.shop : shop;
+  const minutes = invoice?.snapshot.labour.minutes ?? sumMinutes(labourEntries);
+  const labourLabel = rates
+    ? `Labour · ${formatDuration(minutes)} at ${formatMoney(rates.labourRate)}`
+    : "Labour";
+  const taxLabel = rates
+    ? `${rates.taxName} ${formatPercent(rates.taxRate)}`
+    : "Tax";
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="detail" color="muted" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText isTabular>{amount}</AppText>
+    <View style={styles.rows}>
+      <AmountRow label="Parts" amount={formatMoney(totals.parts)} />
+      <AmountRow label={labourLabel} amount={formatMoney(totals.labour)} />
+      <AmountRow label={taxLabel} amount={formatMoney(totals.tax)} />
+      <Divider />
+      <AmountRow
+        label={isFinal ? "Total" : "Total so far"}
+        amount={formatMoney(totals.total)}
+        isTotal
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  label: { flex: 1 },
+  rows: { gap: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { spacing } from "../../theme/tokens";
 import type { ScreenProps } from "../../types/navigation";
 import { formatCount } from "../../utils/formatText";
 import { groupBy } from "../../utils/groupBy";
+import { LockedJobHint } from "./LockedJobHint";
 
 export function RejectedMutationsScreen({
   navigation,
@@ -56,6 +57,7 @@ function RejectionGroups({
   );
   return [...groups].map(([key, group]) => {
     const registration = group[0]?.registration;
+    const jobId = group[0]?.jobId;
     return (
       <Card key={key} isPadded>
         <View style={styles.header}>
@@ -65,6 +67,7 @@ function RejectionGroups({
           </AppText>
         </View>
         <RejectedMutationBanner rejections={group} />
+        {jobId && <LockedJobHint jobId={jobId} />}
       </Card>
     );
   });

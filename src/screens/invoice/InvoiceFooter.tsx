@@ -1,0 +1,61 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { FooterButton } from "../../components/FooterButton";
+import { ScreenFooter } from "../../components/Screen";
+import { useFeedback } from "../../context/FeedbackProvider";
+import { usePaywall } from "../../context/PaywallProvider";
+import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import { canInvoice, isPdfIncluded } from "../../domain/invoices";
+import { useInvoiceActions } from "../../hooks/useInvoices";
+import { useJobDetails } from "../../hooks/useJobs";
+import type { Invoice } from "../../types/api";
+import { SendInvoiceSheet } from "./SendInvoiceSheet";
+
+export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
+  const shop = useShop();
+  const member = useCurrentMember();
+  const customer = useJobDetails(invoice.jobId).data?.customer;
+  const { requirePro } = usePaywall();
+  const { showError } = useFeedback();
+  const { shareInvoice } = useInvoiceActions();
+  const sharing = useMutation({
+    mutationFn: () => shareInvoice(invoice),
+    onError: showError,
+  });
+  const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
+  if (!canInvoice(member)) return null;
+
+  function requirePdfAccess(action: () => void): void {
+    if (isPdfIncluded(invoice, shop)) action();
+    else requirePro("invoicePdf", action);
+  }
+
+  return (
+    <>
+      <ScreenFooter>
+        <FooterButton
+          variant="secondary"
+          icon="share-outline"
+          label="Share PDF"
+          isLoading={sharing.isPending}
+          onPress={() => requirePdfAccess(() => sharing.mutate())}
+        />
+        {!invoice.supersededAt && (
+          <FooterButton
+            icon="mail"
+            label="Send"
+            onPress={() => requirePdfAccess(() => setIsSendSheetOpen(true))}
+          />
+        )}
+      </ScreenFooter>
+      {isSendSheetOpen && customer && (
+        <SendInvoiceSheet
+          invoice={invoice}
+          customer={customer}
+          onClose={() => setIsSendSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useAdapters } from "../../../context/AdaptersContext";
+import { isJobLocked } from "../../../domain/permissions";
+import {
+  useInvoiceActions,
+  useInvoicePreparation,
+} from "../../../hooks/useInvoices";
+import { useJobTotals } from "../../../hooks/useJobs";
+import { useLabourEntries } from "../../../hooks/useLabourEntries";
+import { usePartLines } from "../../../hooks/usePartLines";
+import { useSyncStatus } from "../../../hooks/useSync";
+import { logUnexpectedError } from "../../../services/logUnexpectedError";
+import type { Job, LabourEntry, PartLine, Schemas } from "../../../types/api";
+
+/** The first obstacle to invoicing, or `ready`. */
+export type ConfirmationStep =
+  | { kind: "invoiced" }
+  | { kind: "unpriced"; lines: PartLine[] }
+  | { kind: "offline" }
+  | { kind: "timersRunning"; timers: LabourEntry[] }
+  | { kind: "ready" };
+
+export interface InvoiceConfirmation {
+  step: ConfirmationStep;
+  /** Present if the total differs from the first one shown. */
+  totalChange: { previousTotal: string; total: string } | null;
+  staleSyncStatus: Schemas["MemberSyncStatus"] | null;
+  error: Error | null;
+  isBusy: boolean;
+  retryConnection(): void;
+  stopTimers(): void;
+  confirmInvoice(): void;
+}
+
+export function useInvoiceConfirmation(
+  job: Job,
+  onIssued: (invoiceId: string) => void,
+): InvoiceConfirmation {
+  const { device, haptics } = useAdapters();
+  const { issueInvoice, stopTimersAndSync } = useInvoiceActions();
+  const preparation = useInvoicePreparation(job);
+  const isOffline = useSyncStatus("connection") === "offline";
+  const { data: partLines = [] } = usePartLines(job.id);
+  const { data: labourEntries = [] } = useLabourEntries(job.id);
+  const lines = partLines.filter(({ unitPrice }) => unitPrice === null);
+  const timers = labourEntries.filter(({ endedAt }) => endedAt === null);
+
+  const total = useJobTotals(job)?.total;
+  const [previousTotal, setPreviousTotal] = useState(total);
+  if (total && !previousTotal) setPreviousTotal(total);
+
+  // Every attempt sends the same id, so that a retry cannot issue a second invoice.
+  const [invoiceId] = useState(() => device.generateUuid());
+  const action = useMutation({
+    mutationFn: (runAction: () => Promise<unknown>) => runAction(),
+    onError: logUnexpectedError,
+  });
+
+  function getStep(): ConfirmationStep {
+    if (isJobLocked(job) && !action.isPending) return { kind: "invoiced" };
+    if (lines.length > 0) return { kind: "unpriced", lines };
+    if (isOffline) return { kind: "offline" };
+    if (timers.length > 0) return { kind: "timersRunning", timers };
+    return { kind: "ready" };
+  }
+
+  function handleIssued(): void {
+    haptics.playFeedback("success");
+    onIssued(invoiceId);
+  }
+
+  function confirmInvoice(): void {
+    if (!total) return;
+    const request = {
+      invoiceId,
+      expectedJobVersion: job.version,
+      expectedTotal: total,
+    };
+    action.mutate(() => issueInvoice(job.id, request), {
+      onSuccess: handleIssued,
+    });
+  }
+
+  return {
+    step: getStep(),
+    totalChange:
+      total && previousTotal && total !== previousTotal
+        ? { previousTotal, total }
+        : null,
+    staleSyncStatus: preparation.data ?? null,
+    error: action.error,
+    isBusy: preparation.isPending || action.isPending,
+    retryConnection: () => action.mutate(() => preparation.refetch()),
+    stopTimers: () => action.mutate(() => stopTimersAndSync(timers)),
+    confirmInvoice,
+  };
+}
