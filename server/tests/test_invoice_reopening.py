@@ -1,14 +1,13 @@
 import pytest
 
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from hoistbook.shops.plan_limits import FREE_JOB_LIMIT
 from tests.support.builders.jobs import build_create_job
 from tests.support.builders.mutations import build_mutation
 from tests.support.builders.notes import build_create_note
 from tests.support.clock import START_TIME, get_time
 from tests.support.errors import get_error
-from tests.support.invoices import commit_invoice, request_reopen
-from tests.support.shops import set_record_fields
+from tests.support.invoices import commit_invoice, request_reopen, set_shop_fields
 from tests.support.sync import (
     commit_mutation,
     commit_mutations,
@@ -74,7 +73,7 @@ def test_mechanic_cannot_reopen(mechanic_client, invoice):
 
 
 def test_reopening_counts_towards_free_job_limit(admin_client, vehicle, invoice):
-    set_record_fields(admin_client, Shop, admin_client.shop_id, plan=Plan.FREE)
+    set_shop_fields(admin_client, plan=Plan.FREE)
     commit_mutations(
         admin_client, [build_create_job(vehicle=vehicle) for _ in range(FREE_JOB_LIMIT)]
     )

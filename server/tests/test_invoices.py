@@ -3,14 +3,14 @@ from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 
 from hoistbook.customers.models import Customer
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from tests.support.builders.jobs import build_create_job
 from tests.support.builders.mutations import build_mutation
 from tests.support.builders.notes import build_create_note
 from tests.support.builders.parts import build_create_part_line
 from tests.support.clock import START_TIME
 from tests.support.errors import get_error
-from tests.support.invoices import commit_invoice, request_invoice
+from tests.support.invoices import commit_invoice, request_invoice, set_shop_fields
 from tests.support.shops import set_record_fields
 from tests.support.sync import (
     commit_mutation,
@@ -20,10 +20,6 @@ from tests.support.sync import (
     pull_record,
     push_mutations,
 )
-
-
-def set_shop_fields(client, **fields):
-    set_record_fields(client, Shop, client.shop_id, **fields)
 
 
 def create_empty_jobs(client, vehicle, job_count):

@@ -63,7 +63,9 @@ function matchSearchText(
     .selectFrom("customers")
     .select("customers.id")
     .where(matchSubstring("searchText", normaliseSearchText(text)));
-  const matches = [builder("jobs.customerId", "in", customerIds)];
+  const matches: Expression<SqlBool>[] = [
+    builder("jobs.customerId", "in", customerIds),
+  ];
   const registration = normaliseRegistration(text);
   if (registration) {
     const vehicleIds = builder

@@ -1,11 +1,11 @@
 from datetime import date, datetime
-from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from hoistbook.mail.models import MailOwner
 from hoistbook.sync.models import SyncedModel, create_shop_reference
 
 
@@ -30,13 +30,7 @@ class Invoice(SyncedModel):
     snapshot: Mapped[dict[str, object]] = mapped_column(JSONB)
 
 
-class InvoiceEmailStatus(StrEnum):
-    QUEUED = auto()
-    SENT = auto()
-    FAILED = auto()
-
-
-class InvoiceEmail(SyncedModel):
+class InvoiceEmail(MailOwner):
     """One request to e-mail an invoice, and its outcome."""
 
     __tablename__ = "invoice_emails"
@@ -44,4 +38,3 @@ class InvoiceEmail(SyncedModel):
 
     invoice_id: Mapped[UUID] = mapped_column(index=True)
     recipient: Mapped[str]
-    status: Mapped[InvoiceEmailStatus] = mapped_column(index=True)

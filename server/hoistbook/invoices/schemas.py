@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from hoistbook.invoices.models import InvoiceEmailStatus
 from hoistbook.jobs.schemas import Totals
+from hoistbook.mail.models import MailStatus
 from hoistbook.schemas import ApiModel, DecimalText, Timestamp
 from hoistbook.shops.models import DistanceUnit, Plan
 from hoistbook.sync.base_schemas import SyncedRecord
@@ -85,7 +85,7 @@ class InvoiceRecord(SyncedRecord):
 class InvoiceEmailRecord(SyncedRecord):
     invoice_id: UUID
     recipient: str
-    status: InvoiceEmailStatus
+    mail_status: MailStatus
 
 
 class IssueInvoiceRequest(ApiModel):

@@ -59,16 +59,16 @@ def upgrade() -> None:
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column(
-            "status",
+            "mail_status",
             sa.Enum(
                 "queued",
                 "sent",
                 "failed",
-                name="invoiceemailstatus",
+                name="mailstatus",
                 native_enum=False,
                 length=32,
             ),
-            nullable=False,
+            nullable=True,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
@@ -99,9 +99,6 @@ def upgrade() -> None:
         ["invoice_id"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_invoice_emails_status"), "invoice_emails", ["status"], unique=False
-    )
     op.add_column(
         "members",
         sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
@@ -110,7 +107,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_column("members", "last_synced_at")
-    op.drop_index(op.f("ix_invoice_emails_status"), table_name="invoice_emails")
     op.drop_index(op.f("ix_invoice_emails_invoice_id"), table_name="invoice_emails")
     op.drop_table("invoice_emails")
     op.drop_index(op.f("ix_invoices_shop_id_job_id"), table_name="invoices")

@@ -110,6 +110,8 @@ export function formatInvoice(invoice: Invoice): FormattedInvoice {
     ...shop,
     locale,
     timeZone,
+    // An invoice prints no power and no relative day.
+    powerUnit: "kw",
     getTimeMs: () => Date.parse(invoice.createdAt),
   });
   const { formatDistance, formatMoney, formatPercent } = formatters;

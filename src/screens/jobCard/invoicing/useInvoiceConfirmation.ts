@@ -55,7 +55,7 @@ export function useInvoiceConfirmation(
   const [invoiceId] = useState(() => device.generateUuid());
   const action = useMutation({
     mutationFn: (runAction: () => Promise<unknown>) => runAction(),
-    onError: logUnexpectedError,
+    onError: (error: Error) => logUnexpectedError(error),
   });
 
   function getStep(): ConfirmationStep {

@@ -8,8 +8,9 @@ export const createInvoiceTables: Migration = {
       replacedInvoiceNo TEXT, supersededAt TEXT, snapshot TEXT)`,
     // It includes invoiceNo so that a search by number reads no snapshot.
     `CREATE INDEX invoicesByJob ON invoices (jobId, invoiceNo)`,
+    `CREATE INDEX invoicesByLogo ON invoices (snapshot ->> '$.shop.logoKey')`,
     `CREATE TABLE invoiceEmails (${SYNCED_COLUMNS},
-      invoiceId TEXT, recipient TEXT, status TEXT)`,
+      invoiceId TEXT, recipient TEXT, mailStatus TEXT)`,
     `CREATE INDEX invoiceEmailsByInvoice ON invoiceEmails (invoiceId)`,
   ],
 };

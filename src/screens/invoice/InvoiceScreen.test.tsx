@@ -1,0 +1,90 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildCommonFields } from "../../../test/builders/commonFields";
+import { buildInvoicedJobCard } from "../../../test/builders/invoices";
+import { buildShop } from "../../../test/builders/shops";
+import { getTimestamp } from "../../../test/clock";
+import type { RenderAppOptions } from "../../../test/renderApp";
+import { renderJobCard } from "../../../test/renderJobCard";
+import { flushUpdates, pressButton } from "../../../test/userActions";
+
+const proJobCard = buildInvoicedJobCard();
+const { invoice } = proJobCard;
+
+async function openInvoice(
+  options: RenderAppOptions = {},
+  jobCard = proJobCard,
+) {
+  const app = await renderJobCard(jobCard, options);
+  await pressButton("View invoice");
+  return app;
+}
+
+test("the preview ignores later changes to the shop", async () => {
+  await openInvoice({ shop: { name: "Renamed Motors", labourRate: "150" } });
+
+  expect(screen.getByText("Harbour Motors")).toBeOnTheScreen();
+  expect(screen.getByText("1 h at $80.00")).toBeOnTheScreen();
+});
+
+test("an invoice issued on Pro is shared after a downgrade", async () => {
+  const { adapters } = await openInvoice({ shop: { plan: "free" } });
+
+  await pressButton("Share PDF");
+
+  expect(adapters.pdf.shareFile).toHaveBeenCalled();
+});
+
+test("an invoice issued on the free plan has no PDF", async () => {
+  const shop = buildShop({ plan: "free" });
+  const { adapters } = await openInvoice(
+    { shop },
+    buildInvoicedJobCard({ shop }),
+  );
+  expect(screen.getByText("PDF invoices are part of Pro")).toBeOnTheScreen();
+
+  await pressButton("Share PDF");
+
+  expect(adapters.pdf.renderHtml).not.toHaveBeenCalled();
+});
+
+test("a superseded invoice is marked and cannot be sent", async () => {
+  const { server } = await openInvoice();
+
+  server.records.saveRecord("invoices", {
+    ...invoice,
+    supersededAt: getTimestamp(),
+  });
+  await flushUpdates();
+
+  expect(screen.getByText("Superseded")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Send" })).not.toBeOnTheScreen();
+});
+
+test("a missing e-mail address is asked for", async () => {
+  await openInvoice();
+  await pressButton("Send");
+
+  await pressButton("Send invoice");
+
+  expect(
+    screen.getByText("Enter the customer’s e-mail address."),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ["queued", "Queued"],
+  ["sent", "Sent"],
+  ["failed", "Failed"],
+] as const)("a %s e-mail shows its status", async (mailStatus, label) => {
+  const email = {
+    ...buildCommonFields(),
+    invoiceId: invoice.id,
+    recipient: "priya@example.com",
+    mailStatus,
+  };
+
+  await openInvoice({ records: { invoiceEmails: [email] } });
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
