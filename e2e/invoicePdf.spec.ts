@@ -9,7 +9,7 @@ import {
   buildSnapshot,
 } from "../test/builders/invoices";
 import { expect, test } from "./support";
-import { extractPageTexts } from "./support/invoices";
+import { extractPageTexts, hasEmbeddedImage } from "./support/invoices";
 
 /** Each description wraps, from "First" on one line to "last" on a later one. */
 async function renderPageTexts(
@@ -59,4 +59,15 @@ test("the totals block moves to the next page whole", async ({ browser }) => {
     totalsPageIndexes.add(pageIndex);
   }
   expect([...totalsPageIndexes]).toEqual([0, 1]);
+});
+
+test("an invoice without a logo embeds no image", async ({ browser }) => {
+  const html = buildInvoiceHtml(buildInvoice(), null);
+
+  const pdf = await renderPdf(browser, {
+    html,
+    pageLayout: getPageLayout("AU"),
+  });
+
+  expect(hasEmbeddedImage(pdf)).toBe(false);
 });

@@ -69,6 +69,7 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await getButton(page, "Reopen").click();
     await captureScreenshot(page, `invoice-reopen-${name}`);
     await submitSheet(page, "Reopen job");
+    await expect(getVisibleText(page, "Job reopened")).toBeHidden();
     await getRow(page, "INV-1042").scrollIntoViewIfNeeded();
     await captureScreenshot(page, `invoice-history-${name}`);
     await getRow(page, "INV-1042").click();

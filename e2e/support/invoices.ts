@@ -95,3 +95,7 @@ export async function sharePdf(
 export async function extractPageTexts(pdf: Buffer): Promise<string[]> {
   return (await extractText(new Uint8Array(pdf))).text;
 }
+
+export function hasEmbeddedImage(pdf: Buffer): boolean {
+  return pdf.includes("/Subtype /Image");
+}

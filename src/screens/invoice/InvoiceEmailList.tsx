@@ -31,11 +31,8 @@ export function InvoiceEmailList({ invoiceId }: { invoiceId: string }) {
         {emails.map(({ id, recipient, createdAt, mailStatus }) => (
           <ListRow
             key={id}
-            title={recipient}
-            subtitle={joinDetails(
-              formatDayAndTime(createdAt),
-              HINTS[mailStatus],
-            )}
+            title={joinDetails("E-mail", formatDayAndTime(createdAt))}
+            subtitle={joinDetails(recipient, HINTS[mailStatus])}
             trailing={<Badge {...BADGES[mailStatus]} />}
           />
         ))}

@@ -1,8 +1,8 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useAdapters } from "../../../context/AdaptersContext";
 import { isJobLocked } from "../../../domain/permissions";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import {
   useInvoiceActions,
   useInvoicePreparation,
@@ -11,7 +11,6 @@ import { useJobTotals } from "../../../hooks/useJobs";
 import { useLabourEntries } from "../../../hooks/useLabourEntries";
 import { usePartLines } from "../../../hooks/usePartLines";
 import { useSyncStatus } from "../../../hooks/useSync";
-import { logUnexpectedError } from "../../../services/logUnexpectedError";
 import type { Job, LabourEntry, PartLine, Schemas } from "../../../types/api";
 
 /** The first obstacle to invoicing, or `ready`. */
@@ -53,10 +52,7 @@ export function useInvoiceConfirmation(
 
   // Every attempt sends the same id, so that a retry cannot issue a second invoice.
   const [invoiceId] = useState(() => device.generateUuid());
-  const action = useMutation({
-    mutationFn: (runAction: () => Promise<unknown>) => runAction(),
-    onError: (error: Error) => logUnexpectedError(error),
-  });
+  const action = useAsyncAction();
 
   function getStep(): ConfirmationStep {
     if (isJobLocked(job) && !action.isPending) return { kind: "invoiced" };
