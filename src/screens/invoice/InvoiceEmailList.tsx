@@ -1,9 +1,12 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../components/AppText";
 import { Badge, type BadgeProps } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { DividedList } from "../../components/Divider";
-import { ListRow } from "../../components/ListRow";
 import { useFormatters } from "../../context/ShopProvider";
 import { useInvoiceEmails } from "../../hooks/useInvoices";
+import { spacing } from "../../theme/tokens";
 import type { InvoiceEmail } from "../../types/api";
 import { joinDetails } from "../../utils/formatText";
 
@@ -29,14 +32,25 @@ export function InvoiceEmailList({ invoiceId }: { invoiceId: string }) {
     <Card aria-live="polite">
       <DividedList>
         {emails.map(({ id, recipient, createdAt, mailStatus }) => (
-          <ListRow
-            key={id}
-            title={joinDetails("E-mail", formatDayAndTime(createdAt))}
-            subtitle={joinDetails(recipient, HINTS[mailStatus])}
-            trailing={<Badge {...BADGES[mailStatus]} />}
-          />
+          <View key={id} accessible style={styles.email}>
+            <View style={styles.header}>
+              <AppText variant="bodyMedium" style={styles.title}>
+                {joinDetails("E-mail", formatDayAndTime(createdAt))}
+              </AppText>
+              <Badge {...BADGES[mailStatus]} />
+            </View>
+            <AppText variant="detail" color="muted">
+              {joinDetails(recipient, HINTS[mailStatus])}
+            </AppText>
+          </View>
         ))}
       </DividedList>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  email: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1 },
+});
