@@ -4,6 +4,7 @@ import type { TestLogin } from "./DevApiClient";
 export interface TestOverrides {
   apiBaseUrl?: string;
   isCameraDenied?: boolean;
+  pdfServerUrl?: string;
   isPeriodicPullEnabled?: boolean;
   /** Replaces the seeded logins in the login picker. */
   logins?: TestLogin[];

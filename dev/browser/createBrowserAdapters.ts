@@ -2,6 +2,7 @@ import type { Adapters } from "../../src/types/adapters";
 import { fakeCamera } from "./fakeCamera";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { FakeFileStore } from "./FakeFileStore";
+import { FakePdf } from "./FakePdf";
 import { FakeSecureStore } from "./FakeSecureStore";
 import { limitDatabaseCount } from "./limitDatabaseCount";
 
@@ -13,6 +14,7 @@ export function createBrowserAdapters(adapters: Adapters): Adapters {
     DateTimePicker: FakeDateTimePicker,
     fileStore: new FakeFileStore(),
     haptics: { playFeedback: () => {} },
+    pdf: new FakePdf(),
     secureStore: new FakeSecureStore(),
     sqlite: limitDatabaseCount(adapters.sqlite),
   };

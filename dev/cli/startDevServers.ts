@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 
 import { runDatabaseSteps } from "../backend/database";
 import { DEV_DIRECTORY, EXPO_PATH } from "../backend/paths";
+import { startPdfServer } from "../backend/pdfServer";
 import { LOOPBACK_HOST } from "../backend/ports";
 import { ProcessGroup } from "../backend/ProcessGroup";
 import { startBackend } from "../backend/startBackend";
@@ -58,6 +59,7 @@ runCommand(async () => {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
         EXPO_PUBLIC_DEV_API_URL: apiBaseUrl,
+        EXPO_PUBLIC_DEV_PDF_URL: await startPdfServer(),
         REACT_NATIVE_PACKAGER_HOSTNAME: isLanEnabled ? host : undefined,
       },
     },

@@ -86,6 +86,7 @@ export async function launchApp(
   await network.interceptBrokerConnections();
   await context.addInitScript(assignTestOverrides, {
     apiBaseUrl: urls.apiBaseUrl,
+    pdfServerUrl: urls.pdfServerUrl,
     isPeriodicPullEnabled,
   });
   const page = await context.newPage();

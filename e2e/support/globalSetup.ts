@@ -1,3 +1,4 @@
+import { startPdfServer } from "../../dev/backend/pdfServer";
 import { startTestBackend } from "../../dev/backend/startTestBackend";
 import { BUNDLE_DIRECTORY, exportWebBundle } from "./exportWebBundle";
 import { serveDirectory } from "./serveDirectory";
@@ -8,6 +9,7 @@ export default async function startServices(): Promise<() => Promise<void>> {
   await exportWebBundle();
   const appUrl = await serveDirectory(BUNDLE_DIRECTORY);
   const { apiBaseUrl, brokerUrl, stop } = await startTestBackend();
-  saveServiceUrls({ appUrl, apiBaseUrl, brokerUrl });
+  const pdfServerUrl = await startPdfServer();
+  saveServiceUrls({ appUrl, pdfServerUrl, apiBaseUrl, brokerUrl });
   return stop;
 }

@@ -2,6 +2,7 @@ import type { BackendUrls } from "../../dev/backend/startBackend";
 
 export interface ServiceUrls extends BackendUrls {
   appUrl: string;
+  pdfServerUrl: string;
 }
 
 /** Passes `urls` to Playwright's workers, which inherit the environment. */

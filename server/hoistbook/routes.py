@@ -6,6 +6,7 @@ from hoistbook.auth.router import router as auth_router
 from hoistbook.catalogue.router import router as catalogue_router
 from hoistbook.errors import ErrorBody
 from hoistbook.health.router import router as health_router
+from hoistbook.invoices.email_router import router as invoice_emails_router
 from hoistbook.invoices.router import router as invoices_router
 from hoistbook.live_updates.router import router as live_updates_router
 from hoistbook.members.router import router as members_router
@@ -28,6 +29,7 @@ api_router.include_router(activity_router)
 api_router.include_router(auth_router)
 api_router.include_router(catalogue_router)
 api_router.include_router(health_router)
+api_router.include_router(invoice_emails_router)
 api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)
 api_router.include_router(members_router)

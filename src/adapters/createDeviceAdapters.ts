@@ -9,6 +9,7 @@ import { fileStore } from "./fileStore";
 import { haptics } from "./haptics";
 import { images } from "./images";
 import { mqttLiveUpdates } from "./mqttLiveUpdates";
+import { pdf } from "./pdf";
 import { secureStore } from "./secureStore";
 import { sqlite } from "./sqlite";
 
@@ -26,6 +27,7 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     images,
     keyValueStore: AsyncStorage,
     liveUpdates: mqttLiveUpdates,
+    pdf,
     secureStore,
     sqlite,
   };

@@ -7,6 +7,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 
 import { useBrandTheme } from "../context/BrandThemeProvider";
+import { useInvoiceLogoCache } from "../hooks/useInvoices";
+import { InvoiceScreen } from "../screens/invoice/InvoiceScreen";
 import { JobCardScreen } from "../screens/jobCard/JobCardScreen";
 import { NewJobScreen } from "../screens/newJob/NewJobScreen";
 import { RejectedMutationsScreen } from "../screens/rejectedMutations/RejectedMutationsScreen";
@@ -40,11 +42,13 @@ function createNavigationTheme({
 
 export function StackNavigator() {
   const theme = useBrandTheme();
+  useInvoiceLogoCache();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <StatusBar style={theme.statusBarStyle} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Invoice" component={InvoiceScreen} />
         <Stack.Screen name="JobCard" component={JobCardScreen} />
         <Stack.Screen name="NewJob" component={NewJobScreen} />
         <Stack.Screen

@@ -6,6 +6,7 @@ import type { BrokerCredentials } from "./api";
 import type { BrowserAppleSignIn } from "./browserAppleSignIn";
 import type { Camera } from "./camera";
 import type { FileStore, Images } from "./media";
+import type { Pdf } from "./pdf";
 
 export type Unsubscribe = () => void;
 
@@ -115,6 +116,7 @@ export interface Adapters {
   images: Images;
   keyValueStore: KeyValueStore;
   liveUpdates: LiveUpdates;
+  pdf: Pdf;
   secureStore: SecureStore;
   sqlite: Sqlite;
 }

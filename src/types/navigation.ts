@@ -11,6 +11,7 @@ export type TabRouteParams = {
 
 export type AppRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  Invoice: { invoiceId: string };
   JobCard: { jobId: string };
   NewJob: { vehicleId?: string } | undefined;
   RejectedMutations: undefined;

@@ -10,6 +10,7 @@ import { FakeImages } from "./FakeImages";
 import { FakeKeyValueStore } from "./FakeKeyValueStore";
 import { FakeLiveUpdates } from "./FakeLiveUpdates";
 import type { FakeNetwork } from "./FakeNetwork";
+import { FakePdf } from "./FakePdf";
 import { FakeSqlite } from "./FakeSqlite";
 
 export const PULL_INTERVAL_MS = 30_000;
@@ -38,6 +39,7 @@ export async function createFakeAdapters(
     images: new FakeImages(fileStore),
     keyValueStore: new FakeKeyValueStore(),
     liveUpdates: new FakeLiveUpdates(server, network),
+    pdf: new FakePdf(fileStore),
     secureStore: new FakeKeyValueStore(),
     sqlite: await FakeSqlite.create(),
   } satisfies Adapters;

@@ -13,6 +13,7 @@ from dev.seed.dyno import seed_dyno_runs
 from dev.seed.invoices import seed_invoiced_jobs
 from dev.seed.jobs import seed_jobs
 from dev.seed.labour import seed_labour_entries
+from dev.seed.logo import seed_logo
 from dev.seed.members import seed_members
 from dev.seed.notes import seed_notes
 from dev.seed.parts import seed_part_lines
@@ -55,6 +56,7 @@ def seed_shop(context: ServerContext, *, kind: ShopKind, team: Team) -> UUID:
             seed_pro_shop(transaction)
         seed_members(transaction, team)
         if kind == "demo":
+            seed_logo(transaction, context.adapters.object_store)
             seed_demo_records(transaction)
             seed_photos(transaction, context.adapters.object_store)
     return shop_id

@@ -6,6 +6,7 @@ import type { DraftForm } from "../../hooks/useDraftForm";
 import type { ValidatedForm } from "../../hooks/useValidatedForm";
 import { FooterButton } from "../FooterButton";
 import { DraftNotice } from "../form/DraftNotice";
+import { FormNotice } from "../form/FormNotice";
 import { SubmitError } from "../form/SubmitError";
 import { IconButton } from "../IconButton";
 import { Sheet } from "./Sheet";
@@ -75,6 +76,7 @@ export function FormSheet<Values extends FormikValues>({
         {"hasRestoredDraft" in form && form.hasRestoredDraft && (
           <DraftNotice onDiscard={form.discardDraft} />
         )}
+        <FormNotice />
         <SubmitError />
         {children}
       </FormikProvider>

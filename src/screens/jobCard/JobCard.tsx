@@ -8,6 +8,9 @@ import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
 import { ActivityCard } from "./activity/ActivityCard";
 import { DynoSection } from "./dyno/DynoSection";
+import { InvoiceHistorySection } from "./invoicing/InvoiceHistorySection";
+import { LockBanner } from "./invoicing/LockBanner";
+import { LockNoticeProvider } from "./invoicing/LockNoticeProvider";
 import { JobCardFooter } from "./JobCardFooter";
 import { JobCardLayout } from "./JobCardLayout";
 import { JobCardSheet } from "./JobCardSheet";
@@ -66,6 +69,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         <RejectedMutationBanner
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}
         />
+        <LockBanner job={job} />
         <AppText selectable>{job.description}</AppText>
         {timerPosition === "beforeParts" && timer}
         {totalsPosition === "beforeParts" && totals}
@@ -76,15 +80,18 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         <DynoSection {...sectionProps} />
         <NotesSection {...sectionProps} />
         <PhotosSection {...sectionProps} />
+        <InvoiceHistorySection jobId={job.id} />
       </JobCardLayout>
       <JobCardFooter job={job} onOpenSheet={setSheetRequest} />
       {sheetRequest && (
-        <JobCardSheet
-          job={job}
-          request={sheetRequest}
-          onChangeSheet={setSheetRequest}
-          onJobDeleted={onClose}
-        />
+        <LockNoticeProvider job={job}>
+          <JobCardSheet
+            job={job}
+            request={sheetRequest}
+            onChangeSheet={setSheetRequest}
+            onJobDeleted={onClose}
+          />
+        </LockNoticeProvider>
       )}
     </Screen>
   );

@@ -6,6 +6,8 @@ import { canReopenJob, isJobLocked } from "../../domain/permissions";
 import { useJobActions } from "../../hooks/useJobs";
 import type { Job } from "../../types/api";
 import { CompleteJobButton } from "./CompleteJobButton";
+import { InvoiceButton } from "./invoicing/InvoiceButton";
+import { InvoicedJobFooter } from "./invoicing/InvoicedJobFooter";
 import { QuickPhotoButton } from "./photos/QuickPhotoButton";
 import { QuickAddButton } from "./QuickAddButton";
 import type { SheetRequest } from "./sectionProps";
@@ -20,7 +22,8 @@ export function JobCardFooter({
   const member = useCurrentMember();
   const { reopenJob } = useJobActions();
   const { showError } = useFeedback();
-  if (isJobLocked(job)) return null;
+  if (isJobLocked(job))
+    return <InvoicedJobFooter job={job} onOpenSheet={onOpenSheet} />;
   const isReviewing = job.status === "complete" && canReopenJob(member);
   return (
     <ScreenFooter>
@@ -48,6 +51,7 @@ export function JobCardFooter({
           onPress={() => reopenJob(job.id).catch(showError)}
         />
       )}
+      {isReviewing && <InvoiceButton onOpenSheet={onOpenSheet} />}
     </ScreenFooter>
   );
 }

@@ -2,6 +2,8 @@ import type { Job } from "../../types/api";
 import { DeleteJobSheet } from "./DeleteJobSheet";
 import { DynoRunSheet } from "./dyno/DynoRunSheet";
 import { EditJobSheet } from "./EditJobSheet";
+import { InvoiceConfirmationSheet } from "./invoicing/InvoiceConfirmationSheet";
+import { ReopenInvoicedJobSheet } from "./invoicing/ReopenInvoicedJobSheet";
 import { JobMenuSheet } from "./JobMenuSheet";
 import { LabourEntrySheet } from "./labour/LabourEntrySheet";
 import { NoteSheet } from "./notes/NoteSheet";
@@ -53,6 +55,21 @@ export function JobCardSheet({
         <PhotoViewer
           job={job}
           initialPhotoId={request.photoId}
+          onClose={closeSheet}
+        />
+      );
+    case "invoice":
+      return (
+        <InvoiceConfirmationSheet
+          job={job}
+          onOpenSheet={onChangeSheet}
+          onClose={closeSheet}
+        />
+      );
+    case "reopenInvoicedJob":
+      return (
+        <ReopenInvoicedJobSheet
+          invoice={request.invoice}
           onClose={closeSheet}
         />
       );

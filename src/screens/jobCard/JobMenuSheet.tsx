@@ -1,5 +1,6 @@
 import { type MenuItem, MenuSheet } from "../../components/sheet/MenuSheet";
 import { useCurrentMember } from "../../context/ShopProvider";
+import { canInvoice } from "../../domain/invoices";
 import { canDeleteJob } from "../../domain/permissions";
 import type { SheetRequest } from "./sectionProps";
 
@@ -19,6 +20,13 @@ export function JobMenuSheet({
       onPress: () => onOpenSheet({ kind: "editJob" }),
     },
   ];
+  if (canInvoice(member)) {
+    items.push({
+      icon: "receipt",
+      label: "Invoice job",
+      onPress: () => onOpenSheet({ kind: "invoice" }),
+    });
+  }
   if (canDeleteJob(member)) {
     items.push({
       icon: "trash",

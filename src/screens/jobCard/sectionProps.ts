@@ -1,4 +1,10 @@
-import type { DynoRun, LabourEntry, Note, PartLine } from "../../types/api";
+import type {
+  DynoRun,
+  Invoice,
+  LabourEntry,
+  Note,
+  PartLine,
+} from "../../types/api";
 
 /** A sheet over the job card. With a record it edits that record; without one it adds. */
 export type SheetRequest =
@@ -8,6 +14,8 @@ export type SheetRequest =
   | { kind: "camera" }
   | { kind: "photoSource" }
   | { kind: "photoViewer"; photoId: string }
+  | { kind: "invoice" }
+  | { kind: "reopenInvoicedJob"; invoice: Invoice }
   | { kind: "partLine"; line?: PartLine }
   | { kind: "labourEntry"; entry?: LabourEntry }
   | { kind: "dynoRun"; run?: DynoRun }

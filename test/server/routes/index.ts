@@ -2,6 +2,7 @@ import type { Route } from "../http";
 import { activityRoutes } from "./activityRoutes";
 import { authRoutes } from "./authRoutes";
 import { catalogueRoutes } from "./catalogueRoutes";
+import { invoiceRoutes } from "./invoiceRoutes";
 import { liveUpdateRoutes } from "./liveUpdateRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { shopRoutes } from "./shopRoutes";
@@ -12,6 +13,7 @@ export const ROUTES: Route[] = [
   ...activityRoutes,
   ...authRoutes,
   ...catalogueRoutes,
+  ...invoiceRoutes,
   ...liveUpdateRoutes,
   ...photoRoutes,
   ...shopRoutes,
