@@ -9,27 +9,33 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
-const midnightOffsetsMs = new Map<string, number>();
+interface ZoneCache {
+  format: Intl.DateTimeFormat;
+  /** The zone's offset at UTC midnight, by days since the epoch. */
+  midnightOffsetsMs: Map<number, number>;
+}
 
-function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      hour12: false,
-      year: "numeric",
-      month: "2-digit",
-      day: "2-digit",
-      hour: "2-digit",
-      minute: "2-digit",
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
+const cachesByTimeZone = new Map<string, ZoneCache>();
+
+function getZoneCache(timeZone: string): ZoneCache {
+  const existingCache = cachesByTimeZone.get(timeZone);
+  if (existingCache) return existingCache;
+  const format = new Intl.DateTimeFormat("en-US", {
+    timeZone,
+    hour12: false,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+    hour: "2-digit",
+    minute: "2-digit",
+  });
+  const cache: ZoneCache = { format, midnightOffsetsMs: new Map() };
+  cachesByTimeZone.set(timeZone, cache);
+  return cache;
 }
 
 function calculateOffsetMs(timeMs: number, timeZone: string): number {
-  const text = getNumericFormat(timeZone).format(timeMs);
+  const text = getZoneCache(timeZone).format.format(timeMs);
   const [month, day, year, hour, minute] = text.match(/\d+/g) ?? [];
   // With `hour12: false`, some engines format midnight as hour 24.
   const wallClockMs = Date.UTC(
@@ -43,11 +49,11 @@ function calculateOffsetMs(timeMs: number, timeZone: string): number {
 }
 
 function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
-  const key = `${timeZone}/${epochDay}`;
+  const { midnightOffsetsMs } = getZoneCache(timeZone);
   const offsetMs =
-    midnightOffsetsMs.get(key) ??
+    midnightOffsetsMs.get(epochDay) ??
     calculateOffsetMs(epochDay * DAY_MS, timeZone);
-  midnightOffsetsMs.set(key, offsetMs);
+  midnightOffsetsMs.set(epochDay, offsetMs);
   return offsetMs;
 }
 

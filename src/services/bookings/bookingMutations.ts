@@ -1,0 +1,120 @@
+/** Builds the mutations behind each calendar action. Each mutation changes one row. */
+import {
+  buildGeneratedOccurrence,
+  findSeriesOccurrence,
+  getOccurrenceId,
+  type Occurrence,
+  type OccurrenceFields,
+  pickOccurrenceFields,
+} from "../../domain/occurrences";
+import { addDays } from "../../domain/localDate";
+import { formatRecurrenceRule, type Recurrence } from "../../domain/recurrence";
+import { getLocalDate } from "../../domain/timeZone";
+import type { Booking, MutationInput, Schemas } from "../../types/api";
+import type { SeriesPosition } from "./bookingDetailsService";
+
+/** A series from one occurrence on. */
+export interface SeriesTail extends SeriesPosition {
+  /** The detached occurrences that are not deleted, from `originalDate` on. */
+  detachedBookings: Booking[];
+}
+
+/** Gives a generated occurrence its own row. Any other occurrence has one already. */
+export function buildDetachMutations(occurrence: Occurrence): MutationInput[] {
+  const { recurrenceRule, seriesId, originalDate } = occurrence;
+  if (!recurrenceRule || !seriesId || !originalDate) return [];
+  const fields = {
+    ...pickOccurrenceFields(occurrence),
+    seriesId,
+    originalDate,
+  };
+  return [
+    { type: "booking.detach", recordId: getOccurrenceId(occurrence), fields },
+  ];
+}
+
+/** The edit is separate from the detach, so that two devices' edits merge per field. */
+export function buildUpdateMutations(
+  occurrence: Occurrence,
+  fields: Schemas["BookingPatch"] | null,
+): MutationInput[] {
+  if (!fields) return [];
+  return [
+    ...buildDetachMutations(occurrence),
+    { type: "booking.update", recordId: getOccurrenceId(occurrence), fields },
+  ];
+}
+
+export function buildDeleteMutations(occurrence: Occurrence): MutationInput[] {
+  return [
+    ...buildDetachMutations(occurrence),
+    { type: "booking.delete", recordId: getOccurrenceId(occurrence) },
+  ];
+}
+
+/**
+ * Replaces the series' rule, or deletes the series if `recurrence` is null. Detached
+ * occurrences outside the new rule are deleted, unless they have a job.
+ */
+export function buildRuleMutations(
+  { series, detachedBookings, timeZone }: SeriesTail,
+  recurrence: Recurrence | null,
+): MutationInput[] {
+  const recurrenceRule = recurrence && formatRecurrenceRule(recurrence);
+  const isInSeries = ({ originalDate }: Booking) =>
+    originalDate &&
+    findSeriesOccurrence({ ...series, recurrenceRule }, originalDate, timeZone);
+  return [
+    recurrenceRule
+      ? {
+          type: "booking.update",
+          recordId: series.id,
+          fields: { recurrenceRule },
+        }
+      : { type: "booking.delete", recordId: series.id },
+    ...detachedBookings
+      .filter((booking) => !booking.jobId && !isInSeries(booking))
+      .flatMap(buildDeleteMutations),
+  ];
+}
+
+/** Ends the series before the first occurrence of `tail`. */
+export function buildTruncateMutations(tail: SeriesTail): MutationInput[] {
+  const recurrence = {
+    ...tail.remainingRecurrence,
+    occurrenceCount: null,
+    endDate: addDays(tail.originalDate, -1),
+  };
+  return buildRuleMutations(tail, tail.index === 0 ? null : recurrence);
+}
+
+/** Replaces `tail` with a new series, which skips the days of occurrences that have a job. */
+export function buildSplitMutations(
+  tail: SeriesTail,
+  newSeriesId: string,
+  occurrenceFields: OccurrenceFields,
+  recurrence: Recurrence,
+): MutationInput[] {
+  const { timeZone } = tail;
+  const fields = {
+    ...occurrenceFields,
+    recurrenceRule: formatRecurrenceRule(recurrence),
+  };
+  const newSeries = { ...tail.series, ...fields, id: newSeriesId };
+  const duplicateOccurrences = tail.detachedBookings
+    .filter(({ jobId }) => jobId)
+    .flatMap(
+      ({ start }) =>
+        findSeriesOccurrence(
+          newSeries,
+          getLocalDate(start, timeZone),
+          timeZone,
+        ) ?? [],
+    )
+    .map((occurrence) => buildGeneratedOccurrence(newSeries, occurrence));
+  return [
+    ...buildTruncateMutations(tail),
+    { type: "booking.create", recordId: newSeriesId, fields },
+    ...duplicateOccurrences.flatMap(buildDeleteMutations),
+  ];
+}
