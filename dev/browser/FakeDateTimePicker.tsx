@@ -1,14 +1,13 @@
-import dayjs from "dayjs";
-import timezone from "dayjs/plugin/timezone";
-import utc from "dayjs/plugin/utc";
 import { useColorScheme } from "react-native";
 
+import { MINUTE_MS } from "../../src/domain/localDate";
+import { convertToLocalTime, convertToTimeMs } from "../../src/domain/timeZone";
 import { fonts } from "../../src/theme/tokens";
 import type { DateTimePickerProps } from "../../src/types/adapters";
 import { useSystemColors } from "../useSystemColors";
 
-dayjs.extend(utc);
-dayjs.extend(timezone);
+// The range of timestamps that the server accepts.
+const DATE_LIMITS = { min: "1970-01-02", max: "2999-12-30" };
 
 /** The browser's own date or time input. */
 export function FakeDateTimePicker({
@@ -20,23 +19,28 @@ export function FakeDateTimePicker({
 }: DateTimePickerProps) {
   const colors = useSystemColors();
   const colorScheme = useColorScheme();
-  const zonedValue = dayjs(value).tz(timeZone);
+  const localTime = convertToLocalTime(value.getTime(), timeZone);
   const fields = {
-    date: zonedValue.format("YYYY-MM-DD"),
-    time: zonedValue.format("HH:mm"),
+    date: localTime.date,
+    time: new Date(localTime.minuteOfDay * MINUTE_MS)
+      .toISOString()
+      .slice(11, 16),
   };
 
   function handleChange(input: HTMLInputElement) {
     if (!input.validity.valid) return;
-    const date = mode === "date" ? input.value : fields.date;
-    const time = mode === "time" ? input.value : fields.time;
-    onChange(dayjs.tz(`${date}T${time}`, timeZone).toDate());
+    const change =
+      mode === "date"
+        ? { date: input.value }
+        : { minuteOfDay: input.valueAsNumber / MINUTE_MS };
+    onChange(new Date(convertToTimeMs({ ...localTime, ...change }, timeZone)));
   }
 
   return (
     <input
       required
       type={mode}
+      {...(mode === "date" && DATE_LIMITS)}
       aria-label={accessibilityLabel}
       value={fields[mode]}
       onChange={(event) => handleChange(event.target)}

@@ -1,0 +1,155 @@
+import { HOUR_HEIGHT } from "../src/screens/calendar/timeGrid/gridGeometry";
+import { expect, test } from "./support";
+import {
+  dragBookingToColumn,
+  getBooking,
+  getCenter,
+  openCalendar,
+  startBookingDrag,
+  startTouch,
+} from "./support/calendar";
+import { expectConnection, getButton, getField } from "./support/jobCard";
+
+// The demo shop's weekly series, which starts on the current week's Wednesday.
+const ORIGINAL_OCCURRENCE = /Fleet check, Wednesday.*11:00.am to 12:30.pm, Sam/;
+const MOVED_OCCURRENCE = /Fleet check, Thursday.*11:00.am to 12:30.pm, Sam/;
+
+test(
+  "dragging one occurrence to Thursday moves only that one, on every device",
+  { tag: "@acceptance-10" },
+  async ({ openDevice, demoShop }) => {
+    const mechanic = await openDevice(demoShop.mechanic, {
+      timeZone: "America/Chicago",
+      isPeriodicPullEnabled: false,
+    });
+    await openCalendar(mechanic.page, "Week");
+    const { page } = await openDevice(demoShop.frontDesk);
+    await openCalendar(page, "Week");
+
+    await dragBookingToColumn(
+      getBooking(page, ORIGINAL_OCCURRENCE),
+      /Thursday/,
+    );
+
+    await expect(getBooking(page, MOVED_OCCURRENCE)).toBeVisible();
+    await expect(getBooking(mechanic.page, MOVED_OCCURRENCE)).toBeVisible();
+    await expect(getBooking(mechanic.page, ORIGINAL_OCCURRENCE)).toBeHidden();
+    await getButton(page, "Later").click();
+    await expect(getBooking(page, ORIGINAL_OCCURRENCE)).toBeVisible();
+    await expect(getBooking(page, MOVED_OCCURRENCE)).toBeHidden();
+  },
+);
+
+test("a drag snaps to 15 minutes and can be undone", async ({
+  openDevice,
+  demoShop,
+}) => {
+  const { page } = await openDevice(demoShop.frontDesk);
+  await openCalendar(page, "Week");
+
+  const touch = await startBookingDrag(getBooking(page, ORIGINAL_OCCURRENCE), {
+    x: 0,
+    y: HOUR_HEIGHT * 0.8,
+  });
+  await expect(page.getByTestId("drag-preview")).toContainText(/Wed 11:45/);
+  await touch.endTouch();
+  await expect(getBooking(page, /Fleet check.*11:45.am to/)).toBeVisible();
+  await getButton(page, "Undo").click();
+
+  await expect(getBooking(page, ORIGINAL_OCCURRENCE)).toBeVisible();
+});
+
+test("holding a drag at the bottom edge scrolls to the evening", async ({
+  openDevice,
+  demoShop,
+}) => {
+  const { page } = await openDevice(demoShop.frontDesk);
+  await openCalendar(page, "Week");
+
+  await startBookingDrag(getBooking(page, ORIGINAL_OCCURRENCE), {
+    x: 0,
+    y: HOUR_HEIGHT * 5.2,
+  });
+
+  await expect(page.getByTestId("drag-preview")).toContainText(/11:\d\d.pm/);
+});
+
+test("holding a drag at the side moves the booking to a later week", async ({
+  openDevice,
+  demoShop,
+}) => {
+  const { page } = await openDevice(demoShop.frontDesk);
+  await openCalendar(page, "Week");
+  const start = await getCenter(getBooking(page, ORIGINAL_OCCURRENCE));
+  const heading = page.getByRole("heading", { name: /Monday/ });
+  const initialHeading = await heading.innerText();
+
+  const touch = await startBookingDrag(getBooking(page, ORIGINAL_OCCURRENCE), {
+    x: 385 - start.x,
+    y: 0,
+  });
+  await expect(heading).not.toHaveText(initialHeading, { useInnerText: true });
+  await touch.moveTo(start);
+  await touch.endTouch();
+
+  await expect(getBooking(page, ORIGINAL_OCCURRENCE)).toHaveCount(2);
+});
+
+test("dragging in the day view reassigns the mechanic", async ({
+  openDevice,
+  proShop,
+}) => {
+  const { page } = await openDevice(proShop.frontDesk);
+  await openCalendar(page, "Day");
+  const column = await getCenter(page.getByRole("heading", { name: "Sam" }));
+  await page.touchscreen.tap(column.x, column.y + 3 * HOUR_HEIGHT);
+  await getField(page, "Notes").fill("Tow-in");
+  await getButton(page, "Save booking").click();
+
+  await dragBookingToColumn(getBooking(page, /Tow-in.*Sam$/), /Mia/);
+
+  await expect(getBooking(page, /Tow-in.*Mia$/)).toBeVisible();
+});
+
+test("a swipe shows the next week", async ({ openDevice, demoShop }) => {
+  const { page } = await openDevice(demoShop.mechanic);
+  await openCalendar(page, "Week");
+  const start = await getCenter(page.getByRole("heading", { name: /Sunday/ }));
+
+  const touch = await startTouch(page, { x: start.x, y: 400 });
+  await touch.moveTo({ x: 60, y: 400 });
+  await touch.endTouch();
+
+  await expect(getBooking(page, /Site safety check/)).toBeVisible();
+});
+
+test("two offline devices that convert one occurrence end with one booking and one job", async ({
+  openDevice,
+  openApi,
+  demoShop,
+}) => {
+  const devices = [
+    await openDevice(demoShop.frontDesk),
+    await openDevice(demoShop.admin),
+  ];
+  for (const { page, goOffline } of devices) {
+    await openCalendar(page, "Week");
+    await goOffline();
+    await getBooking(page, ORIGINAL_OCCURRENCE).click();
+    await getButton(page, "Create job").click();
+    await expectConnection(page, "Offline · 3 waiting");
+  }
+
+  for (const { page, goOnline } of devices) {
+    await goOnline();
+    await expectConnection(page, "Live");
+    await expect(page.getByText(/not saved|already saved/i)).toHaveCount(0);
+  }
+
+  const { changes } = await (await openApi(demoShop.admin)).pullChanges();
+  const jobs = changes.jobs.filter((job) => job.description === "Fleet check");
+  expect(jobs).toHaveLength(1);
+  expect(changes.bookings.filter(({ seriesId }) => seriesId)).toMatchObject([
+    { jobId: jobs[0]?.id },
+  ]);
+});

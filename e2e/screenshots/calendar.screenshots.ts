@@ -1,0 +1,133 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import {
+  convertToLocalTime,
+  convertToTimestamp,
+} from "../../src/domain/timeZone";
+import { captureScreenshot, type DeviceOptions, test } from "../support";
+import {
+  getBooking,
+  openCalendar,
+  selectCalendarView,
+  startBookingDrag,
+} from "../support/calendar";
+import { getButton, getField } from "../support/jobCard";
+
+const SHOP_TIME_ZONE = "Australia/Melbourne";
+const VIEW_LABELS = ["Day", "3 days", "Work week", "Week", "Month", "Agenda"];
+const DEVICES: Record<string, DeviceOptions> = {
+  light: {},
+  dark: { colorScheme: "dark" },
+  small: { viewport: "smallPhone" },
+  tablet: { viewport: "tablet" },
+};
+
+async function captureViews(page: Page, suffix: string): Promise<void> {
+  for (const label of VIEW_LABELS) {
+    await selectCalendarView(page, label);
+    const viewName = label.toLowerCase().replace(" ", "-");
+    await captureScreenshot(page, `calendar-${viewName}-${suffix}`);
+  }
+}
+
+for (const [name, options] of Object.entries(DEVICES)) {
+  test(`busy calendar, ${name}`, async ({ openDevice, demoShop }) => {
+    const { page } = await openDevice(demoShop.frontDesk, options);
+    await openCalendar(page);
+    await captureViews(page, name);
+
+    await selectCalendarView(page, "Week");
+    const touch = await startBookingDrag(getBooking(page, /Fleet check/), {
+      x: 60,
+      y: 20,
+    });
+    await captureScreenshot(page, `calendar-drag-${name}`);
+    await touch.endTouch();
+    await getButton(page, "Undo").click();
+
+    await getBooking(page, /Fleet check, Wednesday.*11:00/).click();
+    await getButton(page, "Edit").waitFor();
+    await captureScreenshot(page, `booking-${name}`);
+    await getButton(page, "Delete booking").click();
+    await captureScreenshot(page, `booking-delete-${name}`);
+    await getButton(page, "Close").click();
+    await getButton(page, "Edit").click();
+    await captureScreenshot(page, `booking-editor-${name}`);
+    await getField(page, "Hours").fill("5");
+    await page
+      .getByText("Saving changes this booking only.")
+      .scrollIntoViewIfNeeded();
+    await captureScreenshot(page, `booking-editor-clash-${name}`);
+  });
+}
+
+for (const viewport of ["phone", "tablet"] as const) {
+  test(`empty read-only calendar, ${viewport}`, async ({
+    openDevice,
+    proShop,
+  }) => {
+    const { page } = await openDevice(proShop.mechanic, { viewport });
+    await openCalendar(page);
+    await captureViews(page, `empty-${viewport}`);
+  });
+}
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`free plan calendar, ${colorScheme}`, async ({
+    openDevice,
+    freeShop,
+  }) => {
+    const { page } = await openDevice(freeShop.admin, { colorScheme });
+    await openCalendar(page);
+    await captureScreenshot(page, `calendar-free-${colorScheme}`);
+  });
+}
+
+test("six drop-offs, then a booking without a vehicle", async ({
+  openApi,
+  openDevice,
+  proShop,
+}) => {
+  const api = await openApi(proShop.frontDesk);
+  const { members } = (await api.pullChanges()).changes;
+  const mechanics = members.filter(({ role }) => role === "mechanic");
+  const { date } = convertToLocalTime(Date.now(), SHOP_TIME_ZONE);
+  const start = convertToTimestamp(
+    { date, minuteOfDay: 8 * 60 },
+    SHOP_TIME_ZONE,
+  );
+  for (let index = 0; index < 6; index++) {
+    const { vehicleId, customerId } = await api.createJob({
+      registration: `KTR48${index}`,
+    });
+    const memberId = mechanics[index % mechanics.length]?.id ?? null;
+    const fields = {
+      vehicleId,
+      customerId,
+      memberId,
+      start,
+      durationMin: 60 + index * 15,
+      notes: "Logbook service",
+      recurrenceRule: null,
+    };
+    await api.pushMutations([
+      { type: "booking.create", recordId: randomUUID(), fields },
+    ]);
+  }
+  const { page } = await openDevice(proShop.frontDesk);
+  await openCalendar(page, "Day");
+  await captureScreenshot(page, "calendar-drop-offs");
+
+  await getButton(page, "Booking").click();
+  await getButton(page, "Save booking").click();
+  await captureScreenshot(page, "booking-editor-error");
+  await getField(page, "Customer name").fill("Tom Reid");
+  await page.getByLabel("Date", { exact: true }).fill(date);
+  await page.getByLabel("Start time").fill("11:00");
+  await getButton(page, "Save booking").click();
+  await getBooking(page, /Tom Reid.*11:00.am/).click();
+  await getButton(page, "Create job").click();
+  await captureScreenshot(page, "booking-vehicle");
+});

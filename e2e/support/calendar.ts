@@ -1,0 +1,104 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { getButton } from "./jobCard";
+
+const MOVE_STEP_COUNT = 8;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Touch {
+  moveTo(point: Point): Promise<void>;
+  endTouch(): Promise<void>;
+}
+
+export async function selectCalendarView(
+  page: Page,
+  label: string,
+): Promise<void> {
+  await page.getByRole("button", { name: /^View:/ }).click();
+  await getButton(page, label).click();
+  await expect(getButton(page, `View: ${label}`)).toBeVisible();
+}
+
+export async function openCalendar(
+  page: Page,
+  viewLabel?: string,
+): Promise<void> {
+  await page.getByRole("tab", { name: "Calendar" }).click();
+  if (viewLabel) await selectCalendarView(page, viewLabel);
+}
+
+/** A booking's name reads "ZRW915, Fleet check, Wednesday 13 January, 11:00 am to 12:30 pm, Sam". */
+export function getBooking(page: Page, name: RegExp): Locator {
+  return page.getByRole("button", { name });
+}
+
+/** Waits for the element to stop moving, and returns its centre. */
+export async function getCenter(locator: Locator): Promise<Point> {
+  await locator.click({ trial: true });
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`locator=${locator} has no bounding box`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Starts a real touch, which Playwright's own API offers only as a tap. */
+export async function startTouch(page: Page, start: Point): Promise<Touch> {
+  const session = await page.context().newCDPSession(page);
+  let current = start;
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [start],
+  });
+  return {
+    async moveTo(target) {
+      for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+        const progress = step / MOVE_STEP_COUNT;
+        const x = current.x + (target.x - current.x) * progress;
+        const y = current.y + (target.y - current.y) * progress;
+        await session.send("Input.dispatchTouchEvent", {
+          type: "touchMove",
+          touchPoints: [{ x, y }],
+        });
+      }
+      current = target;
+    },
+    async endTouch() {
+      await session.send("Input.dispatchTouchEvent", {
+        type: "touchEnd",
+        touchPoints: [],
+      });
+    },
+  };
+}
+
+/** Long-presses the booking and moves it by `offset`, leaving the touch in progress. */
+export async function startBookingDrag(
+  booking: Locator,
+  offset: Point,
+): Promise<Touch> {
+  const page = booking.page();
+  const start = await getCenter(booking);
+  const touch = await startTouch(page, start);
+  await expect(page.getByTestId("drag-preview")).toBeVisible();
+  await touch.moveTo({ x: start.x + offset.x, y: start.y + offset.y });
+  return touch;
+}
+
+/** Drags the booking sideways into the column whose heading matches `heading`. */
+export async function dragBookingToColumn(
+  booking: Locator,
+  heading: RegExp,
+): Promise<void> {
+  const start = await getCenter(booking);
+  const target = await getCenter(
+    booking.page().getByRole("heading", { name: heading }),
+  );
+  const touch = await startBookingDrag(booking, {
+    x: target.x - start.x,
+    y: 0,
+  });
+  await touch.endTouch();
+}

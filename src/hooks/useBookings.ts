@@ -1,0 +1,104 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { useShop } from "../context/ShopProvider";
+import type { CalendarDay } from "../domain/calendarLayout";
+import type { CalendarPeriod } from "../domain/calendarPeriod";
+import type {
+  OccurrenceReference,
+  OccurrenceSummary,
+} from "../domain/occurrences";
+import type { TimeWindow } from "../domain/recurrence";
+import {
+  type BookingDetails,
+  findBookingDetails,
+  findJobBooking,
+} from "../services/bookings/bookingDetailsService";
+import {
+  convertToJob,
+  convertToJobWithVehicle,
+} from "../services/bookings/bookingJobService";
+import {
+  createBooking,
+  deleteFollowingOccurrences,
+  deleteOccurrence,
+  moveOccurrence,
+  updateBooking,
+} from "../services/bookings/bookingService";
+import {
+  hasAnyBooking,
+  listOccurrences,
+  loadCalendarDays,
+} from "../services/bookings/calendarService";
+import type { Booking } from "../types/api";
+import { useLocalQuery } from "./useLocalQuery";
+import { useServiceFunction } from "./useServiceFunction";
+
+const SUMMARY_TABLE_NAMES = ["bookings", "vehicles", "customers"] as const;
+
+/** A null `memberId` includes every booking. */
+export function useCalendarDays(
+  period: CalendarPeriod,
+  memberId: string | null,
+): UseQueryResult<CalendarDay[]> {
+  const filter = { timeZone: useShop().timeZone, memberId };
+  return useLocalQuery({
+    queryKey: ["calendarDays", period, filter],
+    tableNames: SUMMARY_TABLE_NAMES,
+    queryFn: (services) => loadCalendarDays(services, period, filter),
+  });
+}
+
+/** Lists the member's occurrences that overlap `window`; none if either argument is null. */
+export function useMemberOccurrences(
+  memberId: string | null,
+  window: TimeWindow | null,
+): OccurrenceSummary[] {
+  const filter = { timeZone: useShop().timeZone, memberId };
+  const { data = [] } = useLocalQuery({
+    queryKey: ["memberOccurrences", window, filter],
+    tableNames: SUMMARY_TABLE_NAMES,
+    queryFn: async (services) =>
+      memberId && window ? listOccurrences(services, window, filter) : [],
+    keepsPreviousData: true,
+  });
+  return data;
+}
+
+export function useHasAnyBooking(): UseQueryResult<boolean> {
+  return useLocalQuery({
+    queryKey: ["hasAnyBooking"],
+    tableNames: ["bookings"],
+    queryFn: hasAnyBooking,
+  });
+}
+
+export function useBookingDetails(
+  reference: OccurrenceReference,
+): UseQueryResult<BookingDetails | null> {
+  const { timeZone } = useShop();
+  return useLocalQuery({
+    queryKey: ["bookingDetails", reference, timeZone],
+    tableNames: [...SUMMARY_TABLE_NAMES, "jobs"],
+    queryFn: (services) => findBookingDetails(services, reference, timeZone),
+  });
+}
+
+export function useJobBooking(jobId: string): Booking | null | undefined {
+  return useLocalQuery({
+    queryKey: ["jobBooking", jobId],
+    tableNames: ["bookings"],
+    queryFn: (services) => findJobBooking(services, jobId),
+  }).data;
+}
+
+export function useBookingActions() {
+  return {
+    createBooking: useServiceFunction(createBooking),
+    updateBooking: useServiceFunction(updateBooking),
+    moveOccurrence: useServiceFunction(moveOccurrence),
+    deleteOccurrence: useServiceFunction(deleteOccurrence),
+    deleteFollowingOccurrences: useServiceFunction(deleteFollowingOccurrences),
+    convertToJob: useServiceFunction(convertToJob),
+    convertToJobWithVehicle: useServiceFunction(convertToJobWithVehicle),
+  };
+}

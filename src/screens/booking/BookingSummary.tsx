@@ -1,0 +1,132 @@
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { DividedList } from "../../components/Divider";
+import { IconTile } from "../../components/IconTile";
+import { JobStatusBadge } from "../../components/JobStatusBadge";
+import { ListRow } from "../../components/ListRow";
+import { MemberAvatar } from "../../components/MemberAvatar";
+import { RegistrationPlate } from "../../components/RegistrationPlate";
+import { SectionCard, SectionContent } from "../../components/SectionCard";
+import { useFormatters, useShop } from "../../context/ShopProvider";
+import { formatPhoneNumber } from "../../domain/phoneNumber";
+import { getLocalDate } from "../../domain/timeZone";
+import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
+import { useMember } from "../../hooks/useMembers";
+import type {
+  BookingDetails,
+  SeriesPosition,
+} from "../../services/bookings/bookingDetailsService";
+import { describeRecurrence } from "../../utils/formatBooking";
+import {
+  abbreviateName,
+  formatVehicleName,
+  joinDetails,
+} from "../../utils/formatText";
+
+export function BookingSummary({ details }: { details: BookingDetails }) {
+  const { occurrence, seriesPosition, vehicle, customer, job } = details;
+  const { country } = useShop();
+  const { formatDayAndTime } = useFormatters();
+  const mechanic = useMember(occurrence.memberId);
+  const editor = useMember(occurrence.updatedBy);
+  return (
+    <>
+      <Card>
+        <DividedList>
+          {vehicle ? (
+            <ListRow
+              leading={
+                <RegistrationPlate registration={vehicle.registration} />
+              }
+              title={formatVehicleName(vehicle)}
+            />
+          ) : (
+            <ListRow
+              leading={<IconTile icon="car-sport" />}
+              title="No vehicle yet"
+              titleColor="muted"
+            />
+          )}
+          {customer && (
+            <ListRow
+              leading={<IconTile icon="person" />}
+              title={customer.name}
+              subtitle={
+                customer.phone
+                  ? formatPhoneNumber(customer.phone, country)
+                  : "No phone number"
+              }
+            />
+          )}
+          <ListRow
+            leading={
+              mechanic ? (
+                <MemberAvatar memberId={mechanic.id} size={32} />
+              ) : (
+                <IconTile icon="construct" />
+              )
+            }
+            title={mechanic?.name ?? "Unassigned"}
+            subtitle="Mechanic"
+          />
+          {seriesPosition && (
+            <RecurrenceRow
+              position={seriesPosition}
+              isDetached={!occurrence.recurrenceRule}
+            />
+          )}
+          {job && (
+            <ListRow
+              leading={<IconTile icon="clipboard" />}
+              title="Job created"
+              subtitle={formatDayAndTime(job.createdAt)}
+              trailing={<JobStatusBadge status={job.status} />}
+            />
+          )}
+        </DividedList>
+      </Card>
+      {occurrence.notes && (
+        <SectionCard icon="document-text" title="Notes">
+          <SectionContent>
+            <AppText selectable>{occurrence.notes}</AppText>
+          </SectionContent>
+        </SectionCard>
+      )}
+      {editor && (
+        <AppText variant="caption" color="muted">
+          {joinDetails(
+            `Last changed by ${abbreviateName(editor.name)}`,
+            formatDayAndTime(occurrence.updatedAt),
+          )}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function RecurrenceRow({
+  position,
+  isDetached,
+}: {
+  position: SeriesPosition;
+  isDetached: boolean;
+}) {
+  const formatters = useCalendarFormatters();
+  const { series, remainingRecurrence, index, timeZone } = position;
+  const remainingCount = remainingRecurrence.occurrenceCount;
+  return (
+    <ListRow
+      leading={<IconTile icon="repeat" />}
+      title={describeRecurrence(
+        { ...remainingRecurrence, occurrenceCount: null },
+        getLocalDate(series.start, timeZone),
+        formatters,
+      )}
+      subtitle={joinDetails(
+        remainingCount !== null &&
+          `Visit ${index + 1} of ${index + remainingCount}`,
+        isDetached && "This one was changed on its own",
+      )}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildBooking, WEEKLY_RULE } from "../../../test/builders/bookings";
+import { MEMBERS } from "../../../test/builders/members";
+import { renderCalendar } from "../../../test/renderCalendar";
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+  pressControl,
+} from "../../../test/userActions";
+import type { Booking } from "../../types/api";
+
+async function openNewBooking(bookings: Booking[] = []) {
+  const app = await renderCalendar({ records: { bookings } });
+  await pressButton("Booking");
+  await fillField("Notes", "Tow-in");
+  return app;
+}
+
+async function selectOption(field: RegExp, option: string): Promise<void> {
+  await pressButton(field);
+  await pressButton(option);
+}
+
+test("a repeating booking is saved with its rule", async () => {
+  const { server } = await openNewBooking();
+
+  await selectOption(/^Repeats:/, "Every few weeks");
+  await selectOption(/^Ends:/, "After a number of visits");
+  await pressButton("Save booking");
+
+  expect(server.records.listRecords("bookings")).toMatchObject([
+    { recurrenceRule: "FREQ=WEEKLY;INTERVAL=2;COUNT=6" },
+  ]);
+});
+
+test("the recurrence is summarised in words", async () => {
+  await openNewBooking();
+
+  await selectOption(/^Repeats:/, "Every few weeks");
+
+  expect(screen.getByText("Every 2 weeks on Tuesday")).toBeOnTheScreen();
+});
+
+test("a vehicle needs a customer", async () => {
+  await openNewBooking();
+
+  await fillField("Registration", "xy99z");
+  await pressButton("Save booking");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "Enter the customer’s name.",
+  );
+});
+
+test("a zero duration is a field error", async () => {
+  await openNewBooking();
+
+  await fillField("Hours", "0");
+  await pressButton("Save booking");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "Enter how long it will take.",
+  );
+});
+
+test.each(["Weeks between visits", "Number of visits"])(
+  "zero in %s is a field error",
+  async (label) => {
+    await openNewBooking();
+    await selectOption(/^Repeats:/, "Every few weeks");
+    await selectOption(/^Ends:/, "After a number of visits");
+
+    await fillField(label, "0");
+    await pressButton("Save booking");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      /Enter a number from 1/,
+    );
+  },
+);
+
+test("an end date before the start is a field error", async () => {
+  await openNewBooking();
+  await selectOption(/^Repeats:/, "Every week");
+  await selectOption(/^Ends:/, "On a date");
+
+  fireEvent(
+    screen.getByLabelText("End date"),
+    "change",
+    new Date("2026-03-09T04:00:00Z"),
+  );
+  await flushUpdates();
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "Choose a date on or after the start.",
+  );
+});
+
+test("a mechanic's clash warns without blocking", async () => {
+  const { server } = await openNewBooking([
+    buildBooking({ memberId: MEMBERS.mechanic.id, durationMin: 720 }),
+  ]);
+
+  await pressControl("radio", /Mick T/);
+  expect(screen.getByText("Mick is already booked then")).toBeOnTheScreen();
+  await pressButton("Save booking");
+
+  expect(server.records.listRecords("bookings")).toHaveLength(2);
+});
+
+test("changing the recurrence returns to the booking in its new series", async () => {
+  await renderCalendar({
+    records: { bookings: [buildBooking({ recurrenceRule: WEEKLY_RULE })] },
+  });
+  await pressButton(/Fleet check,/);
+  await pressButton("Edit");
+
+  await selectOption(/^Repeats:/, "Every month");
+  await pressButton("Save booking");
+
+  expect(screen.getByRole("heading", { name: "Booking" })).toBeOnTheScreen();
+  expect(screen.getByText("Every month on day 10")).toBeOnTheScreen();
+});

@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { FloatingButton } from "../../components/FloatingButton";
+import { Screen } from "../../components/Screen";
+import { usePaywall } from "../../context/PaywallProvider";
+import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import type { CalendarView } from "../../domain/calendarPeriod";
+import type { LocalDate } from "../../domain/localDate";
+import {
+  getOccurrenceReference,
+  type Occurrence,
+} from "../../domain/occurrences";
+import { canChangeBookings } from "../../domain/permissions";
+import { convertToTimestamp } from "../../domain/timeZone";
+import { useShopClock, useToday } from "../../hooks/useShopTime";
+import type { BookingSlot } from "../../services/bookings/bookingService";
+import { Agenda } from "./agenda/Agenda";
+import { CalendarHeader } from "./CalendarHeader";
+import { CalendarNotices } from "./CalendarNotices";
+import { MonthGrid } from "./month/MonthGrid";
+import { TimeGrid } from "./timeGrid/TimeGrid";
+import { usePeriodPager } from "./usePeriodPager";
+
+const DEFAULT_START_HOUR = 8;
+
+interface Props {
+  initialView: CalendarView;
+  /** Called when the user chooses a view, and not when the month opens a day. */
+  onViewChange(view: CalendarView): void;
+}
+
+export function Calendar({ initialView, onViewChange }: Props) {
+  const navigation = useNavigation();
+  const { plan, timeZone } = useShop();
+  const { requirePro } = usePaywall();
+  const canBook = canChangeBookings(useCurrentMember());
+  const getLocalTime = useShopClock();
+  const [view, setView] = useState(initialView);
+  const [memberId, setMemberId] = useState<string | null>(null);
+  const pager = usePeriodPager(view, useToday());
+
+  function selectView(selectedView: CalendarView): void {
+    pager.showDate(pager.anchorDate);
+    setView(selectedView);
+    onViewChange(selectedView);
+  }
+
+  function openDay(date: LocalDate): void {
+    if (pager.isScrolling()) return;
+    pager.showDate(date);
+    setView("day");
+  }
+
+  function openBooking(occurrence: Occurrence): void {
+    if (pager.isScrolling()) return;
+    navigation.navigate("Booking", getOccurrenceReference(occurrence));
+  }
+
+  function startBooking(slot: BookingSlot): void {
+    requirePro("calendar", () => navigation.navigate("NewBooking", slot));
+  }
+
+  function startDefaultBooking(): void {
+    const now = getLocalTime();
+    const date = pager.anchorDate;
+    const nextHour = date === now.date ? Math.ceil(now.minuteOfDay / 60) : 0;
+    const minuteOfDay = Math.max(nextHour, DEFAULT_START_HOUR) * 60;
+    startBooking({
+      start: convertToTimestamp({ date, minuteOfDay }, timeZone),
+      memberId,
+    });
+  }
+
+  return (
+    <Screen>
+      <CalendarHeader
+        view={view}
+        pager={pager}
+        memberId={memberId}
+        onSelectView={selectView}
+        onSelectMember={setMemberId}
+      />
+      <CalendarNotices />
+      <GestureDetector gesture={pager.swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.body}>
+          {view === "month" && (
+            <MonthGrid pager={pager} memberId={memberId} onOpenDay={openDay} />
+          )}
+          {view === "agenda" && (
+            <Agenda
+              pager={pager}
+              memberId={memberId}
+              onOpenBooking={openBooking}
+            />
+          )}
+          {view !== "month" && view !== "agenda" && (
+            <TimeGrid
+              view={view}
+              pager={pager}
+              memberId={memberId}
+              canDrag={canBook && plan === "pro"}
+              onOpenBooking={openBooking}
+              onPressSlot={canBook ? startBooking : undefined}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      {/* The month does not scroll, so the button would cover its last days. */}
+      {canBook && view !== "month" && (
+        <FloatingButton label="Booking" onPress={startDefaultBooking} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

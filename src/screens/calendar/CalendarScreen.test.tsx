@@ -1,0 +1,92 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildBooking, WEEKLY_RULE } from "../../../test/builders/bookings";
+import { MEMBERS } from "../../../test/builders/members";
+import {
+  openCalendarTab,
+  renderCalendar,
+  selectCalendarView,
+} from "../../../test/renderCalendar";
+import { pressButton } from "../../../test/userActions";
+
+const records = { bookings: [buildBooking({ recurrenceRule: WEEKLY_RULE })] };
+
+function queryBookings() {
+  return screen.queryAllByRole("button", { name: /^Fleet check,/ });
+}
+
+test("a booking shows at the shop's time", async () => {
+  await renderCalendar({ records });
+
+  expect(
+    screen.getByRole("button", { name: /10 March, 9:00.am to 10:00.am/ }),
+  ).toBeOnTheScreen();
+});
+
+test("the chosen view survives a restart", async () => {
+  const { restartApp } = await renderCalendar();
+  await selectCalendarView("Work week");
+
+  await restartApp();
+  await openCalendarTab();
+
+  expect(
+    screen.getByRole("button", { name: "View: Work week" }),
+  ).toBeOnTheScreen();
+});
+
+test("Today returns from a later period", async () => {
+  await renderCalendar({ records });
+  await pressButton("Later");
+  expect(queryBookings()).toHaveLength(0);
+
+  await pressButton("Today");
+
+  expect(queryBookings()).toHaveLength(1);
+});
+
+test("a day in the month opens the day view", async () => {
+  await renderCalendar({ records });
+  await selectCalendarView("Month");
+
+  await pressButton(/17 March, 1 booking/);
+
+  expect(screen.getByRole("heading", { name: /17 Mar/ })).toBeOnTheScreen();
+});
+
+test("the agenda lists four weeks of a series", async () => {
+  await renderCalendar({ records });
+
+  await selectCalendarView("Agenda");
+
+  expect(queryBookings()).toHaveLength(4);
+});
+
+test("the mechanic filter hides other bookings", async () => {
+  await renderCalendar({ records });
+
+  await pressButton("Mechanic: Everyone");
+  await pressButton(MEMBERS.mechanic.name);
+
+  expect(queryBookings()).toHaveLength(0);
+});
+
+test("a mechanic cannot add a booking", async () => {
+  await renderCalendar({ role: "mechanic", records });
+
+  expect(screen.queryByRole("button", { name: "Booking" })).toBeNull();
+});
+
+test("a free shop without bookings is offered Pro", async () => {
+  await renderCalendar({ role: "admin", shop: { plan: "free" } });
+
+  expect(
+    screen.getByRole("button", { name: "Get the calendar with Pro" }),
+  ).toBeOnTheScreen();
+});
+
+test("a downgraded shop can still read its bookings", async () => {
+  await renderCalendar({ role: "admin", shop: { plan: "free" }, records });
+
+  expect(queryBookings()).toHaveLength(1);
+});

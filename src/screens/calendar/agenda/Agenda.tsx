@@ -1,0 +1,115 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { DividedList } from "../../../components/Divider";
+import { EmptyState } from "../../../components/EmptyState";
+import { FLOATING_BUTTON_CLEARANCE } from "../../../components/FloatingButton";
+import { QueryContent } from "../../../components/QueryContent";
+import {
+  type CalendarDay,
+  getSegmentKey,
+} from "../../../domain/calendarLayout";
+import { getCalendarPeriod } from "../../../domain/calendarPeriod";
+import type { LocalDate } from "../../../domain/localDate";
+import { useCalendarDays } from "../../../hooks/useBookings";
+import { useCalendarFormatters } from "../../../hooks/useCalendarFormatters";
+import { useMember } from "../../../hooks/useMembers";
+import { useToday } from "../../../hooks/useShopTime";
+import { sizes, spacing } from "../../../theme/tokens";
+import { getFirstName, joinDetails } from "../../../utils/formatText";
+import type { CalendarViewProps } from "../calendarViewProps";
+import { PeriodPages } from "../PeriodPages";
+import { AgendaRow } from "./AgendaRow";
+
+export function Agenda({ pager, ...pageProps }: CalendarViewProps) {
+  const { width } = useWindowDimensions();
+  return (
+    <PeriodPages
+      pager={pager}
+      pageWidth={width}
+      renderPage={(anchorDate) => (
+        <AgendaPage key={anchorDate} {...pageProps} anchorDate={anchorDate} />
+      )}
+    />
+  );
+}
+
+interface PageProps extends Omit<CalendarViewProps, "pager"> {
+  anchorDate: LocalDate;
+}
+
+function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
+  const { formatLongDate } = useCalendarFormatters();
+  const today = useToday();
+  const member = useMember(memberId);
+  const query = useCalendarDays(
+    getCalendarPeriod("agenda", anchorDate),
+    memberId,
+  );
+
+  function renderDay({ date, segments }: CalendarDay) {
+    return (
+      <View style={styles.day}>
+        <AppText
+          variant="detailStrong"
+          role="heading"
+          color={date === today ? "link" : "muted"}
+        >
+          {joinDetails(date === today && "Today", formatLongDate(date))}
+        </AppText>
+        <Card>
+          <DividedList>
+            {segments.map((segment) => (
+              <AgendaRow
+                key={getSegmentKey(segment)}
+                segment={segment}
+                onPress={() => onOpenBooking(segment.occurrence)}
+              />
+            ))}
+          </DividedList>
+        </Card>
+      </View>
+    );
+  }
+
+  return (
+    <QueryContent query={query}>
+      {(days) => (
+        <FlashList
+          data={days.filter(({ segments }) => segments.length > 0)}
+          keyExtractor={({ date }) => date}
+          renderItem={({ item }) => renderDay(item)}
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={
+            <View style={styles.emptyState}>
+              <EmptyState
+                icon="calendar-outline"
+                title={
+                  member
+                    ? `Nothing booked for ${getFirstName(member.name)}`
+                    : "Nothing booked"
+                }
+                message={`The four weeks from ${formatLongDate(anchorDate)} are free. Swipe to see other weeks.`}
+              />
+            </View>
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  day: {
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+  emptyState: { paddingTop: spacing.xxl },
+});

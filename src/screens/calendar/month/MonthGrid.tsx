@@ -1,0 +1,117 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../../components/AppText";
+import { QueryContent } from "../../../components/QueryContent";
+import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { getCalendarPeriod } from "../../../domain/calendarPeriod";
+import {
+  DAYS_PER_WEEK,
+  getMonthStart,
+  getWeekStart,
+  listDates,
+  type LocalDate,
+} from "../../../domain/localDate";
+import { useCalendarDays } from "../../../hooks/useBookings";
+import { useCalendarFormatters } from "../../../hooks/useCalendarFormatters";
+import { useToday } from "../../../hooks/useShopTime";
+import { groupBy } from "../../../utils/groupBy";
+import {
+  type CalendarViewProps,
+  MAX_GRID_FONT_SCALE,
+} from "../calendarViewProps";
+import { PeriodPages } from "../PeriodPages";
+import { useLayoutSize } from "../useLayoutSize";
+import { MonthCell } from "./MonthCell";
+
+interface Props extends Pick<CalendarViewProps, "pager" | "memberId"> {
+  onOpenDay(date: LocalDate): void;
+}
+
+export function MonthGrid({ pager, ...pageProps }: Props) {
+  const styles = useStyles();
+  const { formatShortWeekday } = useCalendarFormatters();
+  const [{ width, height }, handleLayout] = useLayoutSize();
+  return (
+    <>
+      <View aria-hidden style={styles.weekdays}>
+        {listDates(getWeekStart(pager.anchorDate), DAYS_PER_WEEK).map(
+          (date) => (
+            <AppText
+              key={date}
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              style={styles.weekday}
+            >
+              {formatShortWeekday(date)}
+            </AppText>
+          ),
+        )}
+      </View>
+      <View onLayout={handleLayout} style={styles.weeks}>
+        <PeriodPages
+          pager={pager}
+          pageWidth={width}
+          renderPage={(anchorDate) => (
+            <MonthPage {...pageProps} anchorDate={anchorDate} height={height} />
+          )}
+        />
+      </View>
+    </>
+  );
+}
+
+interface PageProps extends Omit<Props, "pager"> {
+  anchorDate: LocalDate;
+  height: number;
+}
+
+function MonthPage({ anchorDate, memberId, height, onOpenDay }: PageProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const period = getCalendarPeriod("month", anchorDate);
+  const query = useCalendarDays(period, memberId);
+  const cellHeight = height / (period.dayCount / DAYS_PER_WEEK);
+  return (
+    <QueryContent query={query}>
+      {(days) =>
+        [...groupBy(days, ({ date }) => getWeekStart(date))].map(
+          ([weekStart, weekDays]) => (
+            <View key={weekStart} style={styles.week}>
+              {weekDays.map((day) => (
+                <MonthCell
+                  key={day.date}
+                  day={day}
+                  height={cellHeight}
+                  isToday={day.date === today}
+                  isOutsideMonth={
+                    getMonthStart(day.date) !== getMonthStart(anchorDate)
+                  }
+                  onPress={() => onOpenDay(day.date)}
+                />
+              ))}
+            </View>
+          ),
+        )
+      }
+    </QueryContent>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    weekdays: {
+      flexDirection: "row",
+      paddingVertical: 6,
+      backgroundColor: colors.surface,
+    },
+    weekday: { flex: 1, textAlign: "center" },
+    weeks: { flex: 1, backgroundColor: colors.surface },
+    week: {
+      flex: 1,
+      flexDirection: "row",
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
+  }),
+);

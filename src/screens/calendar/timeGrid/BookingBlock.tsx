@@ -1,0 +1,69 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { Touchable } from "../../../components/Touchable";
+import { type DaySegment, getSegmentKey } from "../../../domain/calendarLayout";
+import { useBookingColors } from "../useBookingColors";
+import { useSegmentDescription } from "../useSegmentDescription";
+import { BookingTile } from "./BookingTile";
+import type { Frame } from "./gridGeometry";
+import type { BookingDrag } from "./useBookingDrag";
+
+interface Props {
+  segment: DaySegment;
+  frame: Frame;
+  /** The column's heading names the mechanic, so the block shows its time instead. */
+  isInMemberColumn: boolean;
+  drag: BookingDrag;
+  onPress(): void;
+}
+
+export function BookingBlock({
+  segment,
+  frame,
+  isInMemberColumn,
+  drag,
+  onPress,
+}: Props) {
+  const colors = useBookingColors(segment.occurrence.memberId);
+  const { title, subtitle, startTime, memberName, icon, accessibilityLabel } =
+    useSegmentDescription(segment);
+  const { source, endDrag } = drag;
+  const isDragged =
+    source !== null && getSegmentKey(source.segment) === getSegmentKey(segment);
+
+  // A colleague's change can unmount the block, and then its gesture never ends.
+  useEffect(() => (isDragged ? endDrag : undefined), [isDragged, endDrag]);
+
+  return (
+    <GestureDetector gesture={drag.createGesture(segment, frame)}>
+      <View
+        collapsable={false}
+        style={[styles.block, frame, isDragged && styles.dragged]}
+      >
+        <Touchable
+          accessibilityLabel={accessibilityLabel}
+          onPress={isDragged ? undefined : onPress}
+          style={styles.touchTarget}
+        >
+          <BookingTile
+            title={title}
+            subtitle={subtitle}
+            caption={isInMemberColumn ? startTime : memberName}
+            icon={icon}
+            width={frame.width}
+            height={frame.height}
+            colors={colors}
+          />
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { position: "absolute" },
+  dragged: { opacity: 0.4 },
+  touchTarget: { flex: 1 },
+});

@@ -1,0 +1,119 @@
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { useShop } from "../../../context/ShopProvider";
+import { getSegmentKey } from "../../../domain/calendarLayout";
+import type { Occurrence } from "../../../domain/occurrences";
+import { convertToTimestamp } from "../../../domain/timeZone";
+import { useMinuteOfDay, useToday } from "../../../hooks/useShopTime";
+import type { BookingSlot } from "../../../services/bookings/bookingService";
+import { radii } from "../../../theme/tokens";
+import { BookingBlock } from "./BookingBlock";
+import {
+  getSegmentFrame,
+  getTappedCell,
+  GRID_HEIGHT,
+  MINUTE_HEIGHT,
+} from "./gridGeometry";
+import type { BookingDrag } from "./useBookingDrag";
+import { type GridPageOptions, useGridColumns } from "./useGridColumns";
+
+const MAX_TAP_DISTANCE = 10;
+
+interface Props extends GridPageOptions {
+  width: number;
+  drag: BookingDrag;
+  onOpenBooking(occurrence: Occurrence): void;
+  onPressSlot?(slot: BookingSlot): void;
+}
+
+/** The columns and bookings of one period. */
+export function GridPage({
+  width,
+  drag,
+  onOpenBooking,
+  onPressSlot,
+  ...options
+}: Props) {
+  const styles = useStyles();
+  const { timeZone } = useShop();
+  const today = useToday();
+  const { columns } = useGridColumns(options);
+  const columnWidth = width / columns.length;
+  const isDayView = options.view === "day";
+  const todayIndex = columns.findIndex(({ date }) => date === today);
+
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(({ x, y }) => {
+      const { columnIndex, minuteOfDay } = getTappedCell(x, y, columnWidth);
+      const column = columns[columnIndex];
+      if (!column) return;
+      onPressSlot?.({
+        start: convertToTimestamp({ date: column.date, minuteOfDay }, timeZone),
+        memberId: column.memberId ?? options.memberId,
+      });
+    });
+
+  return (
+    <>
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.columns}>
+          {columns.map((_, index) => (
+            <View key={index} style={styles.column} />
+          ))}
+        </View>
+      </GestureDetector>
+      {columns.flatMap(({ segments }, columnIndex) =>
+        segments.map((segment) => (
+          <BookingBlock
+            key={getSegmentKey(segment)}
+            segment={segment}
+            frame={getSegmentFrame(segment, columnIndex, columnWidth)}
+            isInMemberColumn={isDayView}
+            drag={drag}
+            onPress={() => onOpenBooking(segment.occurrence)}
+          />
+        )),
+      )}
+      {todayIndex >= 0 && (
+        <CurrentTimeLine
+          left={todayIndex * columnWidth}
+          width={isDayView ? width : columnWidth}
+        />
+      )}
+    </>
+  );
+}
+
+function CurrentTimeLine({ left, width }: { left: number; width: number }) {
+  const styles = useStyles();
+  const top = useMinuteOfDay() * MINUTE_HEIGHT;
+  return (
+    <View style={[styles.timeLine, { top, left, width }]}>
+      <View style={styles.timeDot} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    columns: { height: GRID_HEIGHT, flexDirection: "row" },
+    column: { flex: 1, borderLeftWidth: 1, borderColor: colors.border },
+    timeLine: {
+      position: "absolute",
+      height: 2,
+      backgroundColor: colors.danger,
+      pointerEvents: "none",
+    },
+    timeDot: {
+      width: 8,
+      height: 8,
+      marginTop: -3,
+      borderRadius: radii.pill,
+      backgroundColor: colors.danger,
+    },
+  }),
+);

@@ -1,0 +1,87 @@
+/** Converts between the time grid's points and its columns and minutes. */
+import {
+  getDisplayEndMinute,
+  type LaneSegment,
+} from "../../../domain/calendarLayout";
+import { MINUTES_PER_DAY } from "../../../domain/localDate";
+
+export const HOUR_HEIGHT = 64;
+export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
+export const GRID_HEIGHT = MINUTES_PER_DAY * MINUTE_HEIGHT;
+export const GUTTER_WIDTH = 46;
+
+const DRAG_STEP_MINUTES = 15;
+const TAP_STEP_MINUTES = 30;
+const BLOCK_GAP = 2;
+
+export interface Frame {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface GridCell {
+  columnIndex: number;
+  minuteOfDay: number;
+}
+
+/** The finger, relative to the visible part of the columns. */
+export interface DragPointer {
+  x: number;
+  y: number;
+  /** Where the finger is inside the dragged block. */
+  offsetX: number;
+  offsetY: number;
+  /** False until the finger has left the point of the long press. */
+  hasMoved: boolean;
+}
+
+export function getSegmentFrame(
+  segment: LaneSegment,
+  columnIndex: number,
+  columnWidth: number,
+): Frame {
+  const laneWidth = (columnWidth - BLOCK_GAP / 2) / segment.laneCount;
+  const minuteCount = getDisplayEndMinute(segment) - segment.startMinute;
+  return {
+    left: columnIndex * columnWidth + segment.laneIndex * laneWidth + BLOCK_GAP,
+    top: segment.startMinute * MINUTE_HEIGHT + BLOCK_GAP / 2,
+    width: laneWidth - BLOCK_GAP,
+    height: minuteCount * MINUTE_HEIGHT - BLOCK_GAP,
+  };
+}
+
+export function getTappedCell(
+  x: number,
+  y: number,
+  columnWidth: number,
+): GridCell {
+  return {
+    columnIndex: Math.floor(x / columnWidth),
+    minuteOfDay:
+      Math.floor(y / MINUTE_HEIGHT / TAP_STEP_MINUTES) * TAP_STEP_MINUTES,
+  };
+}
+
+/** Returns the column under the finger, and the snapped time of the block's top edge. */
+export function getDropCell(
+  pointer: DragPointer,
+  scrollOffset: number,
+  pageWidth: number,
+  columnCount: number,
+): GridCell {
+  "worklet";
+  const columnIndex = Math.floor((pointer.x / pageWidth) * columnCount);
+  const topMinute =
+    (pointer.y - pointer.offsetY + scrollOffset) / MINUTE_HEIGHT;
+  const minuteOfDay =
+    Math.round(topMinute / DRAG_STEP_MINUTES) * DRAG_STEP_MINUTES;
+  return {
+    columnIndex: Math.max(0, Math.min(columnIndex, columnCount - 1)),
+    minuteOfDay: Math.max(
+      0,
+      Math.min(minuteOfDay, MINUTES_PER_DAY - DRAG_STEP_MINUTES),
+    ),
+  };
+}

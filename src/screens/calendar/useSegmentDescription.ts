@@ -1,0 +1,56 @@
+import type { IconName } from "../../components/Icon";
+import type { DaySegment } from "../../domain/calendarLayout";
+import type { Occurrence } from "../../domain/occurrences";
+import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
+import { useMember } from "../../hooks/useMembers";
+import { getBookingLabels } from "../../utils/formatBooking";
+import { getFirstName } from "../../utils/formatText";
+
+interface SegmentDescription {
+  title: string;
+  subtitle: string | null;
+  startTime: string;
+  endTime: string;
+  memberName: string;
+  icon: IconName | undefined;
+  accessibilityLabel: string;
+}
+
+function getOccurrenceIcon({
+  jobId,
+  seriesId,
+}: Occurrence): IconName | undefined {
+  if (jobId) return "clipboard";
+  return seriesId ? "repeat" : undefined;
+}
+
+export function useSegmentDescription({
+  occurrence,
+  date,
+  startMinute,
+  endMinute,
+}: DaySegment): SegmentDescription {
+  const { formatLongDate, formatTimeOfDay } = useCalendarFormatters();
+  const member = useMember(occurrence.memberId);
+  const { title, subtitle } = getBookingLabels(occurrence);
+  const startTime = formatTimeOfDay(startMinute);
+  const endTime = formatTimeOfDay(endMinute);
+  const memberName = member ? getFirstName(member.name) : "Unassigned";
+  return {
+    title,
+    subtitle,
+    startTime,
+    endTime,
+    memberName,
+    icon: getOccurrenceIcon(occurrence),
+    accessibilityLabel: [
+      title,
+      subtitle,
+      formatLongDate(date),
+      `${startTime} to ${endTime}`,
+      memberName,
+    ]
+      .filter(Boolean)
+      .join(", "),
+  };
+}
