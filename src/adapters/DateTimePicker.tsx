@@ -1,7 +1,7 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { Button } from "../components/Button";
 import { useBrandTheme } from "../context/BrandThemeProvider";
@@ -49,6 +49,12 @@ export function DateTimePicker({
       accessibilityLabel={accessibilityLabel}
       accentColor={colors.link}
       themeVariant={colorScheme}
+      style={styles.inlinePicker}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A stretched compact picker draws at its trailing edge, away from its label.
+  inlinePicker: { alignSelf: "flex-start" },
+});

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildBooking, WEEKLY_RULE } from "../../../test/builders/bookings";
 import { MEMBERS } from "../../../test/builders/members";
@@ -7,7 +7,7 @@ import {
   renderCalendar,
   selectCalendarView,
 } from "../../../test/renderCalendar";
-import { pressButton } from "../../../test/userActions";
+import { flushUpdates, pressButton } from "../../../test/userActions";
 
 const records = { bookings: [buildBooking({ recurrenceRule: WEEKLY_RULE })] };
 
@@ -21,6 +21,20 @@ test("a booking shows at the shop's time", async () => {
   expect(
     screen.getByRole("button", { name: /10 March, 9:00.am to 10:00.am/ }),
   ).toBeOnTheScreen();
+});
+
+test("a colleague's new booking appears with their name", async () => {
+  const { server } = await renderCalendar();
+
+  act(() =>
+    server.records.saveRecord(
+      "bookings",
+      buildBooking({ updatedBy: MEMBERS.admin.id }),
+    ),
+  );
+  await flushUpdates();
+
+  expect(queryBookings()[0]).toHaveTextContent(/Ada, /);
 });
 
 test("the chosen view survives a restart", async () => {

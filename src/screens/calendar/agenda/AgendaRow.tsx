@@ -1,10 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
+import { ChangeHighlight } from "../../../components/ChangeHighlight";
 import { Icon } from "../../../components/Icon";
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { Touchable } from "../../../components/Touchable";
 import type { DaySegment } from "../../../domain/calendarLayout";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import { fonts, radii, spacing } from "../../../theme/tokens";
 import { joinDetails } from "../../../utils/formatText";
 import { useBookingColors } from "../useBookingColors";
@@ -17,37 +19,44 @@ export function AgendaRow({
   segment: DaySegment;
   onPress(): void;
 }) {
-  const { memberId, customerName } = segment.occurrence;
+  const { id, memberId, customerName } = segment.occurrence;
+  const changeLabel = useRecentChangeLabel(id);
   const colors = useBookingColors(memberId);
   const { title, subtitle, startTime, endTime, icon, accessibilityLabel } =
     useSegmentDescription(segment);
   const isCustomerShown = customerName === title || customerName === subtitle;
   return (
-    <Touchable
-      accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.times}>
-        <AppText variant="captionStrong" isTabular>
-          {startTime}
-        </AppText>
-        <AppText variant="caption" color="muted" isTabular>
-          {endTime}
-        </AppText>
-      </View>
-      <View style={[styles.stripe, { backgroundColor: colors.solid }]} />
-      <View style={styles.labels}>
-        <AppText numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={2}>
-          {joinDetails(subtitle, !isCustomerShown && customerName)}
-        </AppText>
-      </View>
-      {icon && <Icon name={icon} size={16} color="muted" />}
-      {memberId && <MemberAvatar memberId={memberId} />}
-    </Touchable>
+    <ChangeHighlight recordId={id}>
+      <Touchable
+        accessibilityLabel={accessibilityLabel}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <View style={styles.times}>
+          <AppText variant="captionStrong" isTabular>
+            {startTime}
+          </AppText>
+          <AppText variant="caption" color="muted" isTabular>
+            {endTime}
+          </AppText>
+        </View>
+        <View style={[styles.stripe, { backgroundColor: colors.solid }]} />
+        <View style={styles.labels}>
+          <AppText numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {joinDetails(
+              subtitle,
+              !isCustomerShown && customerName,
+              changeLabel,
+            )}
+          </AppText>
+        </View>
+        {icon && <Icon name={icon} size={16} color="muted" />}
+        {memberId && <MemberAvatar memberId={memberId} />}
+      </Touchable>
+    </ChangeHighlight>
   );
 }
 

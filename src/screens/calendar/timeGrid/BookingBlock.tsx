@@ -1,9 +1,12 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Touchable } from "../../../components/Touchable";
 import { type DaySegment, getSegmentKey } from "../../../domain/calendarLayout";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
+import { spacing } from "../../../theme/tokens";
 import { useBookingColors } from "../useBookingColors";
 import { useSegmentDescription } from "../useSegmentDescription";
 import { BookingTile } from "./BookingTile";
@@ -29,6 +32,7 @@ export function BookingBlock({
   const colors = useBookingColors(segment.occurrence.memberId);
   const { title, subtitle, startTime, memberName, icon, accessibilityLabel } =
     useSegmentDescription(segment);
+  const changeLabel = useRecentChangeLabel(segment.occurrence.id);
   const { source, endDrag } = drag;
   const isDragged =
     source !== null && getSegmentKey(source.segment) === getSegmentKey(segment);
@@ -38,7 +42,8 @@ export function BookingBlock({
 
   return (
     <GestureDetector gesture={drag.createGesture(segment, frame)}>
-      <View
+      <Animated.View
+        entering={changeLabel ? FadeIn : undefined}
         collapsable={false}
         style={[styles.block, frame, isDragged && styles.dragged]}
       >
@@ -50,14 +55,19 @@ export function BookingBlock({
           <BookingTile
             title={title}
             subtitle={subtitle}
-            caption={isInMemberColumn ? startTime : memberName}
+            caption={changeLabel ?? (isInMemberColumn ? startTime : memberName)}
             icon={icon}
             width={frame.width}
             height={frame.height}
             colors={colors}
           />
         </Touchable>
-      </View>
+        {changeLabel && (
+          <View
+            style={[styles.changeOutline, { borderColor: colors.foreground }]}
+          />
+        )}
+      </Animated.View>
     </GestureDetector>
   );
 }
@@ -65,5 +75,12 @@ export function BookingBlock({
 const styles = StyleSheet.create({
   block: { position: "absolute" },
   dragged: { opacity: 0.4 },
+  changeOutline: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: spacing.sm,
+    pointerEvents: "none",
+  },
   touchTarget: { flex: 1 },
 });
