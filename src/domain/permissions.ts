@@ -23,6 +23,10 @@ export function isJobLocked(job: Pick<Job, "status">): boolean {
   return job.status === "invoiced";
 }
 
+export function canChangeBookings(member: Member): boolean {
+  return hasRole(member, "front_desk");
+}
+
 export function canCreateJob(member: Member): boolean {
   return hasRole(member, "front_desk");
 }

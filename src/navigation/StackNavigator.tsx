@@ -7,6 +7,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 
 import { useBrandTheme } from "../context/BrandThemeProvider";
+import { BookingScreen } from "../screens/booking/BookingScreen";
+import { EditBookingScreen } from "../screens/bookingEditor/EditBookingScreen";
+import { NewBookingScreen } from "../screens/bookingEditor/NewBookingScreen";
 import { useInvoiceLogoCache } from "../hooks/useInvoices";
 import { InvoiceScreen } from "../screens/invoice/InvoiceScreen";
 import { JobCardScreen } from "../screens/jobCard/JobCardScreen";
@@ -48,8 +51,11 @@ export function StackNavigator() {
       <StatusBar style={theme.statusBarStyle} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Booking" component={BookingScreen} />
+        <Stack.Screen name="EditBooking" component={EditBookingScreen} />
         <Stack.Screen name="Invoice" component={InvoiceScreen} />
         <Stack.Screen name="JobCard" component={JobCardScreen} />
+        <Stack.Screen name="NewBooking" component={NewBookingScreen} />
         <Stack.Screen name="NewJob" component={NewJobScreen} />
         <Stack.Screen
           name="RejectedMutations"

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "../components/Icon";
 import { useBrandTheme } from "../context/BrandThemeProvider";
+import { CalendarScreen } from "../screens/calendar/CalendarScreen";
 import { JobsScreen } from "../screens/jobs/JobsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useSettingsTab } from "../screens/settings/useSettingsTab";
@@ -68,6 +69,11 @@ export function TabNavigator() {
         name="Jobs"
         component={JobsScreen}
         options={createTabOptions("Jobs", "clipboard", "clipboard-outline")}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={createTabOptions("Calendar", "calendar", "calendar-outline")}
       />
       <Tab.Screen
         name="Vehicles"

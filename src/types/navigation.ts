@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SettingsPageName } from "./settings";
 
 export type TabRouteParams = {
+  Calendar: undefined;
   Jobs: undefined;
   Settings: undefined;
   Vehicles: undefined;
@@ -11,8 +12,11 @@ export type TabRouteParams = {
 
 export type AppRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  Booking: { bookingId: string; originalDate: string | null };
+  EditBooking: AppRouteParams["Booking"];
   Invoice: { invoiceId: string };
   JobCard: { jobId: string };
+  NewBooking: { start: string; memberId: string | null };
   NewJob: { vehicleId?: string } | undefined;
   RejectedMutations: undefined;
   SettingsPage: { page: SettingsPageName };

@@ -6,6 +6,7 @@ import { Screen } from "../../components/Screen";
 import { isJobLocked } from "../../domain/permissions";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
+import { JobBookingLink } from "../booking/JobBookingLink";
 import { ActivityCard } from "./activity/ActivityCard";
 import { DynoSection } from "./dyno/DynoSection";
 import { InvoiceHistorySection } from "./invoicing/InvoiceHistorySection";
@@ -81,6 +82,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         <NotesSection {...sectionProps} />
         <PhotosSection {...sectionProps} />
         <InvoiceHistorySection jobId={job.id} />
+        <JobBookingLink jobId={job.id} />
       </JobCardLayout>
       <JobCardFooter job={job} onOpenSheet={setSheetRequest} />
       {sheetRequest && (
