@@ -59,7 +59,7 @@ def test_api_request_has_signed_bearer_token(app_store):
 
     token = jwt.decode_complete(
         app_store.requests[0].bearer_token,
-        app_store.api_key.public_key(),
+        jwt.Key.load(app_store.api_key.public_key(), "ES256"),
         algorithms=["ES256"],
         audience="appstoreconnect-v1",
         issuer="test-issuer",

@@ -80,6 +80,7 @@ def test_rejects_unsigned_payload(chain):
 
 @pytest.mark.parametrize("x5c", [None, [], ["AAAA"] * 2, ["AAAA"] * 3, [1, 2, 3]])
 def test_rejects_malformed_chain(chain, x5c):
-    jws = jwt.encode(PAYLOAD, chain.leaf.private_key, "ES256", headers={"x5c": x5c})
+    signing_key = jwt.Key.load(chain.leaf.private_key, "ES256")
+    jws = jwt.encode(PAYLOAD, signing_key, "ES256", headers={"x5c": x5c})
 
     assert_rejected(jws, chain)

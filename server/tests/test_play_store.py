@@ -62,7 +62,7 @@ def test_access_token_request_has_signed_assertion(play_store):
     form = dict(parse_qsl(play_store.requests[0].body))
     claims = jwt.decode(
         form["assertion"],
-        SERVICE_ACCOUNT_KEY.public_key(),
+        jwt.Key.load(SERVICE_ACCOUNT_KEY.public_key(), "RS256"),
         algorithms=["RS256"],
         audience=f"{play_store.url}/token",
         issuer=CLIENT_EMAIL,

@@ -2,6 +2,8 @@ import {
   createContext,
   type ReactNode,
   useContext,
+  useEffect,
+  useId,
   useMemo,
   useState,
 } from "react";
@@ -16,6 +18,7 @@ export type PaywallReason =
   | "invoicePdf"
   | "jobLimit"
   | "photos"
+  | "readOnly"
   | "smsAddon"
   | "team"
   | "upgrade";
@@ -33,12 +36,27 @@ interface PaywallActions {
   requirePro(reason: PaywallReason, action: () => void): void;
 }
 
+interface PaywallOutlets {
+  paywall: ReactNode;
+  activeOutletId: string | undefined;
+  setOutletIds(update: (outletIds: string[]) => string[]): void;
+}
+
 const PaywallActionsContext = createContext<PaywallActions | null>(null);
 const PaywallRequestContext = createContext<PaywallRequest | null>(null);
+const PaywallOutletsContext = createContext<PaywallOutlets | null>(null);
 
-export function PaywallProvider({ children }: { children: ReactNode }) {
+interface Props {
+  /** Rendered in the latest mounted `PaywallOutlet`, or here if there is none. */
+  paywall: ReactNode;
+  children: ReactNode;
+}
+
+export function PaywallProvider({ paywall, children }: Props) {
   const { plan } = useShop();
   const [request, setRequest] = useState<PaywallRequest | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const activeOutletId = outletIds.at(-1);
   const actions = useMemo<PaywallActions>(
     () => ({
       openPaywall: (reason, onUpgrade) => setRequest({ reason, onUpgrade }),
@@ -50,9 +68,30 @@ export function PaywallProvider({ children }: { children: ReactNode }) {
   );
   return (
     <PaywallActionsContext value={actions}>
-      <PaywallRequestContext value={request}>{children}</PaywallRequestContext>
+      <PaywallRequestContext value={request}>
+        <PaywallOutletsContext
+          value={{ paywall, activeOutletId, setOutletIds }}
+        >
+          {children}
+        </PaywallOutletsContext>
+        {activeOutletId === undefined && paywall}
+      </PaywallRequestContext>
     </PaywallActionsContext>
   );
+}
+
+/** Render it inside each `Modal`: iOS presents a second modal only as a child of the first. */
+export function PaywallOutlet() {
+  const outletId = useId();
+  const outlets = useContext(PaywallOutletsContext);
+  const setOutletIds = outlets?.setOutletIds;
+
+  useEffect(() => {
+    setOutletIds?.((ids) => [...ids, outletId]);
+    return () => setOutletIds?.((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  return outlets?.activeOutletId === outletId ? outlets.paywall : null;
 }
 
 export function usePaywall(): PaywallActions {

@@ -168,9 +168,10 @@ class AppStoreVerifier:
             "iat": now,
             "exp": now + API_TOKEN_LIFETIME,
         }
+        private_key = self.settings.app_store_private_key.get_secret_value()
         return jwt.encode(
             claims,
-            self.settings.app_store_private_key.get_secret_value(),
+            jwt.Key.load(private_key, "ES256"),
             algorithm="ES256",
             headers={"kid": self.settings.app_store_key_id},
         )

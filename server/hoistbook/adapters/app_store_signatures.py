@@ -51,7 +51,9 @@ def decode_signed_payload(
         header = SignedHeader.model_validate(jwt.get_unverified_header(jws))
         chain = [x509.load_der_x509_certificate(b64decode(der)) for der in header.x5c]
         signing_key = verify_chain(chain, root_fingerprint=root_fingerprint)
-        claims = jwt.decode(jws, signing_key, algorithms=["ES256"])
+        claims = jwt.decode(
+            jws, jwt.Key.load(signing_key, "ES256"), algorithms=["ES256"]
+        )
         payload = model.model_validate(claims)
         verify_validity_periods(chain, signed_at=payload.signed_date)
     except VERIFICATION_ERRORS as error:

@@ -111,7 +111,7 @@ class PlayStoreVerifier:
             "exp": now + ASSERTION_LIFETIME,
         }
         private_key = self._settings.play_store_private_key.get_secret_value()
-        assertion = jwt.encode(claims, private_key, algorithm="RS256")
+        assertion = jwt.encode(claims, jwt.Key.load(private_key, "RS256"), "RS256")
         response = httpx2.post(
             self._token_url,
             data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion},

@@ -21,6 +21,8 @@ EXEMPT_ROUTE_NAMES = {
     # Checked for each mutation instead.
     "push_mutations",
     "submit_purchase",
+    # Completes an accepted photo. New photos and logos need the Pro plan.
+    "upload_image",
 }
 
 

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "billing"
-down_revision = "0001"
+down_revision = "calendar"
 
 
 def upgrade() -> None:

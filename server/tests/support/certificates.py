@@ -73,4 +73,5 @@ class CertificateChain:
             b64encode(key.certificate.public_bytes(serialization.Encoding.DER)).decode()
             for key in (self.leaf, self.intermediate, self.root)
         ]
-        return jwt.encode(payload, self.leaf.private_key, "ES256", headers={"x5c": x5c})
+        signing_key = jwt.Key.load(self.leaf.private_key, "ES256")
+        return jwt.encode(payload, signing_key, "ES256", headers={"x5c": x5c})

@@ -1,27 +1,66 @@
-import { AppText } from "../../components/AppText";
-import { FooterButton } from "../../components/FooterButton";
-import { Sheet } from "../../components/sheet/Sheet";
-import { usePaywall, usePaywallRequest } from "../../context/PaywallProvider";
-import { FREE_JOB_LIMIT } from "../../domain/planLimits";
+import { useEffect, useEffectEvent } from "react";
+import { Keyboard } from "react-native";
+
+import { useAdapters } from "../../context/AdaptersContext";
+import { useFeedback } from "../../context/FeedbackProvider";
+import {
+  type PaywallRequest,
+  usePaywall,
+  usePaywallRequest,
+} from "../../context/PaywallProvider";
+import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import { hasRole } from "../../domain/permissions";
+import { usePurchaseFlow } from "../../hooks/useBilling";
+import { AskAdminActions } from "./AskAdminActions";
+import { PaywallLayout } from "./PaywallLayout";
+import { PAYWALL_HEADINGS } from "./paywallText";
+import { ProFeatureList } from "./ProFeatureList";
+import { PurchaseActions } from "./PurchaseActions";
+import { RenewalTerms } from "./RenewalTerms";
+
+// iOS cannot present or dismiss another modal until the paywall's is dismissed.
+const RESUME_DELAY_MS = 150;
 
 export function Paywall() {
   const request = usePaywallRequest();
+  return request && <PaywallModal {...request} />;
+}
+
+function PaywallModal({ reason, onUpgrade }: PaywallRequest) {
+  const { haptics } = useAdapters();
+  const { showToast } = useFeedback();
   const { closePaywall } = usePaywall();
-  if (!request) return null;
-  const title =
-    request.reason === "jobLimit"
-      ? `All ${FREE_JOB_LIMIT} free job slots are in use`
-      : "This needs the Pro plan";
+  const { plan } = useShop();
+  const isAdmin = hasRole(useCurrentMember(), "admin");
+  const flow = usePurchaseFlow();
+
+  const handleUpgrade = useEffectEvent(() => {
+    closePaywall();
+    haptics.playFeedback("success");
+    showToast({
+      message:
+        flow.operation === "restore"
+          ? "Purchase restored. Your shop is on Pro."
+          : "Your shop is now on Pro.",
+    });
+    if (onUpgrade) setTimeout(onUpgrade, RESUME_DELAY_MS);
+  });
+
+  // The plan also changes after a late approval, or a purchase on another device.
+  useEffect(() => {
+    if (plan === "pro") handleUpgrade();
+  }, [plan]);
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Sheet
-      title={title}
+    <PaywallLayout
+      {...PAYWALL_HEADINGS[reason]}
       onClose={closePaywall}
-      footer={<FooterButton label="OK" onPress={closePaywall} />}
+      footer={isAdmin ? <PurchaseActions flow={flow} /> : <AskAdminActions />}
     >
-      <AppText color="muted">
-        The free plan is for one person and {FREE_JOB_LIMIT} open or complete
-        jobs at a time.
-      </AppText>
-    </Sheet>
+      <ProFeatureList />
+      {isAdmin && <RenewalTerms />}
+    </PaywallLayout>
   );
 }

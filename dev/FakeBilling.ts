@@ -1,0 +1,108 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type {
+  Billing,
+  LegalUrls,
+  PlanOffer,
+  PurchaseResult,
+  Store,
+  StorePlan,
+  StorePurchase,
+} from "../src/types/billing";
+import { EventChannel } from "../src/utils/EventChannel";
+import type { StorePromptController } from "./billing/StorePromptController";
+import type { DevApiClient, SubscriptionUpdate } from "./DevApiClient";
+
+export const PRO_OFFER: PlanOffer = {
+  displayPrice: "$49.00",
+  billingPeriod: "P1M",
+};
+export const LEGAL_URLS: LegalUrls = {
+  termsUrl: "https://hoistbook.example/terms",
+  privacyUrl: "https://hoistbook.example/privacy",
+};
+
+const TOKEN_STORAGE_KEY = "fakeBilling/token";
+const APPROVAL_DELAY_MS = 8000;
+
+const PURCHASE_OUTCOMES = {
+  Subscribe: "purchased",
+  "Approve after a short wait": "pending",
+  "Decline the payment": "failed",
+} as const;
+
+const SUBSCRIPTION_UPDATES: Record<string, SubscriptionUpdate> = {
+  "Renew now": { status: "active", isAutoRenewing: true },
+  "Turn off renewal": { status: "active" },
+  "Fail the next payment": { status: "grace_period", isAutoRenewing: true },
+  "Expire now": { status: "expired" },
+  Refund: { status: "revoked" },
+};
+
+/** Replaces the store with a sheet in which the user picks the outcome. */
+export class FakeBilling implements Billing {
+  readonly store = "app_store";
+  private readonly changes = new EventChannel();
+  readonly onChange = this.changes.addListener;
+
+  constructor(
+    private readonly devApi: DevApiClient,
+    private readonly promptController: StorePromptController,
+  ) {}
+
+  async getOffer(): Promise<PlanOffer> {
+    return PRO_OFFER;
+  }
+
+  async getPlan(): Promise<StorePlan> {
+    const token = await AsyncStorage.getItem(TOKEN_STORAGE_KEY);
+    return token
+      ? { plan: "pro", purchase: { token, transactionId: token } }
+      : { plan: "free" };
+  }
+
+  async purchase(): Promise<PurchaseResult> {
+    const outcome = await this.promptController.requestSelection(
+      "Test store",
+      PURCHASE_OUTCOMES,
+    );
+    switch (outcome) {
+      case "purchased":
+        return { status: "purchased", purchase: await this.issuePurchase() };
+      case "pending":
+        setTimeout(() => void this.approvePurchase(), APPROVAL_DELAY_MS);
+        return { status: "pending" };
+      case "failed":
+        throw new Error("The fake store declined the payment");
+      case undefined:
+        return { status: "cancelled" };
+    }
+  }
+
+  restore(): Promise<StorePlan> {
+    return this.getPlan();
+  }
+
+  async finishPurchase(): Promise<void> {}
+
+  async openManagementPage(_store: Store, shopId: string): Promise<void> {
+    const update = await this.promptController.requestSelection(
+      "Test subscription",
+      SUBSCRIPTION_UPDATES,
+    );
+    if (update) await this.devApi.updateSubscription(shopId, update);
+  }
+
+  private async approvePurchase(): Promise<void> {
+    await this.issuePurchase();
+    this.changes.emitEvent();
+  }
+
+  /** The dev server's fake verifier accepts any token with this prefix. */
+  private async issuePurchase(): Promise<StorePurchase> {
+    const token = `fake-purchase-${randomUUID()}`;
+    await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
+    return { token, transactionId: token };
+  }
+}

@@ -1,0 +1,79 @@
+import { captureScreenshot, expect, test } from "../support";
+import {
+  createJobs,
+  openSubscriptionPage,
+  submitPurchase,
+} from "../support/billing";
+import { getButton, getVisibleText, openJob } from "../support/jobCard";
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`paywall and subscription, ${colorScheme}`, async ({
+    freeShop,
+    openApi,
+    openDevice,
+  }) => {
+    await createJobs(await openApi(freeShop.admin), 5);
+    const { page, goOffline } = await openDevice(freeShop.admin, {
+      colorScheme,
+    });
+
+    async function captureState(name: string, text: string): Promise<void> {
+      await expect(getVisibleText(page, text).first()).toBeVisible();
+      await captureScreenshot(page, `${name}-${colorScheme}`);
+    }
+
+    await getButton(page, "New job").click();
+    await captureState("paywall", "Renews automatically");
+    await getButton(page, "Restore purchase").click();
+    await captureState("paywall-no-subscription", "No active subscription");
+    await submitPurchase(page, "Cancel");
+    await captureState("paywall-cancelled", "Purchase cancelled");
+    await submitPurchase(page, "Decline the payment");
+    await captureState("paywall-failed", "didn’t go through");
+    await submitPurchase(page, "Approve after a short wait");
+    await captureState("paywall-pending", "Waiting for approval");
+
+    await getButton(page, "Back").click();
+    await openSubscriptionPage(page);
+    await captureState("subscription", "Renews");
+    await getButton(page, "Manage subscription").click();
+    await captureState("fake-store", "Test subscription");
+    await getButton(page, "Fail the next payment").click();
+    await captureState("subscription-grace-period", "Payment failed");
+    await getButton(page, "Manage subscription").click();
+    await getButton(page, "Expire now").click();
+    await captureState("subscription-expired", "Pro ended");
+
+    await goOffline();
+    await getButton(page, "Go Pro").click();
+    await captureState("paywall-offline", "You’re offline");
+  });
+
+  test(`read-only member, ${colorScheme}`, async ({
+    demoShop,
+    devApi,
+    openDevice,
+  }) => {
+    await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
+    const { page } = await openDevice(demoShop.mechanic, { colorScheme });
+    await getButton(page, "Go Pro").click();
+    await captureScreenshot(page, `paywall-ask-admin-${colorScheme}`);
+    await getButton(page, "OK").click();
+    await captureScreenshot(page, `jobs-read-only-${colorScheme}`);
+    await openJob(page, "1QX7PL");
+    await captureScreenshot(page, `job-card-read-only-${colorScheme}`);
+  });
+}
+
+for (const viewport of ["smallPhone", "tablet"] as const) {
+  test(`paywall and subscription, ${viewport}`, async ({
+    freeShop,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(freeShop.admin, { viewport });
+    await openSubscriptionPage(page);
+    await captureScreenshot(page, `subscription-free-${viewport}`);
+    await getButton(page, "Go Pro").click();
+    await captureScreenshot(page, `paywall-${viewport}`);
+  });
+}
