@@ -25,8 +25,8 @@ async function createJobWithPart(
 ): Promise<void> {
   await getButton(page, "New job").click();
   await getField(page, "Registration").fill(registration);
-  await getField(page, "CUSTOMER_LABEL").fill("Lee Carter");
-  await getField(page, "DESCRIPTION_LABEL").fill("Logbook service");
+  await getField(page, "Customer name").fill("Lee Carter");
+  await getField(page, "What needs doing").fill("Logbook service");
   await getButton(page, "Create job").click();
   await addPart(page, "Oil filter");
 }

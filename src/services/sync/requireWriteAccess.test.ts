@@ -1,0 +1,43 @@
+import { buildJobCard } from "../../../test/builders/jobs";
+import { createTestDevice } from "../../../test/createTestDevice";
+import { createShopServer } from "../../../test/server/createShopServer";
+import type { MutationInput, Role } from "../../types/api";
+
+const { job, records } = buildJobCard();
+const JOB_UPDATE: MutationInput = {
+  type: "job.update",
+  recordId: job.id,
+  fields: { description: "Edited" },
+};
+
+async function enqueueInFreeShop(
+  role: Role,
+  input: MutationInput,
+): Promise<void> {
+  const server = createShopServer({ shop: { plan: "free" }, records });
+  const { network, services } = await createTestDevice(server, role);
+  network.isOffline = true;
+  await services.replica.enqueueMutations(input);
+}
+
+test("rejects a read-only member's change", async () => {
+  await expect(enqueueInFreeShop("mechanic", JOB_UPDATE)).rejects.toMatchObject(
+    { code: "member_read_only" },
+  );
+});
+
+test("accepts the operator's change", async () => {
+  await expect(enqueueInFreeShop("admin", JOB_UPDATE)).resolves.toBeUndefined();
+});
+
+test("accepts a read-only member's timer stop", async () => {
+  const timerStop: MutationInput = {
+    type: "labourEntry.stop",
+    recordId: "timer",
+    fields: { endedAt: new Date().toISOString() },
+  };
+
+  await expect(
+    enqueueInFreeShop("mechanic", timerStop),
+  ).resolves.toBeUndefined();
+});
