@@ -1,6 +1,5 @@
 """Verifies purchases with the App Store Server API and its V2 notifications."""
 
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 import httpx2
@@ -46,13 +45,23 @@ class AppStoreSettings(EnvironmentSettings):
     app_store_allow_sandbox: bool = True
 
 
-@dataclass(frozen=True, kw_only=True)
 class AppStoreVerifier:
-    settings: AppStoreSettings
-    production_url: str
-    sandbox_url: str
-    root_fingerprint: str
-    clock: Clock
+    def __init__(
+        self,
+        *,
+        settings: AppStoreSettings,
+        production_url: str,
+        sandbox_url: str,
+        root_fingerprint: str,
+        clock: Clock,
+    ):
+        private_key = settings.app_store_private_key.get_secret_value()
+        self._signing_key = jwt.Key.load(private_key, "ES256")
+        self._settings = settings
+        self._production_url = production_url
+        self._sandbox_url = sandbox_url
+        self._root_fingerprint = root_fingerprint
+        self._clock = clock
 
     def verify_purchase(self, token: str) -> SubscriptionState:
         """A signature stays valid after a refund, so the state comes from the API."""
@@ -65,7 +74,7 @@ class AppStoreVerifier:
     def fetch_subscription(
         self, external_id: str, *, is_sandbox: bool
     ) -> SubscriptionState:
-        requested_at = self.clock()
+        requested_at = self._clock()
         for group in self._fetch_statuses(external_id, is_sandbox=is_sandbox).data:
             for item in group.last_transactions:
                 if item.original_transaction_id == external_id:
@@ -87,9 +96,9 @@ class AppStoreVerifier:
         data = notification.data
         if data is None:
             return None
-        if data.bundle_id != self.settings.apple_bundle_id or (
+        if data.bundle_id != self._settings.apple_bundle_id or (
             data.environment == "Production"
-            and data.app_apple_id != self.settings.app_store_app_id
+            and data.app_apple_id != self._settings.app_store_app_id
         ):
             message = f"Unexpected bundleId={data.bundle_id} or appAppleId"
             raise ApiError(ErrorCode.INVALID_PURCHASE, message)
@@ -128,15 +137,17 @@ class AppStoreVerifier:
         )
 
     def _decode_payload(self, jws: str, model: type[PayloadT]) -> PayloadT:
-        return decode_signed_payload(jws, model, root_fingerprint=self.root_fingerprint)
+        return decode_signed_payload(
+            jws, model, root_fingerprint=self._root_fingerprint
+        )
 
     def _decode_transaction(self, jws: str) -> Transaction:
         transaction = self._decode_payload(jws, Transaction)
         is_sandbox = transaction.environment == "Sandbox"
         if (
-            transaction.bundle_id != self.settings.apple_bundle_id
+            transaction.bundle_id != self._settings.apple_bundle_id
             or transaction.product_id != PRO_PRODUCT_ID
-            or (is_sandbox and not self.settings.app_store_allow_sandbox)
+            or (is_sandbox and not self._settings.app_store_allow_sandbox)
         ):
             message = (
                 f"Unexpected bundleId={transaction.bundle_id}, "
@@ -147,7 +158,7 @@ class AppStoreVerifier:
         return transaction
 
     def _fetch_statuses(self, external_id: str, *, is_sandbox: bool) -> StatusResponse:
-        base_url = self.sandbox_url if is_sandbox else self.production_url
+        base_url = self._sandbox_url if is_sandbox else self._production_url
         try:
             response = httpx2.get(
                 f"{base_url}/inApps/v1/subscriptions/{external_id}",
@@ -160,18 +171,17 @@ class AppStoreVerifier:
             raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, message) from error
 
     def _sign_api_token(self) -> str:
-        now = self.clock()
+        now = self._clock()
         claims = {
-            "iss": self.settings.app_store_issuer_id,
-            "bid": self.settings.apple_bundle_id,
+            "iss": self._settings.app_store_issuer_id,
+            "bid": self._settings.apple_bundle_id,
             "aud": "appstoreconnect-v1",
             "iat": now,
             "exp": now + API_TOKEN_LIFETIME,
         }
-        private_key = self.settings.app_store_private_key.get_secret_value()
         return jwt.encode(
             claims,
-            jwt.Key.load(private_key, "ES256"),
+            self._signing_key,
             algorithm="ES256",
-            headers={"kid": self.settings.app_store_key_id},
+            headers={"kid": self._settings.app_store_key_id},
         )

@@ -41,6 +41,8 @@ class PlayStoreVerifier:
     def __init__(
         self, *, settings: PlayStoreSettings, api_url: str, token_url: str, clock: Clock
     ):
+        private_key = settings.play_store_private_key.get_secret_value()
+        self._signing_key = jwt.Key.load(private_key, "RS256")
         self._settings = settings
         self._purchases_url = (
             f"{api_url}/androidpublisher/v3/applications"
@@ -110,8 +112,7 @@ class PlayStoreVerifier:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        private_key = self._settings.play_store_private_key.get_secret_value()
-        assertion = jwt.encode(claims, jwt.Key.load(private_key, "RS256"), "RS256")
+        assertion = jwt.encode(claims, self._signing_key, algorithm="RS256")
         response = httpx2.post(
             self._token_url,
             data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion},
