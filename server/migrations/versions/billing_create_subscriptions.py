@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "billing"
-down_revision = "calendar"
+down_revision = "settings"
 
 
 def upgrade() -> None:
