@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "billing"
-down_revision = "settings"
+down_revision = "activity"
 
 
 def upgrade() -> None:
