@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "billing"
-down_revision = "activity"
+down_revision = "team"
 
 
 def upgrade() -> None:

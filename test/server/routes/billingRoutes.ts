@@ -12,7 +12,8 @@ export const billingRoutes: Route[] = [
       const { token } = request.body as { token: PurchaseToken };
       if (token === "expired") throw new ApiError(409, "purchase_inactive");
       if (token === "otherShop") throw new ApiError(409, "purchase_in_use");
-      if (token === "storeOutage") throw new ApiError(503, "service_unavailable");
+      if (token === "storeOutage")
+        throw new ApiError(503, "service_unavailable");
       const shop = server.records.findRecord("shops", shopId);
       if (shop) server.records.saveRecord("shops", { ...shop, plan: "pro" });
       return { status: 204 };
