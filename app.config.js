@@ -60,5 +60,9 @@ module.exports = {
       },
     ],
   ],
-  extra: { apiBaseUrl: process.env.HOISTBOOK_API_URL },
+  extra: {
+    apiBaseUrl: process.env.HOISTBOOK_API_URL,
+    privacyUrl: process.env.HOISTBOOK_PRIVACY_URL,
+    termsUrl: process.env.HOISTBOOK_TERMS_URL,
+  },
 };

@@ -4,6 +4,7 @@ import { createElement } from "react";
 
 import { App } from "./App";
 import { createDeviceAdapters } from "./src/adapters/createDeviceAdapters";
+import { loadLegalUrls } from "./src/adapters/legalUrls";
 
 const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
 if (typeof apiBaseUrl !== "string") {
@@ -11,6 +12,6 @@ if (typeof apiBaseUrl !== "string") {
     "extra.apiBaseUrl is missing; build with HOISTBOOK_API_URL set",
   );
 }
-const adapters = createDeviceAdapters(apiBaseUrl);
+const adapters = createDeviceAdapters(apiBaseUrl, loadLegalUrls());
 
 registerRootComponent(() => createElement(App, { adapters }));

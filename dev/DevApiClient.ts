@@ -1,6 +1,7 @@
 import axios, { type AxiosInstance } from "axios";
 
 import type { Role } from "../src/types/api";
+import type { Subscription } from "../src/types/billing";
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -44,6 +45,11 @@ export interface DemoShop extends ProShop {
   jobIds: Record<DemoJobKey, string>;
 }
 
+export interface SubscriptionUpdate {
+  status: Subscription["status"];
+  isAutoRenewing?: boolean;
+}
+
 /** Calls the routes that only the server's dev entry point has. */
 export class DevApiClient {
   private readonly http: AxiosInstance;
@@ -84,6 +90,14 @@ export class DevApiClient {
   /** Creates a free shop with one admin and no other records. */
   createFreeShop(): Promise<FreeShop> {
     return this.createShop("emptyFree");
+  }
+
+  /** Changes the shop's subscription as its store would. */
+  async updateSubscription(
+    shopId: string,
+    update: SubscriptionUpdate,
+  ): Promise<void> {
+    await this.http.put(`/shops/${shopId}/subscription`, update);
   }
 
   private async createShop<Shop>(kind: string): Promise<Shop> {

@@ -1,16 +1,20 @@
 import { App } from "../App";
+import { StorePromptController } from "./billing/StorePromptController";
+import { StoreSheet } from "./billing/StoreSheet";
 import { createDevAdapters } from "./createDevAdapters";
 import { LoginPicker } from "./signIn/LoginPicker";
 import { LoginPromptStore } from "./signIn/LoginPromptStore";
 
 const loginPromptStore = new LoginPromptStore();
-const adapters = createDevAdapters(loginPromptStore);
+const storePromptController = new StorePromptController();
+const adapters = createDevAdapters(loginPromptStore, storePromptController);
 
 export function DevApp() {
   return (
     <>
       <App adapters={adapters} />
       <LoginPicker store={loginPromptStore} />
+      <StoreSheet controller={storePromptController} />
     </>
   );
 }

@@ -1,16 +1,10 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
-import {
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  Text,
-  View,
-} from "react-native";
+import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
 import { fonts } from "../src/theme/tokens";
+import { SystemOverlay } from "./SystemOverlay";
 import { useSystemColors } from "./useSystemColors";
 
 interface SystemSheetProps {
@@ -29,12 +23,7 @@ export function SystemSheet({
 }: SystemSheetProps) {
   const colors = useSystemColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      onRequestClose={onCancel}
-    >
+    <SystemOverlay onRequestClose={onCancel}>
       <View style={styles.backdrop}>
         <Pressable
           aria-hidden
@@ -72,7 +61,7 @@ export function SystemSheet({
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </SystemOverlay>
   );
 }
 

@@ -2,8 +2,10 @@ import { Platform } from "react-native";
 
 import { createDeviceAdapters } from "../src/adapters/createDeviceAdapters";
 import type { Adapters } from "../src/types/adapters";
+import type { StorePromptController } from "./billing/StorePromptController";
 import { createBrowserAdapters } from "./browser/createBrowserAdapters";
 import { DevApiClient } from "./DevApiClient";
+import { FakeBilling, LEGAL_URLS } from "./FakeBilling";
 import { FakeAppleSignIn } from "./signIn/FakeAppleSignIn";
 import type { LoginPromptStore } from "./signIn/LoginPromptStore";
 import { getTestOverrides } from "./testOverrides";
@@ -11,6 +13,7 @@ import { getTestOverrides } from "./testOverrides";
 /** Returns the real device adapters, with stand-ins for those that cannot run in development. */
 export function createDevAdapters(
   loginPromptStore: LoginPromptStore,
+  storePromptController: StorePromptController,
 ): Adapters {
   const {
     apiBaseUrl = process.env.EXPO_PUBLIC_DEV_API_URL,
@@ -20,7 +23,7 @@ export function createDevAdapters(
     throw new Error("EXPO_PUBLIC_DEV_API_URL is not set. Run `npm run dev`.");
   }
 
-  const deviceAdapters = createDeviceAdapters(apiBaseUrl);
+  const deviceAdapters = createDeviceAdapters(apiBaseUrl, LEGAL_URLS);
   const { api } = deviceAdapters;
   const adapters: Adapters = {
     ...deviceAdapters,
@@ -28,6 +31,10 @@ export function createDevAdapters(
     appleSignIn: new FakeAppleSignIn(
       new DevApiClient(apiBaseUrl),
       loginPromptStore,
+    ),
+    billing: new FakeBilling(
+      new DevApiClient(apiBaseUrl),
+      storePromptController,
     ),
   };
   return Platform.OS === "web" ? createBrowserAdapters(adapters) : adapters;

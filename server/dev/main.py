@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
+from dev.billing_router import router as billing_router
 from dev.mail_router import router as mail_router
 from dev.router import router
 from dev.settings import DevSettings
@@ -18,6 +19,7 @@ def create_dev_app() -> FastAPI:
     adapters = create_dev_adapters(settings, MqttEventPublisher(settings))
     app = create_app(settings, adapters)
     app.include_router(router)
+    app.include_router(billing_router)
     app.include_router(mail_router)
     app.add_middleware(
         CORSMiddleware,

@@ -13,6 +13,7 @@ from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
 from hoistbook.adapters.s3_object_store import S3ObjectStore, S3Settings
 from hoistbook.adapters.scan_queue import CeleryScanQueue
 from hoistbook.adapters.smtp import SmtpMailSender, SmtpSettings
+from hoistbook.adapters.store_verifiers import create_store_verifiers
 from hoistbook.app import create_app
 from hoistbook.clock import get_system_time
 from hoistbook.settings import Settings
@@ -40,6 +41,7 @@ def create_production_adapters() -> Adapters:
         mail_sender=SmtpMailSender(SmtpSettings()),
         object_store=S3ObjectStore(S3Settings()),
         parts_catalogue=create_inventree_catalogue(CatalogueSettings()),
+        purchase_verifiers=create_store_verifiers(get_system_time),
         scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
     )
 

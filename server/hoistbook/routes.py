@@ -3,6 +3,7 @@ from fastapi.routing import APIRoute
 
 from hoistbook.activity.router import router as activity_router
 from hoistbook.auth.router import router as auth_router
+from hoistbook.billing.router import router as billing_router
 from hoistbook.catalogue.router import router as catalogue_router
 from hoistbook.errors import ErrorBody
 from hoistbook.health.router import router as health_router
@@ -27,6 +28,7 @@ api_router = APIRouter(
 api_router.include_router(sync_router)
 api_router.include_router(activity_router)
 api_router.include_router(auth_router)
+api_router.include_router(billing_router)
 api_router.include_router(catalogue_router)
 api_router.include_router(health_router)
 api_router.include_router(invoice_emails_router)

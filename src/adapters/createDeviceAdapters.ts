@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Adapters } from "../types/adapters";
+import type { LegalUrls } from "../types/billing";
 import { appleSignIn } from "./appleSignIn";
+import { billing } from "./billing";
 import { camera } from "./camera";
 import { DateTimePicker } from "./DateTimePicker";
 import { createDevice } from "./device";
@@ -15,10 +17,14 @@ import { sqlite } from "./sqlite";
 
 const PULL_INTERVAL_MS = 30_000;
 
-export function createDeviceAdapters(apiBaseUrl: string): Adapters {
+export function createDeviceAdapters(
+  apiBaseUrl: string,
+  legalUrls: LegalUrls,
+): Adapters {
   return {
     api: { baseUrl: apiBaseUrl, pullIntervalMs: PULL_INTERVAL_MS },
     appleSignIn,
+    billing,
     camera,
     DateTimePicker,
     device: createDevice(),
@@ -26,6 +32,7 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     haptics,
     images,
     keyValueStore: AsyncStorage,
+    legalUrls,
     liveUpdates: mqttLiveUpdates,
     pdf,
     secureStore,

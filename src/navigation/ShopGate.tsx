@@ -4,6 +4,7 @@ import { useShopData } from "../hooks/useShopData";
 import { FirstSyncScreen } from "../screens/launch/FirstSyncScreen";
 import { LaunchScreen } from "../screens/launch/LaunchScreen";
 import { Paywall } from "../screens/paywall/Paywall";
+import { PurchaseRecovery } from "../screens/paywall/PurchaseRecovery";
 import { StackNavigator } from "./StackNavigator";
 
 /** Holds the app back until this device has the whole shop. */
@@ -14,9 +15,9 @@ export function ShopGate() {
   if (shopData === null) return <FirstSyncScreen />;
   return (
     <ShopProvider shopData={shopData}>
-      <PaywallProvider>
+      <PaywallProvider paywall={<Paywall />}>
         <StackNavigator />
-        <Paywall />
+        <PurchaseRecovery />
       </PaywallProvider>
     </ShopProvider>
   );

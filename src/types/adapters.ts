@@ -3,6 +3,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 
 import type { BrokerCredentials } from "./api";
+import type { Billing, LegalUrls } from "./billing";
 import type { BrowserAppleSignIn } from "./browserAppleSignIn";
 import type { Camera } from "./camera";
 import type { FileStore, Images } from "./media";
@@ -108,6 +109,7 @@ export interface DateTimePickerProps {
 export interface Adapters {
   api: ApiConfig;
   appleSignIn: AppleSignIn | BrowserAppleSignIn;
+  billing: Billing;
   camera: Camera;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   device: Device;
@@ -115,6 +117,7 @@ export interface Adapters {
   haptics: Haptics;
   images: Images;
   keyValueStore: KeyValueStore;
+  legalUrls: LegalUrls;
   liveUpdates: LiveUpdates;
   pdf: Pdf;
   secureStore: SecureStore;

@@ -6,4 +6,5 @@ export type SettingsPageName =
   | "profile"
   | "rates"
   | "region"
-  | "shopDetails";
+  | "shopDetails"
+  | "subscription";

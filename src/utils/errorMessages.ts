@@ -32,6 +32,8 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
     "That file isn’t a picture Hoistbook can open. Choose a JPEG or PNG.",
   invalid_invite_code:
     "That code is wrong or no longer works. Check your latest invite e-mail.",
+  invalid_purchase:
+    "The store couldn’t confirm this purchase. Try Restore purchase.",
   invalid_request:
     "Some of these details weren’t accepted. Check them and try again.",
   invite_expired: "This invite has expired. Ask the shop’s admin to resend it.",
@@ -49,11 +51,16 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
     "A shop needs at least one admin. Make someone else an admin first.",
   member_limit_reached:
     "This shop is on the free plan, which is for one person. Ask its admin to upgrade.",
+  member_read_only:
+    "The shop is on the free plan, so you can’t make changes until it goes Pro.",
   not_a_member: "You’re no longer a member of this shop.",
   not_found: "This belongs to something that wasn’t saved.",
   parts_unpriced: "Price all parts first.",
   payload_too_large: "That is too large to send.",
   pro_plan_required: "This needs the Pro plan.",
+  purchase_in_use:
+    "This store account already pays for another shop. Use a different account.",
+  purchase_inactive: "This subscription has ended.",
   rate_limited: "Too many attempts. Wait a few minutes, then try again.",
   record_deleted:
     "This was deleted on another device; your change was not saved.",

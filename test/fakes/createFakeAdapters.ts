@@ -2,6 +2,7 @@ import { createElement } from "react";
 
 import type { Adapters, DateTimePickerProps } from "../../src/types/adapters";
 import type { FakeServer } from "../server/FakeServer";
+import { createFakeBilling } from "./createFakeBilling";
 import { FakeAppleSignIn } from "./FakeAppleSignIn";
 import { FakeCamera } from "./FakeCamera";
 import { FakeDevice } from "./FakeDevice";
@@ -29,6 +30,7 @@ export async function createFakeAdapters(
       pullIntervalMs: PULL_INTERVAL_MS,
     },
     appleSignIn: new FakeAppleSignIn(),
+    billing: createFakeBilling(),
     camera: new FakeCamera(),
     // Set its value with fireEvent(screen.getByLabelText(label), "change", date).
     DateTimePicker: (props: DateTimePickerProps) =>
@@ -38,6 +40,10 @@ export async function createFakeAdapters(
     haptics: { playFeedback: jest.fn() },
     images: new FakeImages(fileStore),
     keyValueStore: new FakeKeyValueStore(),
+    legalUrls: {
+      termsUrl: "https://hoistbook.invalid/terms",
+      privacyUrl: "https://hoistbook.invalid/privacy",
+    },
     liveUpdates: new FakeLiveUpdates(server, network),
     pdf: new FakePdf(fileStore),
     secureStore: new FakeKeyValueStore(),

@@ -9,6 +9,7 @@ import type {
   MutationResult,
   Schemas,
 } from "../../src/types/api";
+import type { Subscription } from "../../src/types/billing";
 import { ApiError, type FakeRequest, type FakeResponse } from "./http";
 import { RecordStore } from "./RecordStore";
 import { ROUTES } from "./routes";
@@ -24,6 +25,9 @@ export class FakeServer {
   readonly receipts = new Map<string, MutationResult>();
   readonly userIdsBySessionToken = new Map<string, string>();
   pageSize = 2000;
+  /** Set it to refuse each photo's file. */
+  uploadRejectionCode: ErrorCode | null = null;
+  subscription: Subscription | null = null;
   /** Replace it to reject mutations under a rule that only the real server implements. */
   getRejectionCode: (mutation: Mutation) => ErrorCode | null = () => null;
 

@@ -5,6 +5,7 @@ from dev.adapters.directory_object_store import (
 from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource, FakeAppleOAuth
 from dev.adapters.fake_broker_access_control import FakeBrokerAccessControl
 from dev.adapters.fake_parts_catalogue import FakePartsCatalogue
+from dev.adapters.fake_purchase_verifier import FAKE_STORE, FakePurchaseVerifier
 from dev.adapters.file_mail_sender import FileMailSender
 from dev.celery_app import create_dev_celery_app
 from dev.settings import DevSettings
@@ -29,5 +30,6 @@ def create_dev_adapters(
         mail_sender=FileMailSender(settings.mail_directory),
         object_store=DirectoryObjectStore(get_object_directory(settings)),
         parts_catalogue=FakePartsCatalogue(),
+        purchase_verifiers={FAKE_STORE: FakePurchaseVerifier(settings)},
         scan_queue=CeleryScanQueue(create_dev_celery_app(settings)),
     )

@@ -19,6 +19,7 @@ from dev.seed.notes import seed_notes
 from dev.seed.parts import seed_part_lines
 from dev.seed.photos import seed_photos
 from dev.seed.shops import seed_free_shop, seed_pro_shop
+from dev.seed.subscriptions import seed_subscription
 from dev.seed.vehicles import seed_vehicles
 from hoistbook.auth.models import User
 from hoistbook.context import ServerContext
@@ -54,6 +55,7 @@ def seed_shop(context: ServerContext, *, kind: ShopKind, team: Team) -> UUID:
             seed_free_shop(transaction)
         else:
             seed_pro_shop(transaction)
+            seed_subscription(transaction)
         seed_members(transaction, team)
         if kind == "demo":
             seed_logo(transaction, context.adapters.object_store)

@@ -8,6 +8,7 @@ from hoistbook.adapters.broker import BrokerAccessControl, EventPublisher
 from hoistbook.adapters.mail_sender import MailSender
 from hoistbook.adapters.object_store import ObjectStore
 from hoistbook.adapters.parts_catalogue import PartsCatalogue
+from hoistbook.adapters.purchase_verifier import PurchaseVerifier, Store
 from hoistbook.adapters.scan_queue import ScanQueue
 from hoistbook.clock import Clock
 
@@ -22,4 +23,5 @@ class Adapters:
     mail_sender: MailSender
     object_store: ObjectStore
     parts_catalogue: PartsCatalogue
+    purchase_verifiers: dict[Store, PurchaseVerifier]
     scan_queue: ScanQueue

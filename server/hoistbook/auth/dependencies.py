@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
 
@@ -14,6 +14,7 @@ from hoistbook.auth.session_tokens import decode_session_token
 from hoistbook.dependencies import Context
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.models import Member, MemberStatus, Role
+from hoistbook.shops.write_access import require_route_access
 
 
 @dataclass(frozen=True)
@@ -81,10 +82,15 @@ def authenticate_user(context: Context, bearer: BearerCredentials) -> Authentica
 CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_user)]
 
 
-async def require_membership(user: CurrentUser) -> AuthenticatedMember:
+def require_membership(
+    context: Context, request: Request, user: CurrentUser
+) -> AuthenticatedMember:
     if user.member is None:
         message = f"user_id={user.id} is not an active member of a shop"
         raise ApiError(ErrorCode.NOT_A_MEMBER, message)
+    require_route_access(
+        context, request, shop_id=user.member.shop_id, member_id=user.member.id
+    )
     return user.member
 
 

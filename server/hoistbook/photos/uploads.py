@@ -9,8 +9,6 @@ from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.photos.images import EncodedPhoto, encode_photo
 from hoistbook.photos.models import Photo, UploadState
 from hoistbook.photos.storage_keys import get_thumbnail_key
-from hoistbook.shops.models import Shop
-from hoistbook.shops.plan_limits import require_pro_plan
 from hoistbook.sync.transaction import open_shop_transaction
 
 
@@ -19,7 +17,6 @@ def upload_photo(
 ) -> str:
     """Return the storage key. The job's lock does not apply to an accepted photo."""
     with context.session_factory() as session:
-        shop = session.get_one(Shop, (member.shop_id, member.shop_id))
         photo = session.get(Photo, (member.shop_id, photo_id))
     if photo is None:
         message = f"photo_id={photo_id} does not exist in this shop"
@@ -31,7 +28,6 @@ def upload_photo(
         return photo.storage_key
 
     try:
-        require_pro_plan(shop)
         encoded_photo = encode_photo(content)
     except ApiError:
         set_upload_state(context, member, photo_id, UploadState.FAILED)

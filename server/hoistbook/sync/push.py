@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from hoistbook.activity.mutations import find_job_version, set_mutation_activity
 from hoistbook.errors import ApiError, ErrorBody
+from hoistbook.shops.write_access import is_member_read_only, require_exempt_mutation
 from hoistbook.sync.models import MutationReceipt
 from hoistbook.sync.mutations import Mutation, apply_mutation
 from hoistbook.sync.schemas import InvalidMutation, MutationResult, PushedMutation
@@ -42,10 +43,17 @@ def apply_valid_mutations(
         transaction, [mutation.id for mutation in mutations]
     )
     transaction.cache.preload_records([mutation.record_id for mutation in mutations])
+    is_read_only = is_member_read_only(
+        transaction.session,
+        shop_id=transaction.shop_id,
+        member_id=transaction.get_actor().id,
+    )
     new_receipts: dict[UUID, MutationReceipt] = {}
     for mutation in mutations:
         if mutation.id not in stored_receipts and mutation.id not in new_receipts:
-            new_receipts[mutation.id] = attempt_mutation(transaction, mutation)
+            new_receipts[mutation.id] = attempt_mutation(
+                transaction, mutation, is_read_only=is_read_only
+            )
     transaction.session.add_all(new_receipts.values())
     return {
         mutation_id: convert_receipt_to_result(receipt)
@@ -54,7 +62,7 @@ def apply_valid_mutations(
 
 
 def attempt_mutation(
-    transaction: ShopTransaction, mutation: Mutation
+    transaction: ShopTransaction, mutation: Mutation, *, is_read_only: bool
 ) -> MutationReceipt:
     # Clamping stops a device with a fast clock from winning every later conflict.
     transaction.changed_at = min(mutation.updated_at, transaction.now)
@@ -65,6 +73,8 @@ def attempt_mutation(
     )
     previous_job_version = find_job_version(transaction, mutation.record_id)
     try:
+        if is_read_only:
+            require_exempt_mutation(transaction, mutation)
         apply_mutation(transaction, mutation)
     except ApiError as error:
         receipt.error_code = error.body.code

@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from hoistbook.auth.tasks import delete_expired_sessions, revoke_orphaned_apple_tokens
+from hoistbook.billing.tasks import recheck_subscriptions
 from hoistbook.live_updates.grants import revoke_stale_broker_grants
 from hoistbook.mail.tasks import send_queued_mail
 from hoistbook.rate_limits.tasks import delete_expired_counters
@@ -13,6 +14,7 @@ INTERVALS_BY_SCAN: dict[Scan, timedelta] = {
     delete_expired_counters: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
     purge_deleted_shops: timedelta(minutes=5),
+    recheck_subscriptions: timedelta(minutes=1),
     revoke_orphaned_apple_tokens: timedelta(minutes=5),
     revoke_stale_broker_grants: timedelta(seconds=30),
     send_queued_mail: timedelta(seconds=10),

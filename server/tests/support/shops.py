@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 
 from hoistbook.auth.schemas import Account
 from hoistbook.members.models import Member, MemberStatus, Role
+from hoistbook.shops.models import Plan, Shop
 from hoistbook.sync.models import SyncedModel
 from hoistbook.sync.transaction import open_shop_transaction
 from tests.support.apple import FakeAppleIssuer
@@ -34,6 +35,8 @@ def create_shop(app: FastAPI, issuer: FakeAppleIssuer) -> MemberClient:
 def add_member(
     admin_client: MemberClient, issuer: FakeAppleIssuer, role: Role
 ) -> MemberClient:
+    """Also moves the shop to Pro, because a free shop has only one writer."""
+    set_record_fields(admin_client, Shop, admin_client.shop_id, plan=Plan.PRO)
     client = MemberClient(admin_client.app)
     account = sign_in_client(client, issuer)
     client.shop_id, client.member_id = admin_client.shop_id, uuid4()

@@ -23,6 +23,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { createStylesHook } from "../../context/BrandThemeProvider";
+import { PaywallOutlet } from "../../context/PaywallProvider";
 import { radii, sizes, spacing } from "../../theme/tokens";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
@@ -147,6 +148,7 @@ export function Sheet({
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
+      <PaywallOutlet />
     </Modal>
   );
 }

@@ -8,6 +8,7 @@ import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import { canInvoice, isPdfIncluded } from "../../domain/invoices";
 import { useInvoiceActions } from "../../hooks/useInvoices";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useJobDetails } from "../../hooks/useJobs";
 import type { Invoice } from "../../types/api";
 import { SendInvoiceSheet } from "./SendInvoiceSheet";
@@ -15,6 +16,7 @@ import { SendInvoiceSheet } from "./SendInvoiceSheet";
 export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
   const shop = useShop();
   const member = useCurrentMember();
+  const isReadOnly = useIsReadOnly();
   const customer = useJobDetails(invoice.jobId).data?.customer;
   const { requirePro } = usePaywall();
   const { showError } = useFeedback();
@@ -41,7 +43,7 @@ export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
           isLoading={sharing.isPending}
           onPress={() => requirePdfAccess(() => sharing.mutate())}
         />
-        {!invoice.supersededAt && (
+        {!invoice.supersededAt && !isReadOnly && (
           <FooterButton
             icon="mail"
             label="Send"

@@ -1,9 +1,11 @@
 import { useState } from "react";
 
 import { AppText } from "../../components/AppText";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { RejectedMutationBanner } from "../../components/RejectedMutationBanner";
 import { Screen } from "../../components/Screen";
 import { isJobLocked } from "../../domain/permissions";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
 import { JobBookingLink } from "../booking/JobBookingLink";
@@ -33,18 +35,19 @@ interface Props {
 
 export function JobCard({ details, isEmbedded, onClose }: Props) {
   const { job } = details;
+  const isReadOnly = useIsReadOnly();
   const { data: rejections = [] } = useRejectedMutations();
   const { timerPosition, totalsPosition } = useSectionPositions(job);
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const sectionProps: SectionProps = {
     jobId: job.id,
-    isEditable: !isJobLocked(job),
+    isEditable: !isJobLocked(job) && !isReadOnly,
     onOpenSheet: setSheetRequest,
   };
   const timer = (
     <TimerCard
       jobId={job.id}
-      canStart={job.status === "open"}
+      canStart={job.status === "open" && !isReadOnly}
       isCompact={timerPosition === "afterParts"}
     />
   );
@@ -67,6 +70,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
           </>
         }
       >
+        <ReadOnlyBanner />
         <RejectedMutationBanner
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}
         />

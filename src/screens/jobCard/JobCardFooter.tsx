@@ -3,6 +3,7 @@ import { ScreenFooter } from "../../components/Screen";
 import { useFeedback } from "../../context/FeedbackProvider";
 import { useCurrentMember } from "../../context/ShopProvider";
 import { canReopenJob, isJobLocked } from "../../domain/permissions";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useJobActions } from "../../hooks/useJobs";
 import type { Job } from "../../types/api";
 import { CompleteJobButton } from "./CompleteJobButton";
@@ -20,10 +21,12 @@ export function JobCardFooter({
   onOpenSheet(request: SheetRequest): void;
 }) {
   const member = useCurrentMember();
+  const isReadOnly = useIsReadOnly();
   const { reopenJob } = useJobActions();
   const { showError } = useFeedback();
   if (isJobLocked(job))
     return <InvoicedJobFooter job={job} onOpenSheet={onOpenSheet} />;
+  if (isReadOnly) return null;
   const isReviewing = job.status === "complete" && canReopenJob(member);
   return (
     <ScreenFooter>

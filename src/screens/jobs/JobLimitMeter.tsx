@@ -2,7 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { TextButton } from "../../components/TextButton";
 import { createStylesHook } from "../../context/BrandThemeProvider";
+import { usePaywall } from "../../context/PaywallProvider";
 import { FREE_JOB_LIMIT } from "../../domain/planLimits";
 import { useActiveJobCount } from "../../hooks/useJobs";
 import { radii, sizes, spacing } from "../../theme/tokens";
@@ -10,6 +12,7 @@ import { radii, sizes, spacing } from "../../theme/tokens";
 export function JobLimitMeter() {
   const styles = useStyles();
   const activeJobCount = useActiveJobCount();
+  const { openPaywall } = usePaywall();
   return (
     <Card style={styles.card}>
       <AppText variant="detailStrong">{`${activeJobCount} of ${FREE_JOB_LIMIT} open`}</AppText>
@@ -24,6 +27,7 @@ export function JobLimitMeter() {
           />
         ))}
       </View>
+      <TextButton label="Go Pro" onPress={() => openPaywall("upgrade")} />
     </Card>
   );
 }

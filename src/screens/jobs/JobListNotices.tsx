@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "../../components/Banner";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { Touchable } from "../../components/Touchable";
 import { useShop } from "../../context/ShopProvider";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
@@ -17,6 +18,7 @@ export function JobListNotices() {
   const [firstRejection] = rejections;
   return (
     <>
+      <ReadOnlyBanner style={styles.notice} />
       {firstRejection && (
         <Touchable
           onPress={() => navigation.navigate("RejectedMutations")}

@@ -4,8 +4,9 @@ import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
-import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import { useCurrentMember } from "../../context/ShopProvider";
 import { canCreateJob } from "../../domain/permissions";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useActiveJobCount, useJobCounts } from "../../hooks/useJobs";
 import { useStartNewJob } from "../../hooks/useStartNewJob";
 import type { JobFilter } from "../../services/jobListService";
@@ -21,7 +22,6 @@ interface Props {
 }
 
 export function JobListPane({ selectedJobId, onOpenJob }: Props) {
-  const shop = useShop();
   const member = useCurrentMember();
   const activeJobCount = useActiveJobCount();
   const invoicedJobCount = useJobCounts().data?.invoiced;
@@ -31,6 +31,7 @@ export function JobListPane({ selectedJobId, onOpenJob }: Props) {
     assignedMemberId: null,
   });
   const startNewJob = useStartNewJob();
+  const isNewJobAllowed = !useIsReadOnly() && canCreateJob(member);
   const isShopEmpty = activeJobCount === 0 && invoicedJobCount === 0;
 
   return (
@@ -51,11 +52,11 @@ export function JobListPane({ selectedJobId, onOpenJob }: Props) {
             status={status}
             filter={filter}
             isShopEmpty={isShopEmpty}
-            onNewJob={canCreateJob(member) ? startNewJob : undefined}
+            onNewJob={isNewJobAllowed ? startNewJob : undefined}
           />
         }
       />
-      {canCreateJob(member) && !isShopEmpty && (
+      {isNewJobAllowed && !isShopEmpty && (
         <FloatingButton label="New job" onPress={startNewJob} />
       )}
     </Screen>

@@ -5,9 +5,11 @@ import { Keyboard } from "react-native";
 import { FooterButton } from "../../components/FooterButton";
 import { DraftNotice } from "../../components/form/DraftNotice";
 import { SubmitError } from "../../components/form/SubmitError";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { useFeedback } from "../../context/FeedbackProvider";
 import { useServices } from "../../context/ServicesProvider";
 import { useDraftForm } from "../../hooks/useDraftForm";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import type { FormSchema } from "../../hooks/useValidatedForm";
 import { pickChangedFields } from "../../utils/changedFields";
 import { useSettingsNavigation } from "./SettingsNavigationContext";
@@ -68,6 +70,7 @@ function SettingsForm<Values extends FormikValues, Output extends object>({
   children,
   ...formOptions
 }: Props<Values, Output> & { onSaved(values: Values): void }) {
+  const isReadOnly = useIsReadOnly();
   const form = useDraftForm({
     ...formOptions,
     async onSubmit(_, changes) {
@@ -86,13 +89,14 @@ function SettingsForm<Values extends FormikValues, Output extends object>({
         footer={
           <FooterButton
             label="Save"
-            disabled={isSaveDisabled}
+            disabled={isSaveDisabled || isReadOnly}
             isLoading={form.formik.isSubmitting}
             onPress={handleSubmit}
           />
         }
       >
         {form.hasRestoredDraft && <DraftNotice onDiscard={form.discardDraft} />}
+        <ReadOnlyBanner />
         <SubmitError />
         {children}
       </SettingsPage>

@@ -1,4 +1,5 @@
 import { Card } from "../../components/Card";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { ProfileRow } from "../profile/ProfileRow";
 import { BrandingRow } from "./branding/BrandingRow";
 import { CatalogueRow } from "./catalogue/CatalogueRow";
@@ -11,10 +12,12 @@ import {
   RegionRow,
   ShopDetailsRow,
 } from "./shop/ShopRows";
+import { SubscriptionRow } from "./subscription/SubscriptionRow";
 
 export function SettingsList() {
   return (
     <>
+      <ReadOnlyBanner />
       <Card>
         <ProfileRow />
       </Card>
@@ -31,6 +34,9 @@ export function SettingsList() {
       </SettingsGroup>
       <SettingsGroup title="Integrations">
         <CatalogueRow />
+      </SettingsGroup>
+      <SettingsGroup title="Plan">
+        <SubscriptionRow />
       </SettingsGroup>
     </>
   );

@@ -4,6 +4,7 @@ import { Banner } from "../../components/Banner";
 import { ConnectionPill } from "../../components/ConnectionPill";
 import { EmptyState } from "../../components/EmptyState";
 import { FooterButton } from "../../components/FooterButton";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { SectionCard } from "../../components/SectionCard";
@@ -44,6 +45,7 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">) {
         </HeaderBar>
       </ScreenHeader>
       <ScreenContent>
+        <ReadOnlyBanner />
         {isOffline && (
           <Banner
             tone="warning"

@@ -7,10 +7,12 @@ import {
   FloatingButton,
 } from "../../components/FloatingButton";
 import { QueryContent } from "../../components/QueryContent";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { Screen, ScreenContent } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { useCurrentMember } from "../../context/ShopProvider";
 import { canCreateJob, canEditVehicle } from "../../domain/permissions";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useStartNewJob } from "../../hooks/useStartNewJob";
 import { useVehicleHistory } from "../../hooks/useVehicles";
 import { JobTimeline } from "./JobTimeline";
@@ -26,6 +28,7 @@ interface Props {
 
 export function VehicleHistoryPane({ vehicleId, onBack }: Props) {
   const member = useCurrentMember();
+  const isReadOnly = useIsReadOnly();
   const query = useVehicleHistory(vehicleId);
   const startNewJob = useStartNewJob(vehicleId);
   const [sheetKind, setSheetKind] = useState<VehicleSheetKind | null>(null);
@@ -56,13 +59,18 @@ export function VehicleHistoryPane({ vehicleId, onBack }: Props) {
       <VehicleHeader
         history={history}
         onBack={onBack}
-        onEdit={canEditVehicle(member) ? () => setSheetKind("menu") : undefined}
+        onEdit={
+          !isReadOnly && canEditVehicle(member)
+            ? () => setSheetKind("menu")
+            : undefined
+        }
       />
       <ScreenContent contentContainerStyle={styles.content}>
+        <ReadOnlyBanner />
         <JobTimeline jobs={history.jobs} ownerId={history.owner.id} />
         <OwnerCard owner={history.owner} />
       </ScreenContent>
-      {canCreateJob(member) && (
+      {!isReadOnly && canCreateJob(member) && (
         <FloatingButton label="New job" onPress={startNewJob} />
       )}
       {sheetKind && (

@@ -1,5 +1,4 @@
 import { buildJobCard } from "../../../test/builders/jobs";
-import { buildShop } from "../../../test/builders/shops";
 import { flushPromises, HOUR_MS } from "../../../test/clock";
 import {
   createTestDevice,
@@ -112,7 +111,7 @@ test("an upload in progress does not delay other writes", async () => {
 
 test("a refused file is not sent again", async () => {
   const uploadPhoto = jest.spyOn(device.services.photoUploads, "uploadPhoto");
-  server.records.saveRecord("shops", buildShop({ plan: "free" }));
+  server.uploadRejectionCode = "invalid_image";
   await capturePhoto();
 
   await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);

@@ -32,6 +32,7 @@ import {
 } from "./rebuildRecords";
 import { getMutationTarget } from "./replay";
 import type { Author } from "./replay/recordFields";
+import { requireWriteAccess } from "./requireWriteAccess";
 import type { ServerClock } from "./ServerClock";
 
 export type TableName = keyof DatabaseSchema;
@@ -60,6 +61,8 @@ export class LocalReplica {
   /** Saves a user's change. It is durable and visible once this resolves. */
   enqueueMutations(...inputs: MutationInput[]): Promise<void> {
     return this.enqueueMutex.runExclusive(async () => {
+      const { database, author } = this.dependencies;
+      await requireWriteAccess(database, author.memberId, inputs);
       const mutations = await Promise.all(
         inputs.map((input) => this.createMutation(input)),
       );

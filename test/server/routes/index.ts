@@ -1,6 +1,7 @@
 import type { Route } from "../http";
 import { activityRoutes } from "./activityRoutes";
 import { authRoutes } from "./authRoutes";
+import { billingRoutes } from "./billingRoutes";
 import { catalogueRoutes } from "./catalogueRoutes";
 import { invoiceRoutes } from "./invoiceRoutes";
 import { liveUpdateRoutes } from "./liveUpdateRoutes";
@@ -12,6 +13,7 @@ import { teamRoutes } from "./teamRoutes";
 export const ROUTES: Route[] = [
   ...activityRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...catalogueRoutes,
   ...invoiceRoutes,
   ...liveUpdateRoutes,

@@ -31,12 +31,13 @@ function uploadImage(server: FakeServer, request: FakeRequest): FakeResponse {
   const content = String(form.get("file"));
   const photo = records.findRecord("photos", form.get("photoId") ?? null);
 
-  if (records.findRecord("shops", shopId)?.plan !== "pro") {
-    if (photo)
-      records.saveRecord("photos", { ...photo, uploadState: "failed" });
-    throw new ApiError(402, "pro_plan_required");
+  if (photo && server.uploadRejectionCode) {
+    records.saveRecord("photos", { ...photo, uploadState: "failed" });
+    throw new ApiError(422, server.uploadRejectionCode);
   }
   if (form.get("kind") === "logo") {
+    if (records.findRecord("shops", shopId)?.plan !== "pro")
+      throw new ApiError(402, "pro_plan_required");
     const storageKey = `${shopId}/logos/${randomUUID()}.png`;
     objects.set(storageKey, content);
     return { status: 200, body: { storageKey } };

@@ -9,6 +9,7 @@ import { useCurrentMember, useShop } from "../../../context/ShopProvider";
 import { canInvoice } from "../../../domain/invoices";
 import { hasJobCapacity } from "../../../domain/planLimits";
 import { useCurrentInvoice } from "../../../hooks/useInvoices";
+import { useIsReadOnly } from "../../../hooks/useIsReadOnly";
 import { useActiveJobCount } from "../../../hooks/useJobs";
 import type { Job } from "../../../types/api";
 import type { SheetRequest } from "../sectionProps";
@@ -21,6 +22,7 @@ interface Props {
 export function InvoicedJobFooter({ job, onOpenSheet }: Props) {
   const navigation = useNavigation();
   const member = useCurrentMember();
+  const isReadOnly = useIsReadOnly();
   const invoice = useCurrentInvoice(job);
   const hasCapacity = hasJobCapacity(useShop(), useActiveJobCount());
   const { openPaywall } = usePaywall();
@@ -30,17 +32,19 @@ export function InvoicedJobFooter({ job, onOpenSheet }: Props) {
     onOpenSheet({ kind: "reopenInvoicedJob", invoice });
   return (
     <ScreenFooter>
-      <Button
-        variant="secondary"
-        icon="arrow-undo"
-        label="Reopen"
-        onPress={
-          hasCapacity
-            ? confirmReopen
-            : () => openPaywall("jobLimit", confirmReopen)
-        }
-        style={styles.reopenButton}
-      />
+      {!isReadOnly && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          label="Reopen"
+          onPress={
+            hasCapacity
+              ? confirmReopen
+              : () => openPaywall("jobLimit", confirmReopen)
+          }
+          style={styles.reopenButton}
+        />
+      )}
       <FooterButton
         icon="document-text"
         label="View invoice"

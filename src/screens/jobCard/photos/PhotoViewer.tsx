@@ -13,6 +13,7 @@ import { useCurrentMember } from "../../../context/ShopProvider";
 import { isJobLocked } from "../../../domain/permissions";
 import { canDeletePhoto } from "../../../domain/photos";
 import { useDeleteLine } from "../../../hooks/useDeleteLine";
+import { useIsReadOnly } from "../../../hooks/useIsReadOnly";
 import { usePhotos } from "../../../hooks/usePhotos";
 import { sizes, spacing } from "../../../theme/tokens";
 import type { Job, Photo } from "../../../types/api";
@@ -29,6 +30,7 @@ interface Props {
 
 export function PhotoViewer({ job, initialPhotoId, onClose }: Props) {
   const member = useCurrentMember();
+  const isReadOnly = useIsReadOnly();
   const { showError, showToast } = useFeedback();
   const deletePhoto = useDeleteLine("photo", "Photo deleted");
   const { data: photos = [], isSuccess } = usePhotos(job.id);
@@ -70,6 +72,7 @@ export function PhotoViewer({ job, initialPhotoId, onClose }: Props) {
       title={`Photo ${index + 1} of ${photos.length}`}
       onClose={onClose}
       headerAction={
+        !isReadOnly &&
         !isJobLocked(job) &&
         canDeletePhoto(member, photo) && (
           <IconButton

@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { buildJobCard } from "../../../../test/builders/jobs";
 import { buildLocalImage, buildPhoto } from "../../../../test/builders/photos";
-import { buildShop } from "../../../../test/builders/shops";
 import { getTimestamp } from "../../../../test/clock";
 import { renderJobCard } from "../../../../test/renderJobCard";
 import { savePhotoFile } from "../../../../test/server/routes/photoRoutes";
@@ -84,10 +83,10 @@ test("the viewer reports a deletion on another device", async () => {
 test("a failed upload can be retried from the viewer", async () => {
   const { server } = await renderJobCard(jobCard, { role: "mechanic" });
   await pressButton("Photo");
-  server.records.saveRecord("shops", buildShop({ plan: "free" }));
+  server.uploadRejectionCode = "invalid_image";
   await pressButton("Take photo");
   await pressButton("Done");
-  server.records.saveRecord("shops", buildShop({ plan: "pro" }));
+  server.uploadRejectionCode = null;
 
   await pressButton("Photo 1, Failed");
   await pressButton("Try again");
@@ -96,7 +95,7 @@ test("a failed upload can be retried from the viewer", async () => {
 });
 
 test("the camera does not open on the free plan", async () => {
-  await renderJobCard(jobCard, { role: "mechanic", shop: { plan: "free" } });
+  await renderJobCard(jobCard, { role: "admin", shop: { plan: "free" } });
 
   await pressButton("Photo");
 
