@@ -1,0 +1,64 @@
+import { captureScreenshot, type DeviceOptions, test } from "../support";
+import { openInbox, openThread, sendReply } from "../support/inbox";
+import { getButton } from "../support/jobCard";
+
+const VIEWPORTS: Record<string, DeviceOptions["viewport"]> = {
+  small: "smallPhone",
+  tablet: "tablet",
+};
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`inbox, ${colorScheme}`, async ({ openDevice, demoShop }) => {
+    const { page, goOffline } = await openDevice(demoShop.frontDesk, {
+      colorScheme,
+    });
+    await openInbox(page);
+    await captureScreenshot(page, `inbox-${colorScheme}`);
+    await openThread(page, "Ines Moreau");
+    await captureScreenshot(page, `thread-${colorScheme}`);
+    await page.getByRole("button", { name: /Open$/ }).click();
+    await captureScreenshot(page, `booking-reminded-${colorScheme}`);
+    await getButton(page, "Texts").click();
+
+    await getButton(page, "Back").click();
+    await openThread(page, "Marcus Bell");
+    await captureScreenshot(page, `thread-opted-out-${colorScheme}`);
+
+    await getButton(page, "Back").click();
+    await openThread(page, "Grace Okafor");
+    await goOffline();
+    await sendReply(page, "We have a space on Friday morning.");
+    await captureScreenshot(page, `thread-failed-offline-${colorScheme}`);
+
+    await getButton(page, "Back").click();
+    await page.getByLabel("Search conversations").fill("Nobody");
+    await captureScreenshot(page, `inbox-no-result-${colorScheme}`);
+  });
+
+  test(`text settings, ${colorScheme}`, async ({ openDevice, proShop }) => {
+    const { page } = await openDevice(proShop.admin, { colorScheme });
+    await openInbox(page);
+    await captureScreenshot(page, `inbox-disabled-${colorScheme}`);
+    await getButton(page, "Set up texts").click();
+    await page.getByRole("switch", { name: "Text customers" }).click();
+    await captureScreenshot(page, `settings-texts-${colorScheme}`);
+    await getButton(page, "Save").click();
+    await captureScreenshot(page, `inbox-empty-${colorScheme}`);
+  });
+
+  test(`free inbox, ${colorScheme}`, async ({ openDevice, freeShop }) => {
+    const { page } = await openDevice(freeShop.admin, { colorScheme });
+    await openInbox(page);
+    await captureScreenshot(page, `inbox-free-${colorScheme}`);
+  });
+}
+
+for (const [name, viewport] of Object.entries(VIEWPORTS)) {
+  test(`inbox, ${name}`, async ({ openDevice, demoShop }) => {
+    const { page } = await openDevice(demoShop.frontDesk, { viewport });
+    await openInbox(page);
+    await captureScreenshot(page, `inbox-${name}`);
+    await openThread(page, "Dana Whitfield");
+    await captureScreenshot(page, `thread-${name}`);
+  });
+}
