@@ -48,7 +48,7 @@ MESSAGES_BY_CUSTOMER_NAME = {
             " OK to replace them with the pads?",
             "frontDesk",
         ),
-        MessageSeed(7, "Yes please, go ahead 👍", is_read=False),
+        MessageSeed(7, "Yes please, go ahead.", is_read=False),
         MessageSeed(6, "Will it still be ready today?", is_read=False),
     ],
     "Grace Okafor": [

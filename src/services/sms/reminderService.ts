@@ -29,17 +29,17 @@ export async function loadReminderState(
   };
 }
 
-/** Finds the customers' first booking in the next year that has not ended. */
+/** Finds the customers' first booking that starts in the next year. */
 export async function findNextBooking(
   services: ShopServices,
   customerIds: string[],
   timeZone: string,
 ): Promise<OccurrenceSummary | null> {
   const startMs = services.clock.getTimeMs();
-  const [occurrence = null] = await listOccurrences(
+  const occurrences = await listOccurrences(
     services,
     { startMs, endMs: dayjs(startMs).add(1, "year").valueOf() },
     { timeZone, memberId: null, customerIds },
   );
-  return occurrence;
+  return occurrences.find(({ start }) => Date.parse(start) >= startMs) ?? null;
 }

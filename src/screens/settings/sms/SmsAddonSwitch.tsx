@@ -21,7 +21,7 @@ export function SmsAddonSwitch() {
       <ListRow
         leading={<IconTile icon="chatbubbles" />}
         title={LABEL}
-        subtitle="Booking reminders, with replies in the Inbox"
+        subtitle="Booking reminders and replies"
         onPress={toggleAddon}
         control={
           <Switch
