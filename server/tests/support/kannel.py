@@ -27,6 +27,16 @@ connect-allow-ip = 127.0.0.1
 """
 
 
+def build_kannel_settings(*, webhook_url: str) -> KannelSettings:
+    return KannelSettings(
+        kannel_username="hoistbook",
+        kannel_password=secrets.token_hex(),
+        kannel_sender_numbers=SENDER_NUMBERS[0],
+        kannel_webhook_url=webhook_url,
+        kannel_webhook_secret=WEBHOOK_SECRET,
+    )
+
+
 def decode_field(field: str) -> bytes:
     return unquote_to_bytes(field.replace("+", " "))
 
@@ -67,13 +77,7 @@ class KannelInstance:
         self._carrier_port = find_free_port()
         self._sendsms_port = find_free_port()
         self.url = f"http://127.0.0.1:{self._sendsms_port}"
-        self.settings = KannelSettings(
-            kannel_username="hoistbook",
-            kannel_password=secrets.token_hex(),
-            kannel_sender_numbers=SENDER_NUMBERS[0],
-            kannel_webhook_url=f"http://{self._api_address}",
-            kannel_webhook_secret=WEBHOOK_SECRET,
-        )
+        self.settings = build_kannel_settings(webhook_url=f"http://{self._api_address}")
 
     @contextmanager
     def run_processes(self) -> Iterator[FakeCarrier]:
