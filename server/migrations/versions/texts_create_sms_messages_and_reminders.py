@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "texts"
-down_revision = "calendar"
+down_revision = "team"
 
 
 def upgrade() -> None:
