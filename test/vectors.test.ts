@@ -5,6 +5,7 @@ import { calculateLabourMinutes, sumMinutes } from "../src/domain/labour";
 import { normalisePhoneNumber } from "../src/domain/phoneNumber";
 import { expandRecurrence, type Recurrence } from "../src/domain/recurrence";
 import { normaliseRegistration } from "../src/domain/registration";
+import { formatReminder } from "../src/domain/sms";
 import { convertToLocalTime, convertToTimeMs } from "../src/domain/timeZone";
 import { getPhotoKey, getThumbnailKey } from "../src/domain/storageKeys";
 import { calculateTotals } from "../src/domain/totals";
@@ -14,6 +15,7 @@ import occurrenceIdVectors from "./vectors/occurrence-id.json";
 import phoneNumberVectors from "./vectors/phone-number.json";
 import recurrenceVectors from "./vectors/recurrence.json";
 import registrationVectors from "./vectors/registration.json";
+import reminderTextVectors from "./vectors/reminder-text.json";
 import storageKeyVectors from "./vectors/storage-keys.json";
 import totalVectors from "./vectors/totals.json";
 
@@ -34,6 +36,13 @@ test.each(totalVectors)("totals: $name", ({ input, expected }) => {
 test.each(registrationVectors)("registration: $name", ({ input, expected }) => {
   expect(normaliseRegistration(input)).toBe(expected);
 });
+
+test.each(reminderTextVectors)(
+  "reminder-text: $name",
+  ({ input, expected }) => {
+    expect(formatReminder(input)).toBe(expected);
+  },
+);
 
 test.each(storageKeyVectors)("storage-keys: $name", ({ input, expected }) => {
   const { shopId, photoId } = input;

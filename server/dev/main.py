@@ -8,6 +8,7 @@ from dev.billing_router import router as billing_router
 from dev.mail_router import router as mail_router
 from dev.router import router
 from dev.settings import DevSettings
+from dev.sms_router import router as sms_router
 from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
 from hoistbook.app import create_app
 
@@ -21,6 +22,7 @@ def create_dev_app() -> FastAPI:
     app.include_router(router)
     app.include_router(billing_router)
     app.include_router(mail_router)
+    app.include_router(sms_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=BROWSER_PREVIEW_ORIGIN_PATTERN,

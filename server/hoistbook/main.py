@@ -7,6 +7,7 @@ from hoistbook.adapters.apple_identity import APPLE_ISSUER, AppleIdentityVerifie
 from hoistbook.adapters.apple_keys import AppleKeySource
 from hoistbook.adapters.apple_oauth import AppleOAuthClient, AppleSettings
 from hoistbook.adapters.inventree import CatalogueSettings, create_inventree_catalogue
+from hoistbook.adapters.kannel import create_text_gateway
 from hoistbook.adapters.mosquitto import MosquittoAccessControl
 from hoistbook.adapters.mqtt_client import MqttSettings
 from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
@@ -43,6 +44,7 @@ def create_production_adapters() -> Adapters:
         parts_catalogue=create_inventree_catalogue(CatalogueSettings()),
         purchase_verifiers=create_store_verifiers(get_system_time),
         scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
+        text_gateway=create_text_gateway(),
     )
 
 

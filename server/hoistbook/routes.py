@@ -14,6 +14,7 @@ from hoistbook.members.router import router as members_router
 from hoistbook.members.sync_status import router as member_sync_status_router
 from hoistbook.photos.router import router as photos_router
 from hoistbook.shops.router import router as shops_router
+from hoistbook.sms.router import router as sms_router
 from hoistbook.sync.router import router as sync_router
 
 
@@ -38,3 +39,4 @@ api_router.include_router(members_router)
 api_router.include_router(member_sync_status_router)
 api_router.include_router(photos_router)
 api_router.include_router(shops_router)
+api_router.include_router(sms_router)

@@ -18,6 +18,8 @@ from hoistbook.bookings.recurrence import (
 from hoistbook.invoices.totals import calculate_line_amount, calculate_totals
 from hoistbook.labour.minutes import calculate_labour_minutes
 from hoistbook.photos.storage_keys import get_photo_key, get_thumbnail_key
+from hoistbook.sms.consent import parse_consent_change
+from hoistbook.sms.reminders import format_reminder
 from hoistbook.vehicles.registration import normalise_registration
 
 VECTOR_DIRECTORY = Path(__file__).parents[2] / "test" / "vectors"
@@ -102,3 +104,22 @@ def test_derive_occurrence_id(vector):
     original_date = date.fromisoformat(vector["input"]["originalDate"])
 
     assert str(derive_occurrence_id(series_id, original_date)) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", load_vectors("opt-out"))
+def test_parse_consent_change(vector):
+    assert parse_consent_change(vector["input"]) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", load_vectors("reminder-text"))
+def test_format_reminder(vector):
+    fields = vector["input"]
+
+    body = format_reminder(
+        shop_name=fields["shopName"],
+        registration=fields["registration"],
+        start=datetime.fromisoformat(fields["start"]),
+        time_zone=fields["timeZone"],
+    )
+
+    assert body == vector["expected"]

@@ -16,6 +16,7 @@ import { JobCardScreen } from "../screens/jobCard/JobCardScreen";
 import { NewJobScreen } from "../screens/newJob/NewJobScreen";
 import { RejectedMutationsScreen } from "../screens/rejectedMutations/RejectedMutationsScreen";
 import { SettingsPageScreen } from "../screens/settings/SettingsPageScreen";
+import { SmsThreadScreen } from "../screens/smsThread/SmsThreadScreen";
 import { TeamScreen } from "../screens/team/TeamScreen";
 import { LongTimerPrompt } from "../screens/timer/LongTimerPrompt";
 import { VehicleHistoryScreen } from "../screens/vehicles/VehicleHistoryScreen";
@@ -62,6 +63,7 @@ export function StackNavigator() {
           component={RejectedMutationsScreen}
         />
         <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
+        <Stack.Screen name="SmsThread" component={SmsThreadScreen} />
         <Stack.Screen name="Team" component={TeamScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
       </Stack.Navigator>

@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
 import { useBrandTheme } from "../context/BrandThemeProvider";
 import { CalendarScreen } from "../screens/calendar/CalendarScreen";
+import { InboxScreen } from "../screens/inbox/InboxScreen";
+import { useInboxTab } from "../screens/inbox/useInboxTab";
 import { JobsScreen } from "../screens/jobs/JobsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useSettingsTab } from "../screens/settings/useSettingsTab";
@@ -53,6 +55,7 @@ function createTabOptions(
 export function TabNavigator() {
   const { colors } = useBrandTheme();
   const insets = useSafeAreaInsets();
+  const inboxTab = useInboxTab();
   const settingsTab = useSettingsTab();
   return (
     <Tab.Navigator
@@ -75,6 +78,16 @@ export function TabNavigator() {
         component={CalendarScreen}
         options={createTabOptions("Calendar", "calendar", "calendar-outline")}
       />
+      {inboxTab.isVisible && (
+        <Tab.Screen
+          name="Inbox"
+          component={InboxScreen}
+          options={{
+            ...createTabOptions("Inbox", "chatbubbles", "chatbubbles-outline"),
+            ...inboxTab.badgeOptions,
+          }}
+        />
+      )}
       <Tab.Screen
         name="Vehicles"
         component={VehiclesScreen}

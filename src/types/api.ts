@@ -12,6 +12,7 @@ export type Role = Schemas["Role"];
 export type Totals = Schemas["Totals"];
 
 export type Booking = Schemas["BookingRecord"];
+export type BookingReminder = Schemas["BookingReminderRecord"];
 export type Customer = Schemas["CustomerRecord"];
 export type DynoRun = Schemas["DynoRunRecord"];
 export type Invoice = Schemas["InvoiceRecord"];
@@ -23,6 +24,7 @@ export type Note = Schemas["NoteRecord"];
 export type PartLine = Schemas["PartLineRecord"];
 export type Photo = Schemas["PhotoRecord"];
 export type Shop = Schemas["ShopRecord"];
+export type SmsMessage = Schemas["SmsMessageRecord"];
 export type Vehicle = Schemas["VehicleRecord"];
 
 export type ChangedRecords = Schemas["ChangedRecords"];

@@ -5,6 +5,7 @@ import type { SettingsPageName } from "./settings";
 
 export type TabRouteParams = {
   Calendar: undefined;
+  Inbox: undefined;
   Jobs: undefined;
   Settings: undefined;
   Vehicles: undefined;
@@ -20,6 +21,7 @@ export type AppRouteParams = {
   NewJob: { vehicleId?: string } | undefined;
   RejectedMutations: undefined;
   SettingsPage: { page: SettingsPageName };
+  SmsThread: { customerPhone: string };
   Team: undefined;
   VehicleHistory: { vehicleId: string };
 };

@@ -7,4 +7,5 @@ export type SettingsPageName =
   | "rates"
   | "region"
   | "shopDetails"
+  | "sms"
   | "subscription";

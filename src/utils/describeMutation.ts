@@ -107,5 +107,11 @@ export function describeMutation(
       return "Delete a photo";
     case "photo.restore":
       return "Restore a photo";
+    case "smsMessage.create":
+      return `Text to ${mutation.fields.customerPhone}: ${mutation.fields.body}`;
+    case "smsMessage.markRead":
+      return "Mark a text read";
+    case "smsMessage.retry":
+      return "Retry a text";
   }
 }

@@ -14,6 +14,7 @@ from hoistbook.adapters.apple_identity import AppleIdentityVerifier
 from hoistbook.adapters.broker import EventPublisher
 from hoistbook.adapters.scan_queue import CeleryScanQueue
 from hoistbook.clock import get_system_time
+from tests.support.text_gateway import FakeTextGateway
 
 
 def create_dev_adapters(
@@ -32,4 +33,5 @@ def create_dev_adapters(
         parts_catalogue=FakePartsCatalogue(),
         purchase_verifiers={FAKE_STORE: FakePurchaseVerifier(settings)},
         scan_queue=CeleryScanQueue(create_dev_celery_app(settings)),
+        text_gateway=FakeTextGateway(),
     )

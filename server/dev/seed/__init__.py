@@ -19,6 +19,7 @@ from dev.seed.notes import seed_notes
 from dev.seed.parts import seed_part_lines
 from dev.seed.photos import seed_photos
 from dev.seed.shops import seed_free_shop, seed_pro_shop
+from dev.seed.sms import seed_sms_messages
 from dev.seed.subscriptions import seed_subscription
 from dev.seed.vehicles import seed_vehicles
 from hoistbook.auth.models import User
@@ -39,6 +40,7 @@ def seed_demo_records(transaction: ShopTransaction) -> None:
     seed_bookings(transaction)
     seed_dyno_runs(transaction)
     seed_activity(transaction)
+    seed_sms_messages(transaction)
 
 
 def get_team(kind: ShopKind) -> Team:

@@ -10,6 +10,7 @@ from hoistbook.adapters.object_store import ObjectStore
 from hoistbook.adapters.parts_catalogue import PartsCatalogue
 from hoistbook.adapters.purchase_verifier import PurchaseVerifier, Store
 from hoistbook.adapters.scan_queue import ScanQueue
+from hoistbook.adapters.text_gateway import TextGateway
 from hoistbook.clock import Clock
 
 
@@ -25,3 +26,4 @@ class Adapters:
     parts_catalogue: PartsCatalogue
     purchase_verifiers: dict[Store, PurchaseVerifier]
     scan_queue: ScanQueue
+    text_gateway: TextGateway

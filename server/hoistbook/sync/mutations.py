@@ -22,6 +22,8 @@ from hoistbook.photos.schemas import PhotoMutation
 from hoistbook.photos.service import apply_photo_mutation
 from hoistbook.shops.schemas import UpdateShop
 from hoistbook.shops.updates import update_shop
+from hoistbook.sms.schemas import SmsMessageMutation
+from hoistbook.sms.service import apply_sms_message_mutation
 from hoistbook.sync.transaction import ShopTransaction
 from hoistbook.vehicles.schemas import VehicleMutation
 from hoistbook.vehicles.service import apply_vehicle_mutation
@@ -35,6 +37,7 @@ Mutation = Annotated[
     | NoteMutation
     | PartLineMutation
     | PhotoMutation
+    | SmsMessageMutation
     | UpdateShop
     | VehicleMutation,
     Field(discriminator="type"),
@@ -58,6 +61,8 @@ def apply_mutation(transaction: ShopTransaction, mutation: Mutation) -> None:
         apply_part_line_mutation(transaction, mutation)
     elif isinstance(mutation, PhotoMutation):
         apply_photo_mutation(transaction, mutation)
+    elif isinstance(mutation, SmsMessageMutation):
+        apply_sms_message_mutation(transaction, mutation)
     elif isinstance(mutation, UpdateShop):
         update_shop(transaction, mutation)
     elif isinstance(mutation, VehicleMutation):

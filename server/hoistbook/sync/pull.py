@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.models import Role
+from hoistbook.sms.visibility import list_hidden_table_names
 from hoistbook.sync.change_log import group_ids_by_table
 from hoistbook.sync.cursor import Cursor, decode_cursor, encode_cursor
 from hoistbook.sync.models import Change, SyncCounter
@@ -62,8 +63,13 @@ def resolve_cursor(since: str | None, *, counter: SyncCounter, role: Role) -> Cu
 
 
 def match_changes_after(shop_id: UUID, cursor: Cursor) -> ColumnElement[bool]:
-    return (Change.shop_id == shop_id) & (
-        tuple_(Change.sync_version, Change.id) > (cursor.sync_version, cursor.record_id)
+    return (
+        (Change.shop_id == shop_id)
+        & Change.table_name.not_in(list_hidden_table_names(cursor.role))
+        & (
+            tuple_(Change.sync_version, Change.id)
+            > (cursor.sync_version, cursor.record_id)
+        )
     )
 
 

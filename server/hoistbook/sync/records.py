@@ -23,12 +23,15 @@ from hoistbook.photos.schemas import PhotoRecord
 from hoistbook.schemas import ApiModel
 from hoistbook.shops.models import Shop
 from hoistbook.shops.schemas import ShopRecord
+from hoistbook.sms.models import BookingReminder, SmsMessage
+from hoistbook.sms.schemas import BookingReminderRecord, SmsMessageRecord
 from hoistbook.sync.models import SyncedModel
 from hoistbook.vehicles.models import Vehicle
 from hoistbook.vehicles.schemas import VehicleRecord
 
 SYNCED_MODELS: list[type[SyncedModel]] = [
     Booking,
+    BookingReminder,
     Customer,
     DynoRun,
     Invoice,
@@ -40,6 +43,7 @@ SYNCED_MODELS: list[type[SyncedModel]] = [
     PartLine,
     Photo,
     Shop,
+    SmsMessage,
     Vehicle,
 ]
 MODELS_BY_TABLE_NAME = {model.__tablename__: model for model in SYNCED_MODELS}
@@ -48,6 +52,7 @@ MODELS_BY_TABLE_NAME = {model.__tablename__: model for model in SYNCED_MODELS}
 class ChangedRecords(ApiModel):
     """One list per synced table, tombstones included."""
 
+    booking_reminders: list[BookingReminderRecord]
     bookings: list[BookingRecord]
     customers: list[CustomerRecord]
     dyno_runs: list[DynoRunRecord]
@@ -60,4 +65,5 @@ class ChangedRecords(ApiModel):
     part_lines: list[PartLineRecord]
     photos: list[PhotoRecord]
     shops: list[ShopRecord]
+    sms_messages: list[SmsMessageRecord]
     vehicles: list[VehicleRecord]

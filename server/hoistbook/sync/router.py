@@ -8,6 +8,7 @@ from hoistbook.auth.dependencies import CurrentMember
 from hoistbook.dependencies import Context
 from hoistbook.errors import ErrorCode
 from hoistbook.members.sync_status import record_member_sync
+from hoistbook.sms.tasks import request_sms_scan
 from hoistbook.sync.pull import read_change_page
 from hoistbook.sync.push import apply_mutations
 from hoistbook.sync.schemas import (
@@ -47,6 +48,7 @@ def push_mutations(
         context, shop_id=member.shop_id, actor_id=member.id
     ) as transaction:
         results = apply_mutations(transaction, body.mutations)
+    request_sms_scan(context, body.mutations)
     response.status_code = get_push_status(results)
     return PushResponse(results=results)
 

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "texts"
-down_revision = "team"
+down_revision = "billing"
 
 
 def upgrade() -> None:

@@ -22,6 +22,7 @@ import {
   formatVehicleName,
   joinDetails,
 } from "../../utils/formatText";
+import { ReminderCard } from "./ReminderCard";
 
 export function BookingSummary({ details }: { details: BookingDetails }) {
   const { occurrence, seriesPosition, vehicle, customer, job } = details;
@@ -85,6 +86,7 @@ export function BookingSummary({ details }: { details: BookingDetails }) {
           )}
         </DividedList>
       </Card>
+      <ReminderCard details={details} />
       {occurrence.notes && (
         <SectionCard icon="document-text" title="Notes">
           <SectionContent>

@@ -12,6 +12,7 @@ import {
   RegionRow,
   ShopDetailsRow,
 } from "./shop/ShopRows";
+import { SmsRow } from "./sms/SmsRow";
 import { SubscriptionRow } from "./subscription/SubscriptionRow";
 
 export function SettingsList() {
@@ -34,6 +35,9 @@ export function SettingsList() {
       </SettingsGroup>
       <SettingsGroup title="Integrations">
         <CatalogueRow />
+      </SettingsGroup>
+      <SettingsGroup title="Customers">
+        <SmsRow />
       </SettingsGroup>
       <SettingsGroup title="Plan">
         <SubscriptionRow />

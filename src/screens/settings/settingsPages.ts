@@ -9,6 +9,7 @@ import { PaymentPage } from "./shop/PaymentPage";
 import { RatesPage } from "./shop/RatesPage";
 import { RegionPage } from "./shop/RegionPage";
 import { ShopDetailsPage } from "./shop/ShopDetailsPage";
+import { SmsPage } from "./sms/SmsPage";
 import { SubscriptionPage } from "./subscription/SubscriptionPage";
 
 /** Each renders a `SettingsPage`, and is opened by a `SettingsRow` in `SettingsList`. */
@@ -21,5 +22,6 @@ export const SETTINGS_PAGES: Record<SettingsPageName, ComponentType> = {
   rates: RatesPage,
   region: RegionPage,
   shopDetails: ShopDetailsPage,
+  sms: SmsPage,
   subscription: SubscriptionPage,
 };

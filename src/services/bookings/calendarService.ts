@@ -19,13 +19,14 @@ export interface CalendarFilter {
   timeZone: string;
   /** Null includes every booking. */
   memberId: string | null;
+  customerIds?: readonly string[];
 }
 
 /** Lists the single bookings that start in `startWindow`, and every series begun by its end. */
 function listBookingSummaries(
   database: Database,
   startWindow: TimeWindow,
-  memberId: string | null,
+  { memberId, customerIds }: CalendarFilter,
 ): Promise<OccurrenceSummary[]> {
   const query = database
     .selectFrom("bookings")
@@ -50,6 +51,9 @@ function listBookingSummaries(
     .where("start", "<", new Date(startWindow.endMs).toISOString())
     .$if(memberId !== null, (builder) =>
       builder.where("memberId", "=", memberId),
+    )
+    .$if(customerIds !== undefined, (builder) =>
+      builder.where("bookings.customerId", "in", customerIds ?? []),
     );
   return query
     .where("recurrenceRule", "is", null)
@@ -77,10 +81,11 @@ async function loadDetachedKeys(
 export async function listOccurrences(
   { database }: Pick<ShopServices, "database">,
   window: TimeWindow,
-  { timeZone, memberId }: CalendarFilter,
+  filter: CalendarFilter,
 ): Promise<OccurrenceSummary[]> {
+  const { timeZone } = filter;
   const startWindow = getStartWindow(window);
-  const bookings = await listBookingSummaries(database, startWindow, memberId);
+  const bookings = await listBookingSummaries(database, startWindow, filter);
   const detachedKeys = await loadDetachedKeys(database, startWindow, timeZone);
   return expandBookings(bookings, detachedKeys, timeZone, window);
 }

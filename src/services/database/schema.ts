@@ -58,6 +58,7 @@ export interface DatabaseSchema extends SyncedTables {
 export type Database = Kysely<DatabaseSchema>;
 
 export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
+  "bookingReminders",
   "bookings",
   "customers",
   "dynoRuns",
@@ -70,6 +71,7 @@ export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
   "partLines",
   "photos",
   "shops",
+  "smsMessages",
   "vehicles",
 ];
 
@@ -84,5 +86,7 @@ export const JSON_COLUMN_NAMES = [
 export const BOOLEAN_COLUMN_NAMES = [
   "isInitialSyncComplete",
   "isPending",
+  "isReminder",
+  "read",
   "smsAddon",
 ];

@@ -7,6 +7,7 @@ import { createJobActivityTable } from "./createJobActivityTable";
 import { createJobCardTables } from "./createJobCardTables";
 import { createPartUsage } from "./createPartUsage";
 import { createPhotoTable } from "./createPhotoTable";
+import { createSmsTables } from "./createSmsTables";
 import type { Migration } from "./Migration";
 
 /** Append only: a database's `user_version` is the number of these that it has applied. */
@@ -20,4 +21,5 @@ export const MIGRATIONS: readonly Migration[] = [
   addCatalogueUrl,
   createJobActivityTable,
   addInviteColumns,
+  createSmsTables,
 ];

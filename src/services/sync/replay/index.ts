@@ -15,6 +15,7 @@ import { replayNote } from "./replayNote";
 import { replayPartLine } from "./replayPartLine";
 import { replayPhoto } from "./replayPhoto";
 import { replayShop } from "./replayShop";
+import { replaySmsMessage } from "./replaySmsMessage";
 import { replayVehicle } from "./replayVehicle";
 
 export interface RecordReference {
@@ -46,6 +47,7 @@ const HANDLERS: Record<RecordType, RecordHandler> = {
   partLine: { tableName: "partLines", replay: replayPartLine },
   photo: { tableName: "photos", replay: replayPhoto },
   shop: { tableName: "shops", replay: replayShop },
+  smsMessage: { tableName: "smsMessages", replay: replaySmsMessage },
   vehicle: { tableName: "vehicles", replay: replayVehicle },
 };
 
