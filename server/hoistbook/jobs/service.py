@@ -16,6 +16,7 @@ from hoistbook.jobs.schemas import (
 from hoistbook.labour.timers import end_timer, list_running_timers
 from hoistbook.members.models import Member, Role
 from hoistbook.members.permissions import require_role
+from hoistbook.notifications.service import notify_job_assigned, notify_job_completed
 from hoistbook.shops.plan_limits import require_job_capacity
 from hoistbook.sync.transaction import ShopTransaction
 from hoistbook.vehicles.models import Vehicle
@@ -46,6 +47,7 @@ def create_job(transaction: ShopTransaction, job_id: UUID, fields: JobFields) ->
     job = Job(id=job_id, status=JobStatus.OPEN, version=0, **fields.dump_fields())
     transaction.add_record(job)
     copy_odometer_to_vehicle(transaction, job, replaced_reading=None)
+    notify_job_assigned(transaction, job)
 
 
 def update_job(transaction: ShopTransaction, job_id: UUID, patch: JobPatch) -> None:
@@ -53,8 +55,11 @@ def update_job(transaction: ShopTransaction, job_id: UUID, patch: JobPatch) -> N
     if isinstance(patch.assigned_member_id, UUID):
         transaction.get_record(Member, patch.assigned_member_id)
     replaced_reading = job.odometer
+    previous_assignee_id = job.assigned_member_id
     transaction.patch_record(job, patch.dump_fields())
     copy_odometer_to_vehicle(transaction, job, replaced_reading=replaced_reading)
+    if job.assigned_member_id != previous_assignee_id:
+        notify_job_assigned(transaction, job)
 
 
 def copy_odometer_to_vehicle(
@@ -72,6 +77,7 @@ def copy_odometer_to_vehicle(
 def complete_job(transaction: ShopTransaction, job_id: UUID) -> None:
     """Complete the job and stop its timers, unless it has a later status change."""
     job = get_editable_job(transaction, job_id)
+    was_open = job.status == JobStatus.OPEN
     completed_at = transaction.changed_at
     transaction.patch_record(
         job, {"status": JobStatus.COMPLETE, "completed_at": completed_at}
@@ -82,6 +88,8 @@ def complete_job(transaction: ShopTransaction, job_id: UUID) -> None:
         # A timer started after an offline completion is later work, and keeps running.
         if timer.started_at <= completed_at:
             end_timer(transaction, timer, completed_at)
+    if was_open:
+        notify_job_completed(transaction, job)
 
 
 def reopen_job(transaction: ShopTransaction, job_id: UUID) -> None:
