@@ -6,6 +6,7 @@ from hoistbook.customers.models import Customer
 from hoistbook.jobs.models import Job, JobStatus
 from hoistbook.members.models import Role
 from hoistbook.notifications.outbox import Notification, queue_notification
+from hoistbook.sms.models import SmsMessage
 from hoistbook.sync.transaction import ShopTransaction
 from hoistbook.vehicles.models import Vehicle
 
@@ -25,9 +26,8 @@ def notify_job_completed(transaction: ShopTransaction, job: Job) -> None:
     queue_notification(transaction, notification, required_role=Role.FRONT_DESK)
 
 
-def notify_sms_received(
-    transaction: ShopTransaction, *, customer_phone: str, body: str
-) -> None:
+def notify_sms_received(transaction: ShopTransaction, message: SmsMessage) -> None:
+    customer_phone = message.customer_phone
     customer_name = transaction.session.scalar(
         select(Customer.name)
         .filter_by(shop_id=transaction.shop_id, phone=customer_phone, deleted_at=None)
@@ -36,7 +36,7 @@ def notify_sms_received(
     )
     notification = Notification(
         title=f"Text from {customer_name or customer_phone}",
-        body=body,
+        body=message.body,
         data={"customerPhone": customer_phone},
     )
     queue_notification(transaction, notification, required_role=Role.FRONT_DESK)

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
 revision = "push"
-down_revision = "team"
+down_revision = "texts"
 
 
 def upgrade() -> None:
