@@ -10,6 +10,7 @@ import { ToastOutlet } from "./src/components/ToastOutlet";
 import { AdaptersContext } from "./src/context/AdaptersContext";
 import { BrandThemeProvider } from "./src/context/BrandThemeProvider";
 import { FeedbackProvider } from "./src/context/FeedbackProvider";
+import { PushProvider } from "./src/context/PushProvider";
 import { SessionProvider } from "./src/context/SessionProvider";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { fontAssets } from "./src/theme/fontAssets";
@@ -35,7 +36,9 @@ export function App({ adapters }: { adapters: Adapters }) {
               <AppErrorBoundary>
                 <FeedbackProvider>
                   <SessionProvider>
-                    <RootNavigator />
+                    <PushProvider>
+                      <RootNavigator />
+                    </PushProvider>
                   </SessionProvider>
                   <ToastOutlet />
                 </FeedbackProvider>

@@ -47,6 +47,10 @@ module.exports = {
       },
     ],
     "expo-localization",
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: BRAND_COLOR },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
     "expo-web-browser",

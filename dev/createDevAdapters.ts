@@ -6,6 +6,8 @@ import type { StorePromptController } from "./billing/StorePromptController";
 import { createBrowserAdapters } from "./browser/createBrowserAdapters";
 import { DevApiClient } from "./DevApiClient";
 import { FakeBilling, LEGAL_URLS } from "./FakeBilling";
+import { FakePush } from "./FakePush";
+import type { PushOverlayEvents } from "./push/PushOverlayEvents";
 import { FakeAppleSignIn } from "./signIn/FakeAppleSignIn";
 import type { LoginPromptStore } from "./signIn/LoginPromptStore";
 import { getTestOverrides } from "./testOverrides";
@@ -14,6 +16,7 @@ import { getTestOverrides } from "./testOverrides";
 export function createDevAdapters(
   loginPromptStore: LoginPromptStore,
   storePromptController: StorePromptController,
+  pushOverlayEvents: PushOverlayEvents,
 ): Adapters {
   const {
     apiBaseUrl = process.env.EXPO_PUBLIC_DEV_API_URL,
@@ -36,6 +39,7 @@ export function createDevAdapters(
       new DevApiClient(apiBaseUrl),
       storePromptController,
     ),
+    push: new FakePush(apiBaseUrl, pushOverlayEvents),
   };
   return Platform.OS === "web" ? createBrowserAdapters(adapters) : adapters;
 }

@@ -1,4 +1,6 @@
+import type { PushPermission } from "../src/types/push";
 import type { TestLogin } from "./DevApiClient";
+import type { SentNotification } from "./push/listSentNotifications";
 
 /** Settings that an end-to-end test assigns at run time, so one bundle serves every run. */
 export interface TestOverrides {
@@ -6,8 +8,11 @@ export interface TestOverrides {
   isCameraDenied?: boolean;
   pdfServerUrl?: string;
   isPeriodicPullEnabled?: boolean;
+  /** The notification whose tap launched the app. */
+  launchNotification?: SentNotification;
   /** Replaces the seeded logins in the login picker. */
   logins?: TestLogin[];
+  pushPermission?: PushPermission;
 }
 
 declare global {

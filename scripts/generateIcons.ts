@@ -25,6 +25,7 @@ const IMAGES = [
     markSize: 470,
     background: "none",
   },
+  { name: "notification-icon", size: 96, markSize: 88, background: "none" },
   { name: "splash-icon", size: 1024, markSize: 760, background: "none" },
 ];
 

@@ -28,6 +28,8 @@ export interface DeviceOptions {
   timeZone?: string;
   /** Set to false to prove that a change arrives through MQTT. */
   isPeriodicPullEnabled?: boolean;
+  /** Defaults to `denied`, so that no prompt or banner covers the screen. */
+  pushPermission?: TestOverrides["pushPermission"];
 }
 
 /** One installation of the app, with its own storage and network. */
@@ -58,7 +60,7 @@ export function buildContextOptions({
 }
 
 /** Runs in the page. */
-function assignTestOverrides(overrides: TestOverrides): void {
+export function assignTestOverrides(overrides: TestOverrides): void {
   globalThis.hoistbookTestOverrides = {
     ...globalThis.hoistbookTestOverrides,
     ...overrides,
@@ -80,7 +82,7 @@ async function signIn(page: Page, login: TestLogin): Promise<void> {
 export async function launchApp(
   context: BrowserContext,
   urls: ServiceUrls,
-  { isPeriodicPullEnabled }: DeviceOptions,
+  { isPeriodicPullEnabled, pushPermission = "denied" }: DeviceOptions,
 ): Promise<TestDevice> {
   const network = new DeviceNetwork(context, urls);
   await network.interceptBrokerConnections();
@@ -88,6 +90,7 @@ export async function launchApp(
     apiBaseUrl: urls.apiBaseUrl,
     pdfServerUrl: urls.pdfServerUrl,
     isPeriodicPullEnabled,
+    pushPermission,
   });
   const page = await context.newPage();
   await page.goto(urls.appUrl);

@@ -6,6 +6,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.adapters import create_dev_adapters
 from dev.billing_router import router as billing_router
 from dev.mail_router import router as mail_router
+from dev.notification_router import router as notification_router
 from dev.router import router
 from dev.settings import DevSettings
 from dev.sms_router import router as sms_router
@@ -22,6 +23,7 @@ def create_dev_app() -> FastAPI:
     app.include_router(router)
     app.include_router(billing_router)
     app.include_router(mail_router)
+    app.include_router(notification_router)
     app.include_router(sms_router)
     app.add_middleware(
         CORSMiddleware,

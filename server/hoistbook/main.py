@@ -6,6 +6,7 @@ from hoistbook.adapters import Adapters
 from hoistbook.adapters.apple_identity import APPLE_ISSUER, AppleIdentityVerifier
 from hoistbook.adapters.apple_keys import AppleKeySource
 from hoistbook.adapters.apple_oauth import AppleOAuthClient, AppleSettings
+from hoistbook.adapters.gorush import GorushSettings, create_push_sender
 from hoistbook.adapters.inventree import CatalogueSettings, create_inventree_catalogue
 from hoistbook.adapters.kannel import create_text_gateway
 from hoistbook.adapters.mosquitto import MosquittoAccessControl
@@ -43,6 +44,9 @@ def create_production_adapters() -> Adapters:
         object_store=S3ObjectStore(S3Settings()),
         parts_catalogue=create_inventree_catalogue(CatalogueSettings()),
         purchase_verifiers=create_store_verifiers(get_system_time),
+        push_sender=create_push_sender(
+            GorushSettings(), bundle_id=apple_settings.apple_bundle_id
+        ),
         scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
         text_gateway=create_text_gateway(),
     )

@@ -12,6 +12,7 @@ from hoistbook.invoices.router import router as invoices_router
 from hoistbook.live_updates.router import router as live_updates_router
 from hoistbook.members.router import router as members_router
 from hoistbook.members.sync_status import router as member_sync_status_router
+from hoistbook.notifications.router import router as notifications_router
 from hoistbook.photos.router import router as photos_router
 from hoistbook.shops.router import router as shops_router
 from hoistbook.sms.router import router as sms_router
@@ -37,6 +38,7 @@ api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)
 api_router.include_router(members_router)
 api_router.include_router(member_sync_status_router)
+api_router.include_router(notifications_router)
 api_router.include_router(photos_router)
 api_router.include_router(shops_router)
 api_router.include_router(sms_router)

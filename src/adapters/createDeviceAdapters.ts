@@ -12,6 +12,7 @@ import { haptics } from "./haptics";
 import { images } from "./images";
 import { mqttLiveUpdates } from "./mqttLiveUpdates";
 import { pdf } from "./pdf";
+import { push } from "./push";
 import { secureStore } from "./secureStore";
 import { sqlite } from "./sqlite";
 
@@ -35,6 +36,7 @@ export function createDeviceAdapters(
     legalUrls,
     liveUpdates: mqttLiveUpdates,
     pdf,
+    push,
     secureStore,
     sqlite,
   };

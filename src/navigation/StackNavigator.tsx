@@ -22,6 +22,7 @@ import { LongTimerPrompt } from "../screens/timer/LongTimerPrompt";
 import { VehicleHistoryScreen } from "../screens/vehicles/VehicleHistoryScreen";
 import type { Theme } from "../theme/createTheme";
 import type { AppRouteParams } from "../types/navigation";
+import { NotificationRouter } from "./NotificationRouter";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<AppRouteParams>();
@@ -68,6 +69,7 @@ export function StackNavigator() {
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
       </Stack.Navigator>
       <LongTimerPrompt />
+      <NotificationRouter />
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import type { Billing, LegalUrls } from "./billing";
 import type { BrowserAppleSignIn } from "./browserAppleSignIn";
 import type { Camera } from "./camera";
 import type { FileStore, Images } from "./media";
+import type { Push } from "./push";
 import type { Pdf } from "./pdf";
 
 export type Unsubscribe = () => void;
@@ -120,6 +121,7 @@ export interface Adapters {
   legalUrls: LegalUrls;
   liveUpdates: LiveUpdates;
   pdf: Pdf;
+  push: Push;
   secureStore: SecureStore;
   sqlite: Sqlite;
 }

@@ -12,6 +12,7 @@ import { FakeKeyValueStore } from "./FakeKeyValueStore";
 import { FakeLiveUpdates } from "./FakeLiveUpdates";
 import type { FakeNetwork } from "./FakeNetwork";
 import { FakePdf } from "./FakePdf";
+import { FakePush } from "./FakePush";
 import { FakeSqlite } from "./FakeSqlite";
 
 export const PULL_INTERVAL_MS = 30_000;
@@ -46,6 +47,7 @@ export async function createFakeAdapters(
     },
     liveUpdates: new FakeLiveUpdates(server, network),
     pdf: new FakePdf(fileStore),
+    push: new FakePush(),
     secureStore: new FakeKeyValueStore(),
     sqlite: await FakeSqlite.create(),
   } satisfies Adapters;

@@ -23,6 +23,7 @@ export class FakeServer {
   /** The text of each uploaded file, by storage key. */
   readonly objects = new Map<string, string>();
   readonly receipts = new Map<string, MutationResult>();
+  readonly sessionTokensByPushToken = new Map<string, string>();
   readonly userIdsBySessionToken = new Map<string, string>();
   pageSize = 2000;
   /** Set it to refuse each photo's file. */

@@ -9,6 +9,7 @@ from hoistbook.adapters.mail_sender import MailSender
 from hoistbook.adapters.object_store import ObjectStore
 from hoistbook.adapters.parts_catalogue import PartsCatalogue
 from hoistbook.adapters.purchase_verifier import PurchaseVerifier, Store
+from hoistbook.adapters.push_sender import PushSender
 from hoistbook.adapters.scan_queue import ScanQueue
 from hoistbook.adapters.text_gateway import TextGateway
 from hoistbook.clock import Clock
@@ -25,5 +26,6 @@ class Adapters:
     object_store: ObjectStore
     parts_catalogue: PartsCatalogue
     purchase_verifiers: dict[Store, PurchaseVerifier]
+    push_sender: PushSender
     scan_queue: ScanQueue
     text_gateway: TextGateway

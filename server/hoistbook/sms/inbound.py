@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID, uuid5
 
 from hoistbook.context import ServerContext
+from hoistbook.notifications.service import notify_sms_received
 from hoistbook.schemas import format_timestamp
 from hoistbook.sms.consent import parse_consent_change
 from hoistbook.sms.models import SenderAssignment, SmsDirection, SmsMessage, SmsStatus
@@ -39,6 +40,7 @@ def store_inbound_message(context: ServerContext, inbound_sms: InboundSms) -> No
         if transaction.cache.is_id_used(message.id):
             return
         transaction.add_record(message)
+        notify_sms_received(transaction, message)
 
 
 def build_inbound_message(shop_id: UUID, inbound_sms: InboundSms) -> SmsMessage:

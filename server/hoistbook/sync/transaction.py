@@ -19,6 +19,7 @@ from hoistbook.shops.models import Shop
 from hoistbook.sync.change_log import log_changes
 from hoistbook.sync.models import SyncCounter, SyncedModel
 from hoistbook.sync.record_cache import RecordCache
+from hoistbook.worker.scans import Scan, request_scan
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 
@@ -48,6 +49,7 @@ class ShopTransaction:
         self.changed_at = now
         self.cache = RecordCache(session, shop_id)
         self.changed_records: dict[UUID, SyncedModel] = {}
+        self.scans_after_commit: set[Scan] = set()
 
     def get_shop(self) -> Shop:
         return self.get_record(Shop, self.shop_id)
@@ -163,3 +165,5 @@ def open_shop_transaction(
         sync_version=transaction.sync_version,
         records=records,
     )
+    for scan in transaction.scans_after_commit:
+        request_scan(context, scan)

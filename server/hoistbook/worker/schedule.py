@@ -6,6 +6,7 @@ from hoistbook.auth.tasks import delete_expired_sessions, revoke_orphaned_apple_
 from hoistbook.billing.tasks import recheck_subscriptions
 from hoistbook.live_updates.grants import revoke_stale_broker_grants
 from hoistbook.mail.tasks import send_queued_mail
+from hoistbook.notifications.tasks import send_queued_notifications
 from hoistbook.rate_limits.tasks import delete_expired_counters
 from hoistbook.shop_deletion.tasks import purge_deleted_shops
 from hoistbook.sms.tasks import queue_due_reminders, send_queued_sms
@@ -20,5 +21,6 @@ INTERVALS_BY_SCAN: dict[Scan, timedelta] = {
     revoke_orphaned_apple_tokens: timedelta(minutes=5),
     revoke_stale_broker_grants: timedelta(seconds=30),
     send_queued_mail: timedelta(seconds=10),
+    send_queued_notifications: timedelta(seconds=10),
     send_queued_sms: timedelta(seconds=10),
 }

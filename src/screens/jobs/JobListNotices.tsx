@@ -9,6 +9,7 @@ import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import { spacing } from "../../theme/tokens";
 import { getFailureMessage } from "../../utils/errorMessages";
 import { formatCount } from "../../utils/formatText";
+import { NotificationPrompt } from "../notifications/NotificationPrompt";
 import { JobLimitMeter } from "./JobLimitMeter";
 
 export function JobListNotices() {
@@ -37,6 +38,7 @@ export function JobListNotices() {
           <JobLimitMeter />
         </View>
       )}
+      <NotificationPrompt />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { ListRow } from "../../components/ListRow";
 import { MemberAvatar } from "../../components/MemberAvatar";
 import { useCurrentMember } from "../../context/ShopProvider";
 import { ROLE_LABELS } from "../../utils/formatText";
+import { NotificationsCard } from "../notifications/NotificationsCard";
 import { DeleteAccountRow } from "../account/DeleteAccountRow";
 import { EditNameRow } from "../account/EditNameRow";
 import { SignOutSheet } from "./SignOutSheet";
@@ -28,6 +29,7 @@ export function ProfileCards() {
         <Divider isInset />
         <EditNameRow />
       </Card>
+      <NotificationsCard />
       <SyncCard />
       <Card>
         <ListRow

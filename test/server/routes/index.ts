@@ -6,6 +6,7 @@ import { catalogueRoutes } from "./catalogueRoutes";
 import { invoiceRoutes } from "./invoiceRoutes";
 import { liveUpdateRoutes } from "./liveUpdateRoutes";
 import { photoRoutes } from "./photoRoutes";
+import { pushRoutes } from "./pushRoutes";
 import { shopRoutes } from "./shopRoutes";
 import { syncRoutes } from "./syncRoutes";
 import { teamRoutes } from "./teamRoutes";
@@ -18,6 +19,7 @@ export const ROUTES: Route[] = [
   ...invoiceRoutes,
   ...liveUpdateRoutes,
   ...photoRoutes,
+  ...pushRoutes,
   ...shopRoutes,
   ...syncRoutes,
   ...teamRoutes,
