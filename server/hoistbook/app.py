@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -6,11 +7,15 @@ from fastapi.middleware.gzip import GZipMiddleware
 from starlette.types import Lifespan
 
 from hoistbook.adapters import Adapters
+from hoistbook.body_limits import BodyLimitMiddleware
 from hoistbook.context import ServerContext
 from hoistbook.database import create_database_engine, create_session_factory
 from hoistbook.error_handlers import register_error_handlers
+from hoistbook.request_logging import RequestLoggingMiddleware
 from hoistbook.routes import api_router
 from hoistbook.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -27,9 +32,12 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
+        logger.info("API started")
         yield
+        # uvicorn resumes here after the requests in progress have finished.
         adapters.event_publisher.close()
         engine.dispose()
+        logger.info("API stopped")
 
     app = create_api(lifespan)
     app.state.context = ServerContext(
@@ -38,5 +46,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         session_factory=create_session_factory(engine),
     )
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     return app

@@ -12,7 +12,12 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from hoistbook.body_limits import BodyTooLargeError
 from hoistbook.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorBody, ErrorCode
+from hoistbook.request_logging import REQUEST_ID_HEADER
+
+# A validation message quotes unknown keys, whose number and length are unbounded.
+MAX_VALIDATION_MESSAGE_LENGTH = 1000
 
 logger = logging.getLogger(__name__)
 
@@ -21,7 +26,7 @@ def describe_validation_errors(errors: Iterable[ErrorDetails]) -> ErrorBody:
     """Name each invalid field. `ascii` escapes lone surrogates echoed from input."""
     message = "; ".join(
         f"{'.'.join(map(str, error['loc']))}: {error['msg']}" for error in errors
-    )
+    )[:MAX_VALIDATION_MESSAGE_LENGTH]
     return ErrorBody(code=ErrorCode.INVALID_REQUEST, message=ascii(message)[1:-1])
 
 
@@ -31,7 +36,10 @@ def create_error_response(body: ErrorBody) -> JSONResponse:
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+    @app.exception_handler(BodyTooLargeError)
+    async def handle_api_error(
+        _: Request, error: ApiError | BodyTooLargeError
+    ) -> JSONResponse:
         return create_error_response(error.body)
 
     @app.exception_handler(RequestValidationError)
@@ -55,6 +63,9 @@ def register_error_handlers(app: FastAPI) -> None:
         return create_error_response(ErrorBody(code=code, message="Database error"))
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        code = ErrorCode.INTERNAL_ERROR
-        return create_error_response(ErrorBody(code=code, message="Unexpected error"))
+    async def handle_unexpected_error(request: Request, _: Exception) -> JSONResponse:
+        body = ErrorBody(code=ErrorCode.INTERNAL_ERROR, message="Unexpected error")
+        response = create_error_response(body)
+        # Starlette sends this response from outside `RequestLoggingMiddleware`.
+        response.headers[REQUEST_ID_HEADER] = request.scope["request_id"]
+        return response
