@@ -1,27 +1,16 @@
 """The production worker and beat, on a Redis server that each test starts."""
 
-import socket
-import sys
-
 import pytest
 
 from hoistbook.adapters.scan_queue import CeleryScanQueue
 from hoistbook.clock import get_system_time
 from hoistbook.worker.celery_app import create_celery_app
 from tests.support.database import SERVER_DIRECTORY
-from tests.support.network import find_free_port
 from tests.support.polling import wait_until
 from tests.support.processes import run_process
 from tests.support.scan_queue import FakeScanQueue
+from tests.support.server_process import CELERY_COMMAND
 from tests.support.sync import pull_record
-
-HOST = "127.0.0.1"
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "hoistbook.worker.main"]
-
-
-def is_port_listening(port):
-    with socket.socket() as probe:
-        return probe.connect_ex((HOST, port)) == 0
 
 
 @pytest.fixture
@@ -31,32 +20,12 @@ def clock():
 
 
 @pytest.fixture
-def redis_port():
-    return find_free_port()
+def scan_queue(redis_url):
+    return CeleryScanQueue(create_celery_app(redis_url))
 
 
 @pytest.fixture
-def broker_url(production_environment, monkeypatch, redis_port):
-    url = f"redis://{HOST}:{redis_port}"
-    monkeypatch.setenv("CELERY_BROKER_URL", url)
-    return url
-
-
-@pytest.fixture
-def scan_queue(broker_url):
-    return CeleryScanQueue(create_celery_app(broker_url))
-
-
-@pytest.fixture
-def redis_server(redis_port, tmp_path):
-    command = ["redis-server", "--bind", HOST, "--port", str(redis_port), "--save", ""]
-    with run_process(command, cwd=tmp_path):
-        wait_until(lambda: is_port_listening(redis_port))
-        yield
-
-
-@pytest.fixture
-def worker(broker_url, redis_server, monkeypatch, smtp_listener):
+def worker(redis_server, monkeypatch, smtp_listener):
     monkeypatch.setenv("SMTP_PORT", str(smtp_listener.settings.smtp_port))
     monkeypatch.setenv("SMTP_SECURITY", "none")
     with run_process([*CELERY_COMMAND, "worker"], cwd=SERVER_DIRECTORY):
