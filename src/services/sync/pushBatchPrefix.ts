@@ -1,7 +1,5 @@
 import type { Mutation, MutationResult } from "../../types/api";
 import { hasFailureCode } from "../../types/HttpRequestError";
-import type { HttpClient } from "../api/httpClient";
-import { pushMutations } from "../api/syncApi";
 
 /** A UTF-16 code unit encodes to at most 3 bytes, so a request body stays under 1 MiB. */
 const MAX_BATCH_JSON_LENGTH = 340_000;
@@ -11,21 +9,20 @@ const MAX_BATCH_JSON_LENGTH = 340_000;
  * A mutation that is too large by itself is rejected, so that it cannot block the queue.
  */
 export async function pushBatchPrefix(
-  http: HttpClient,
   batch: Mutation[],
+  pushMutations: (mutations: Mutation[]) => Promise<MutationResult[]>,
 ): Promise<MutationResult[]> {
   const isDivisible = batch.length > 1;
-  const firstHalf = batch.slice(0, Math.ceil(batch.length / 2));
+  const pushFirstHalf = () =>
+    pushBatchPrefix(batch.slice(0, Math.ceil(batch.length / 2)), pushMutations);
   if (isDivisible && JSON.stringify(batch).length > MAX_BATCH_JSON_LENGTH) {
-    return pushBatchPrefix(http, firstHalf);
+    return pushFirstHalf();
   }
   try {
-    return await pushMutations(http, batch);
+    return await pushMutations(batch);
   } catch (error) {
     if (!hasFailureCode(error, "payload_too_large")) throw error;
-    return isDivisible
-      ? pushBatchPrefix(http, firstHalf)
-      : batch.map(buildTooLargeResult);
+    return isDivisible ? pushFirstHalf() : batch.map(buildTooLargeResult);
   }
 }
 
