@@ -10,6 +10,7 @@ from copy import copy
 from datetime import UTC, datetime
 from typing import Literal
 
+import httpx2
 import psycopg
 from sqlalchemy.exc import DBAPIError
 
@@ -87,6 +88,8 @@ def describe_exception(error: BaseException) -> str:
         return describe_exception(error.orig)
     module_name = type(error).__module__
     type_name = f"{module_name}.{type(error).__qualname__}"
+    if isinstance(error, httpx2.HTTPStatusError):
+        return f"{type_name}: status={error.response.status_code}"
     if isinstance(error, psycopg.Error) and error.sqlstate:
         return (
             f"{type_name}: sqlstate={error.sqlstate} table={error.diag.table_name} "

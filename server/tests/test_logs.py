@@ -3,12 +3,13 @@ import logging
 from io import StringIO
 from uuid import uuid4
 
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from hoistbook.errors import ApiError, ErrorCode
-from hoistbook.logs import JsonFormatter
+from hoistbook.logs import JsonFormatter, describe_exception
 from hoistbook.worker.registration import run_scan
 
 CUSTOMER_NAME = "Priya Nair"
@@ -92,6 +93,14 @@ def test_own_exception_argument_keeps_its_message(log_stream):
     logger.warning("%s", ApiError(ErrorCode.SERVICE_UNAVAILABLE, "status=503"))
 
     assert "status=503" in get_first_entry(log_stream)["message"]
+
+
+def test_http_error_is_reduced_to_its_status():
+    request = httpx2.Request("GET", "https://store.invalid/?token=secret")
+    with pytest.raises(httpx2.HTTPStatusError) as raised:
+        httpx2.Response(503, request=request).raise_for_status()
+
+    assert describe_exception(raised.value) == "httpx2.HTTPStatusError: status=503"
 
 
 def test_database_error_omits_values(context, log_stream):

@@ -3,7 +3,7 @@
 from alembic import op
 
 revision = "operations"
-down_revision = "team"
+down_revision = "texts"
 
 INDEXED_COLUMNS = [
     ("bookings", "customer_id"),
