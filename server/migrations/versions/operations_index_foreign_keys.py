@@ -3,7 +3,7 @@
 from alembic import op
 
 revision = "operations"
-down_revision = "texts"
+down_revision = "push"
 
 INDEXED_COLUMNS = [
     ("bookings", "customer_id"),

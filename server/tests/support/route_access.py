@@ -158,6 +158,12 @@ ACCESS_BY_ROUTE_NAME = {
         "/webhooks/kannel/inbound",
         other_shop_error="unauthenticated",
     ),
+    "register_push_token": RouteAccess(
+        Caller.MECHANIC,
+        "PUT",
+        "/push-token",
+        json={"platform": "ios", "token": "access-test-token"},
+    ),
     "remove_member": RouteAccess(
         Caller.ADMIN, "DELETE", "/members/{member_id}", other_shop_error="not_found"
     ),
