@@ -18,6 +18,7 @@ from hoistbook.adapters.smtp import SmtpMailSender, SmtpSettings
 from hoistbook.adapters.store_verifiers import create_store_verifiers
 from hoistbook.app import create_app
 from hoistbook.clock import get_system_time
+from hoistbook.logs import LogSettings, configure_logging
 from hoistbook.settings import Settings
 from hoistbook.worker.celery_app import CelerySettings, create_celery_app
 
@@ -53,4 +54,5 @@ def create_production_adapters() -> Adapters:
 
 
 def create_production_app() -> FastAPI:
+    configure_logging(LogSettings())
     return create_app(Settings(), create_production_adapters())

@@ -23,6 +23,7 @@ from hoistbook.adapters.purchase_verifier import (
 )
 from hoistbook.clock import Clock
 from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.logs import describe_exception
 from hoistbook.settings import EnvironmentSettings
 
 API_TOKEN_LIFETIME = timedelta(minutes=5)
@@ -167,7 +168,7 @@ class AppStoreVerifier:
             )
             return StatusResponse.model_validate(response.raise_for_status().json())
         except (httpx2.HTTPError, ValueError) as error:
-            message = f"The App Store status request failed: {error}"
+            message = f"The App Store request failed: {describe_exception(error)}"
             raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, message) from error
 
     def _sign_api_token(self) -> str:

@@ -12,6 +12,7 @@ from hoistbook.adapters.push_sender import (
     PushSender,
     TransientPushError,
 )
+from hoistbook.logs import describe_exception
 from hoistbook.settings import EnvironmentSettings
 
 TIMEOUT_SECONDS = 10
@@ -70,7 +71,8 @@ class GorushPushSender:
             ).raise_for_status()
             result = GorushResponse.model_validate_json(response.content)
         except (httpx2.HTTPError, ValidationError) as error:
-            raise TransientPushError(f"The Gorush request failed: {error}") from error
+            reason = f"The Gorush request failed: {describe_exception(error)}"
+            raise TransientPushError(reason) from error
         if result.counts == 0:
             raise PermanentPushError(f"Gorush has platform={message.platform} disabled")
         for entry in result.logs:

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import Index, text
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from hoistbook.sync.models import SyncedModel, create_shop_reference
 
@@ -29,14 +29,14 @@ class Booking(SyncedModel):
         ),
     )
 
-    vehicle_id: Mapped[UUID | None]
-    customer_id: Mapped[UUID | None]
+    vehicle_id: Mapped[UUID | None] = mapped_column(index=True)
+    customer_id: Mapped[UUID | None] = mapped_column(index=True)
     member_id: Mapped[UUID | None]
     start: Mapped[datetime]
     duration_min: Mapped[int]
     notes: Mapped[str | None]
     recurrence_rule: Mapped[str | None]
-    series_id: Mapped[UUID | None]
+    series_id: Mapped[UUID | None] = mapped_column(index=True)
     original_date: Mapped[date | None]
-    job_id: Mapped[UUID | None]
+    job_id: Mapped[UUID | None] = mapped_column(index=True)
     reminder_sent_at: Mapped[datetime | None]

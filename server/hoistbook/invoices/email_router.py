@@ -10,13 +10,12 @@ from hoistbook.invoices.emails import build_pdf_attachment, queue_invoice_email
 from hoistbook.invoices.schemas import InvoiceEmailRecord
 from hoistbook.mail.addresses import MailboxAddress
 from hoistbook.mail.tasks import send_queued_mail
-from hoistbook.photos.body_limit import SizeLimitedRoute
 from hoistbook.sync.transaction import open_shop_transaction
 from hoistbook.worker.scans import request_scan
 
 FILE_NAME_PATTERN = r"^[\w-]{1,40}\.pdf$"
 
-router = APIRouter(tags=["invoices"], route_class=SizeLimitedRoute)
+router = APIRouter(tags=["invoices"], form_limits={"max_files": 1})
 
 
 @router.post("/invoices/{invoice_id}/send", status_code=HTTPStatus.ACCEPTED)

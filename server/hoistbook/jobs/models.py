@@ -24,8 +24,8 @@ class Job(SyncedModel):
         Index(None, "shop_id", "status"),
     )
 
-    vehicle_id: Mapped[UUID]
-    customer_id: Mapped[UUID]
+    vehicle_id: Mapped[UUID] = mapped_column(index=True)
+    customer_id: Mapped[UUID] = mapped_column(index=True)
     assigned_member_id: Mapped[UUID | None]
     description: Mapped[str]
     odometer: Mapped[int | None]

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Form, Path, Response, UploadFile
 from hoistbook.auth.dependencies import CurrentMember
 from hoistbook.dependencies import Context
 from hoistbook.errors import ApiError, ErrorCode
-from hoistbook.photos.body_limit import SizeLimitedRoute
 from hoistbook.photos.logos import upload_logo
 from hoistbook.photos.schemas import UploadResponse
 from hoistbook.photos.storage_keys import (
@@ -16,7 +15,7 @@ from hoistbook.photos.storage_keys import (
 )
 from hoistbook.photos.uploads import upload_photo
 
-router = APIRouter(prefix="/photos", tags=["photos"], route_class=SizeLimitedRoute)
+router = APIRouter(prefix="/photos", tags=["photos"], form_limits={"max_files": 1})
 
 
 @router.post("")

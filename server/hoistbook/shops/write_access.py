@@ -20,6 +20,7 @@ EXEMPT_ROUTE_NAMES = {
     "create_broker_credentials",
     # Checked for each mutation instead.
     "push_mutations",
+    "register_push_token",
     "submit_purchase",
     # Completes an accepted photo. New photos and logos need the Pro plan.
     "upload_image",

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from hoistbook.sync.models import SyncedModel, create_shop_reference
 
@@ -11,7 +11,7 @@ class Vehicle(SyncedModel):
     __tablename__ = "vehicles"
     __table_args__ = (create_shop_reference("customer_id", "customers"),)
 
-    customer_id: Mapped[UUID]
+    customer_id: Mapped[UUID] = mapped_column(index=True)
     registration: Mapped[str]
     make: Mapped[str | None]
     model: Mapped[str | None]

@@ -7,6 +7,7 @@ import { fetchChangePage, pushMutations } from "../api/syncApi";
 import { LiveSubscription } from "./LiveSubscription";
 import type { LocalReplica } from "./LocalReplica";
 import type { MutationQueue } from "./MutationQueue";
+import { pushBatchPrefix } from "./pushBatchPrefix";
 import { RetryingTask } from "./RetryingTask";
 import type { ServerClock } from "./ServerClock";
 
@@ -116,7 +117,9 @@ export class SyncEngine {
       batch.length > 0;
       batch = this.getNextBatch()
     ) {
-      const results = await pushMutations(http, batch);
+      const results = await pushBatchPrefix(batch, (mutations) =>
+        pushMutations(http, mutations),
+      );
       for (const { mutationId, syncVersion, error } of results) {
         if (mutationId && !error)
           this.acceptedVersions.set(mutationId, syncVersion);
