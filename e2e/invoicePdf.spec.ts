@@ -1,4 +1,5 @@
 import type { Browser } from "@playwright/test";
+import { getDocumentProxy } from "unpdf";
 
 import { renderPdf } from "../dev/backend/pdfServer";
 import { getPageLayout } from "../src/domain/invoices";
@@ -8,31 +9,73 @@ import {
   buildPartLineSnapshot,
   buildSnapshot,
 } from "../test/builders/invoices";
+import { buildShop } from "../test/builders/shops";
 import { expect, test } from "./support";
 import { extractPageTexts, hasEmbeddedImage } from "./support/invoices";
 
+const PAYMENT_INSTRUCTIONS = "Due on collection.";
+
 /** Each description wraps, from "First" on one line to "last" on a later one. */
+function renderInvoice(
+  browser: Browser,
+  country: string,
+  lineCount: number,
+): Promise<Buffer> {
+  const description = `First ${"long description ".repeat(4)}last`;
+  const partLines = Array.from({ length: lineCount }, () =>
+    buildPartLineSnapshot({ description }),
+  );
+  const shop = buildShop({
+    country,
+    paymentInstructions: PAYMENT_INSTRUCTIONS,
+  });
+  const html = buildInvoiceHtml(
+    buildInvoice({ snapshot: buildSnapshot({ shop, partLines }) }),
+    null,
+  );
+  return renderPdf(browser, { html, pageLayout: getPageLayout(country) });
+}
+
 async function renderPageTexts(
   browser: Browser,
   country: string,
   lineCount: number,
 ): Promise<string[]> {
-  const description = `First ${"long description ".repeat(4)}last`;
-  const partLines = Array.from({ length: lineCount }, () =>
-    buildPartLineSnapshot({ description }),
-  );
-  const html = buildInvoiceHtml(
-    buildInvoice({ snapshot: buildSnapshot({ partLines }) }),
-    null,
-  );
-  return extractPageTexts(
-    await renderPdf(browser, { html, pageLayout: getPageLayout(country) }),
-  );
+  return extractPageTexts(await renderInvoice(browser, country, lineCount));
+}
+
+/** Returns the points between `text` and the bottom edge of the first page. */
+async function findBottomOffset(
+  pdf: Buffer,
+  text: string,
+): Promise<number | undefined> {
+  const document = await getDocumentProxy(new Uint8Array(pdf));
+  const { items } = await (await document.getPage(1)).getTextContent();
+  return items.filter((item) => "str" in item).find(({ str }) => str === text)
+    ?.transform[5];
 }
 
 for (const country of ["AU", "US"]) {
   test(`one line gives one page in ${country}`, async ({ browser }) => {
     expect(await renderPageTexts(browser, country, 1)).toHaveLength(1);
+  });
+
+  test(`payment instructions are at the page foot in ${country}`, async ({
+    browser,
+  }) => {
+    const pdf = await renderInvoice(browser, country, 1);
+
+    expect(await findBottomOffset(pdf, PAYMENT_INSTRUCTIONS)).toBeLessThan(
+      getPageLayout(country).margin + 15,
+    );
+  });
+
+  test(`payment instructions follow the total of 60 lines in ${country}`, async ({
+    browser,
+  }) => {
+    const pageTexts = await renderPageTexts(browser, country, 60);
+
+    expect(pageTexts.join(" ")).toMatch(/Total AUD.*Due on collection\.$/s);
   });
 
   test(`60 lines repeat the header and split no row in ${country}`, async ({

@@ -1,11 +1,25 @@
 import { createTheme } from "../../theme/createTheme";
+import type { PageLayout } from "../../types/pdf";
+
+// Keeps a rounding error in the page height from adding an empty page.
+const HEIGHT_TOLERANCE = 4;
+
+/** A ratio fits the page at any print scale, which differs between iOS and Android. */
+function formatAspectRatio({ width, height, margin }: PageLayout): string {
+  return `${width - 2 * margin} / ${height - 2 * margin - HEIGHT_TOLERANCE}`;
+}
 
 /** Uses system fonts, because the print web view cannot read the app's. */
-export function buildInvoiceCss(brandColor: string): string {
+export function buildInvoiceCss(
+  brandColor: string,
+  pageLayout: PageLayout,
+): string {
   const { colors } = createTheme(brandColor, "light");
   return `
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     body {
+      display: flex; flex-direction: column; justify-content: space-between;
+      aspect-ratio: ${formatAspectRatio(pageLayout)};
       color: ${colors.text}; font: 13.5px/1.5 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
       overflow-wrap: anywhere; -webkit-text-size-adjust: 100%;
     }

@@ -1,3 +1,4 @@
+import { getPageLayout } from "../../domain/invoices";
 import type { Invoice } from "../../types/api";
 import { buildInvoiceCss } from "./buildInvoiceCss";
 import {
@@ -99,15 +100,17 @@ export function buildInvoiceHtml(
   logoDataUri: string | null,
 ): string {
   const invoice = formatInvoice(record);
+  const { brandColor, country } = record.snapshot.shop;
   return `<!DOCTYPE html>
 <html lang="en">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   ${renderText("title", invoice.invoiceNo)}
-  <style>${buildInvoiceCss(record.snapshot.shop.brandColor)}</style>
+  <style>${buildInvoiceCss(brandColor, getPageLayout(country))}</style>
 </head>
 <body>
+<main>
   <div class="brand-bar"></div>
   ${invoice.isSuperseded ? SUPERSEDED_NOTICE : ""}
   ${renderHeader(invoice, logoDataUri)}
@@ -122,7 +125,8 @@ export function buildInvoiceHtml(
   ${renderText("p", invoice.jobDescription)}
   ${invoice.tables.map(renderTable).join("")}
   ${renderTotals(invoice)}
-  ${renderFooter(invoice)}
+</main>
+${renderFooter(invoice)}
 </body>
 </html>`;
 }
