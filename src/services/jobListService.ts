@@ -1,18 +1,12 @@
-import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
-
 import { sumMinutes } from "../domain/labour";
-import { normaliseRegistration } from "../domain/registration";
-import { normaliseSearchText } from "../domain/searchText";
 import type { Job, JobStatus, LabourEntry, PartLine } from "../types/api";
 import { groupBy } from "../utils/groupBy";
 import {
-  matchPrefix,
-  matchSubstring,
   selectJsonValues,
   type WithPendingState,
 } from "./database/expressions";
 import { sql } from "./database/kysely";
-import type { DatabaseSchema } from "./database/schema";
+import { matchJobSearchText } from "./jobSearch";
 import type { ShopServices } from "./shopServices";
 
 export interface JobFilter {
@@ -36,49 +30,6 @@ const SORT_COLUMNS = {
   invoiced: "jobs.invoicedAt",
 } as const;
 
-type JobExpressionBuilder = ExpressionBuilder<DatabaseSchema, "jobs">;
-
-/** Matches part of a current or superseded number, ignoring case, spaces and dashes. */
-function matchInvoiceNo(
-  builder: JobExpressionBuilder,
-  text: string,
-): Expression<SqlBool> {
-  const normaliseText = (value: Expression<string>) =>
-    sql`upper(replace(replace(${value}, '-', ''), ' ', ''))`;
-  const invoiceNo = normaliseText(sql.ref("invoices.invoiceNo"));
-  const jobIds = builder
-    .selectFrom("invoices")
-    .select("invoices.jobId")
-    .where(
-      sql<boolean>`instr(${invoiceNo}, ${normaliseText(sql.val(text))}) > 0`,
-    );
-  return builder("jobs.id", "in", jobIds);
-}
-
-function matchSearchText(
-  builder: JobExpressionBuilder,
-  text: string,
-): Expression<SqlBool> {
-  const customerIds = builder
-    .selectFrom("customers")
-    .select("customers.id")
-    .where(matchSubstring("searchText", normaliseSearchText(text)));
-  const matches: Expression<SqlBool>[] = [
-    builder("jobs.customerId", "in", customerIds),
-  ];
-  const registration = normaliseRegistration(text);
-  if (registration) {
-    const vehicleIds = builder
-      .selectFrom("vehicles")
-      .select("vehicles.id")
-      .where(matchPrefix("registration", registration));
-    matches.push(builder("jobs.vehicleId", "in", vehicleIds));
-  }
-  // Without a digit, a name such as "Ines" would start by matching the prefix "INV-".
-  if (/\d/.test(text)) matches.push(matchInvoiceNo(builder, text));
-  return builder.or(matches);
-}
-
 function selectMatchingJobs(
   { database }: ShopServices,
   { searchText, assignedMemberId }: JobFilter,
@@ -90,7 +41,7 @@ function selectMatchingJobs(
       query.where("jobs.assignedMemberId", "=", assignedMemberId),
     )
     .$if(searchText.trim() !== "", (query) =>
-      query.where((builder) => matchSearchText(builder, searchText)),
+      query.where((builder) => matchJobSearchText(builder, searchText)),
     );
 }
 
@@ -107,6 +58,23 @@ export async function countJobsByStatus(
   return counts;
 }
 
+/** Sorts ids alone, so that only one page of jobs is joined to other tables. */
+function selectNewestJobIds(
+  services: ShopServices,
+  status: JobStatus,
+  filter: JobFilter,
+  limit: number,
+) {
+  // Unary plus disables `jobsByStatus`, through which a search would read every job.
+  const statusColumn = filter.searchText.trim() ? sql`+status` : sql`status`;
+  return selectMatchingJobs(services, filter)
+    .select("jobs.id")
+    .where(statusColumn, "=", status)
+    .orderBy(SORT_COLUMNS[status], "desc")
+    .orderBy("jobs.id")
+    .limit(limit);
+}
+
 /** Lists the newest `limit` jobs that have `status` and match `filter`. */
 export async function listJobSummaries(
   services: ShopServices,
@@ -115,7 +83,8 @@ export async function listJobSummaries(
   limit: number,
 ): Promise<JobSummary[]> {
   const { database } = services;
-  const jobs = await selectMatchingJobs(services, filter)
+  const jobs = await database
+    .selectFrom("jobs")
     .innerJoin("vehicles", "vehicles.id", "jobs.vehicleId")
     .innerJoin("customers", "customers.id", "jobs.customerId")
     .selectAll("jobs")
@@ -129,10 +98,9 @@ export async function listJobSummaries(
         .$castTo<boolean>()
         .as("isPending"),
     )
-    .where("jobs.status", "=", status)
+    .where("jobs.id", "in", selectNewestJobIds(services, status, filter, limit))
     .orderBy(SORT_COLUMNS[status], "desc")
     .orderBy("jobs.id")
-    .limit(limit)
     .execute();
 
   // An invoiced job's figures are in its lockedTotals.

@@ -6,8 +6,10 @@ export const createInvoiceTables: Migration = {
     `CREATE TABLE invoices (${SYNCED_COLUMNS},
       jobId TEXT, invoiceNo TEXT, sequenceNo INTEGER, issueDate TEXT,
       replacedInvoiceNo TEXT, supersededAt TEXT, snapshot TEXT)`,
-    // It includes invoiceNo so that a search by number reads no snapshot.
     `CREATE INDEX invoicesByJob ON invoices (jobId, invoiceNo)`,
+    `CREATE INDEX invoicesByInvoiceNo
+      ON invoices (upper(replace(replace(invoiceNo, '-', ''), ' ', '')))`,
+    `CREATE INDEX invoicesBySequenceNo ON invoices (sequenceNo)`,
     `CREATE INDEX invoicesByLogo ON invoices (snapshot ->> '$.shop.logoKey')`,
     `CREATE TABLE invoiceEmails (${SYNCED_COLUMNS},
       invoiceId TEXT, recipient TEXT, mailStatus TEXT)`,
