@@ -3,6 +3,7 @@
  * `Intl.DateTimeFormat.format`; the dayjs timezone plugin is unreliable on Hermes.
  */
 import { DAY_MS, getUtcDate, type LocalDate, MINUTE_MS } from "./localDate";
+import { resolveTimeZoneName } from "./timeZoneAliases";
 
 export interface LocalTime {
   date: LocalDate;
@@ -21,7 +22,7 @@ function getZoneCache(timeZone: string): ZoneCache {
   const existingCache = cachesByTimeZone.get(timeZone);
   if (existingCache) return existingCache;
   const format = new Intl.DateTimeFormat("en-US", {
-    timeZone,
+    timeZone: resolveTimeZoneName(timeZone),
     hour12: false,
     year: "numeric",
     month: "2-digit",
