@@ -70,12 +70,7 @@ export function BookingSummary({ details }: { details: BookingDetails }) {
             title={mechanic?.name ?? "Unassigned"}
             subtitle="Mechanic"
           />
-          {seriesPosition && (
-            <RecurrenceRow
-              position={seriesPosition}
-              isDetached={!occurrence.recurrenceRule}
-            />
-          )}
+          {seriesPosition && <RecurrenceRow position={seriesPosition} />}
           {job && (
             <ListRow
               leading={<IconTile icon="clipboard" />}
@@ -106,13 +101,7 @@ export function BookingSummary({ details }: { details: BookingDetails }) {
   );
 }
 
-function RecurrenceRow({
-  position,
-  isDetached,
-}: {
-  position: SeriesPosition;
-  isDetached: boolean;
-}) {
+function RecurrenceRow({ position }: { position: SeriesPosition }) {
   const formatters = useCalendarFormatters();
   const { series, remainingRecurrence, index, timeZone } = position;
   const remainingCount = remainingRecurrence.occurrenceCount;
@@ -127,7 +116,7 @@ function RecurrenceRow({
       subtitle={joinDetails(
         remainingCount !== null &&
           `Visit ${index + 1} of ${index + remainingCount}`,
-        isDetached && "This one was changed on its own",
+        position.isModified && "This one was changed on its own",
       )}
     />
   );

@@ -2,6 +2,7 @@ import {
   buildGeneratedOccurrence,
   findSeriesOccurrence,
   type OccurrenceReference,
+  pickOccurrenceFields,
 } from "../../domain/occurrences";
 import { deriveOccurrenceId } from "../../domain/bookingIds";
 import {
@@ -18,6 +19,7 @@ import type {
   SyncedTableName,
   Vehicle,
 } from "../../types/api";
+import { pickChangedFields } from "../../utils/changedFields";
 import type { Database } from "../database/schema";
 import { loadRecords } from "../database/syncedRecords";
 import type { ShopServices } from "../shopServices";
@@ -27,6 +29,8 @@ export interface SeriesPosition extends SeriesOccurrence {
   series: Booking;
   /** The series' recurrence, with `occurrenceCount` counted from this occurrence. */
   remainingRecurrence: Recurrence;
+  /** Whether it differs from what the series generates. Undo keeps its row but clears this. */
+  isModified: boolean;
   timeZone: string;
 }
 
@@ -70,9 +74,10 @@ async function findOccurrence(
 
 async function findSeriesPosition(
   database: Database,
-  { seriesId, originalDate }: Booking,
+  booking: Booking,
   timeZone: string,
 ): Promise<SeriesPosition | null> {
+  const { seriesId, originalDate } = booking;
   const series = await findRecord(database, "bookings", seriesId);
   if (!series?.recurrenceRule || series.deletedAt || !originalDate) return null;
   const occurrence = findSeriesOccurrence(series, originalDate, timeZone);
@@ -80,10 +85,15 @@ async function findSeriesPosition(
   const recurrence = parseRecurrenceRule(series.recurrenceRule);
   const occurrenceCount =
     recurrence.occurrenceCount && recurrence.occurrenceCount - occurrence.index;
+  const changedFields = pickChangedFields(
+    buildGeneratedOccurrence(series, occurrence),
+    pickOccurrenceFields(booking),
+  );
   return {
     ...occurrence,
     series,
     remainingRecurrence: { ...recurrence, occurrenceCount },
+    isModified: changedFields !== null,
     timeZone,
   };
 }

@@ -99,6 +99,29 @@ test("undoing a move returns the occurrence", async () => {
   expect(await listBookedDays()).toEqual([10, 17, 24, 31]);
 });
 
+test("a moved occurrence differs from its series", async () => {
+  await moveToDay(17, 19);
+
+  expect((await loadDetails(17)).seriesPosition.isModified).toBe(true);
+});
+
+test("an occurrence matches its series again after Undo", async () => {
+  const undoMove = await moveToDay(17, 19);
+
+  await undoMove();
+
+  expect((await loadDetails(17)).seriesPosition.isModified).toBe(false);
+});
+
+test("an occurrence follows a change to its series after Undo", async () => {
+  const undoMove = await moveToDay(24, 26);
+  await undoMove();
+
+  await editOccurrence(17, { recurrence: { ...WEEKLY, interval: 2 } });
+
+  expect(await listBookedDays()).toEqual([10, 17, 31]);
+});
+
 test("editing an occurrence changes no other", async () => {
   await editOccurrence(17, { notes: "Also wipers" });
 
