@@ -1,12 +1,14 @@
 import { HOUR_HEIGHT } from "../src/screens/calendar/timeGrid/gridGeometry";
 import { expect, test } from "./support";
 import {
+  addMechanics,
+  createBooking,
   dragBookingToColumn,
   getBooking,
   getCenter,
   openCalendar,
   startBookingDrag,
-  startTouch,
+  swipeLeft,
 } from "./support/calendar";
 import { expectConnection, getButton, getField } from "./support/jobCard";
 
@@ -114,13 +116,82 @@ test("dragging in the day view reassigns the mechanic", async ({
 test("a swipe shows the next week", async ({ openDevice, demoShop }) => {
   const { page } = await openDevice(demoShop.mechanic);
   await openCalendar(page, "Week");
-  const start = await getCenter(page.getByRole("heading", { name: /Sunday/ }));
 
-  const touch = await startTouch(page, { x: start.x, y: 400 });
-  await touch.moveTo({ x: 60, y: 400 });
-  await touch.endTouch();
+  await swipeLeft(page);
 
   await expect(getBooking(page, /Site safety check/)).toBeVisible();
+});
+
+test("weeks start on Sunday in the United States", async ({
+  openDevice,
+  proShop,
+}) => {
+  const { page } = await openDevice(proShop.mechanic, { locale: "en-US" });
+
+  await openCalendar(page, "Week");
+
+  await expect(
+    page.getByRole("heading", { name: /day,/ }).first(),
+  ).toHaveAccessibleName(/Sunday/);
+});
+
+test.describe("the day view of a large team", () => {
+  test.beforeEach(async ({ openApi, proShop }) => {
+    await addMechanics(openApi, proShop);
+    await createBooking(await openApi(proShop.frontDesk), {
+      memberId: proShop.mechanic.memberId,
+    });
+  });
+
+  test("a swipe scrolls to the last mechanic of the same day", async ({
+    openDevice,
+    proShop,
+  }) => {
+    const { page } = await openDevice(proShop.frontDesk);
+    await openCalendar(page, "Day");
+
+    await swipeLeft(page);
+
+    await expect(page.getByRole("heading", { name: "Sam" })).not.toBeInViewport(
+      { ratio: 1 },
+    );
+    await expect(page.getByRole("heading", { name: "Zoe" })).toBeInViewport();
+    await expect(getBooking(page, /Logbook service/)).toBeAttached();
+  });
+
+  test("a swipe past the last mechanic shows the next day", async ({
+    openDevice,
+    proShop,
+  }) => {
+    const { page } = await openDevice(proShop.frontDesk);
+    await openCalendar(page, "Day");
+    await swipeLeft(page);
+
+    await swipeLeft(page);
+
+    await expect(getBooking(page, /Logbook service/)).toHaveCount(0);
+  });
+
+  test("a drag at the side scrolls to a mechanic who was off screen", async ({
+    openDevice,
+    proShop,
+  }) => {
+    const { page } = await openDevice(proShop.frontDesk);
+    await openCalendar(page, "Day");
+    const booking = getBooking(page, /Logbook service/);
+    const start = await getCenter(booking);
+
+    const touch = await startBookingDrag(booking, {
+      x: 370 - start.x,
+      y: HOUR_HEIGHT,
+    });
+    await expect(page.getByRole("heading", { name: "Zoe" })).toBeInViewport({
+      ratio: 0.9,
+    });
+    await touch.endTouch();
+
+    await expect(booking).toHaveAccessibleName(/9:00.am to.*Zoe$/);
+  });
 });
 
 test("two offline devices that convert one occurrence end with one booking and one job", async ({

@@ -1,6 +1,7 @@
+import { Platform } from "react-native";
+
 import { renderApp, type RenderAppOptions, type TestApp } from "./renderApp";
 import { pressButton, pressControl } from "./userActions";
-import { Platform } from "react-native";
 
 /** Renders the app on its Calendar tab, as the front desk unless `role` is given. */
 export async function renderCalendar(

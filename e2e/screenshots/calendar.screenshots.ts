@@ -1,21 +1,18 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
-import {
-  convertToLocalTime,
-  convertToTimestamp,
-} from "../../src/domain/timeZone";
+import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
 import { captureScreenshot, type DeviceOptions, test } from "../support";
 import {
+  addMechanics,
+  createBooking,
   getBooking,
+  getShopDate,
   openCalendar,
   selectCalendarView,
   startBookingDrag,
 } from "../support/calendar";
 import { getButton, getField } from "../support/jobCard";
 
-const SHOP_TIME_ZONE = "Australia/Melbourne";
 const VIEW_LABELS = ["Day", "3 days", "Work week", "Week", "Month", "Agenda"];
 const DEVICES: Record<string, DeviceOptions> = {
   light: {},
@@ -32,9 +29,35 @@ async function captureViews(page: Page, suffix: string): Promise<void> {
   }
 }
 
+/** Creates six bookings at 8:00 today, spread over the mechanics. */
+async function createSimultaneousBookings(api: MemberApiClient): Promise<void> {
+  const { members } = (await api.pullChanges()).changes;
+  const mechanics = members.filter(({ role }) => role === "mechanic");
+  for (let index = 0; index < 6; index++) {
+    const { vehicleId, customerId } = await api.createJob({
+      registration: `KTR48${index}`,
+    });
+    const memberId = mechanics[index % mechanics.length]?.id ?? null;
+    await createBooking(api, {
+      vehicleId,
+      customerId,
+      memberId,
+      durationMin: 60 + index * 15,
+    });
+  }
+}
+
 for (const [name, options] of Object.entries(DEVICES)) {
+  test(`large team, ${name}`, async ({ openApi, openDevice, proShop }) => {
+    await addMechanics(openApi, proShop);
+    await createSimultaneousBookings(await openApi(proShop.frontDesk));
+    const { page } = await openDevice(proShop.frontDesk, options);
+    await openCalendar(page, "Day");
+    await captureScreenshot(page, `calendar-large-team-${name}`);
+  });
+
   test(`busy calendar, ${name}`, async ({ openDevice, demoShop }) => {
-    const { page } = await openDevice(demoShop.frontDesk, options);
+    const { page, goOffline } = await openDevice(demoShop.frontDesk, options);
     await openCalendar(page);
     await captureViews(page, name);
 
@@ -44,8 +67,10 @@ for (const [name, options] of Object.entries(DEVICES)) {
       y: 20,
     });
     await captureScreenshot(page, `calendar-drag-${name}`);
+    await goOffline();
     await touch.endTouch();
     await getButton(page, "Undo").click();
+    await captureScreenshot(page, `calendar-offline-${name}`);
 
     await getBooking(page, /Fleet check, Wednesday.*11:00/).click();
     await getButton(page, "Edit").waitFor();
@@ -90,32 +115,7 @@ test("six drop-offs, then a booking without a vehicle", async ({
   openDevice,
   proShop,
 }) => {
-  const api = await openApi(proShop.frontDesk);
-  const { members } = (await api.pullChanges()).changes;
-  const mechanics = members.filter(({ role }) => role === "mechanic");
-  const { date } = convertToLocalTime(Date.now(), SHOP_TIME_ZONE);
-  const start = convertToTimestamp(
-    { date, minuteOfDay: 8 * 60 },
-    SHOP_TIME_ZONE,
-  );
-  for (let index = 0; index < 6; index++) {
-    const { vehicleId, customerId } = await api.createJob({
-      registration: `KTR48${index}`,
-    });
-    const memberId = mechanics[index % mechanics.length]?.id ?? null;
-    const fields = {
-      vehicleId,
-      customerId,
-      memberId,
-      start,
-      durationMin: 60 + index * 15,
-      notes: "Logbook service",
-      recurrenceRule: null,
-    };
-    await api.pushMutations([
-      { type: "booking.create", recordId: randomUUID(), fields },
-    ]);
-  }
+  await createSimultaneousBookings(await openApi(proShop.frontDesk));
   const { page } = await openDevice(proShop.frontDesk);
   await openCalendar(page, "Day");
   await captureScreenshot(page, "calendar-drop-offs");
@@ -124,7 +124,7 @@ test("six drop-offs, then a booking without a vehicle", async ({
   await getButton(page, "Save booking").click();
   await captureScreenshot(page, "booking-editor-error");
   await getField(page, "Customer name").fill("Tom Reid");
-  await page.getByLabel("Date", { exact: true }).fill(date);
+  await page.getByLabel("Date", { exact: true }).fill(getShopDate());
   await page.getByLabel("Start time").fill("11:00");
   await getButton(page, "Save booking").click();
   await getBooking(page, /Tom Reid.*11:00.am/).click();

@@ -1,8 +1,20 @@
+import { randomUUID } from "node:crypto";
+
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import { buildNewUserLogin } from "../../dev/backend/buildNewUserLogin";
+import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
+import type { ProShop, TestLogin } from "../../dev/DevApiClient";
+import {
+  convertToLocalTime,
+  convertToTimestamp,
+} from "../../src/domain/timeZone";
+import type { Member, Schemas } from "../../src/types/api";
 import { getButton } from "./jobCard";
 
 const MOVE_STEP_COUNT = 8;
+const SHOP_TIME_ZONE = "Australia/Melbourne";
+const ADDED_MECHANIC_NAMES = ["Tariq Bell", "Wei Chen", "Zoe Park"];
 
 export interface Point {
   x: number;
@@ -100,5 +112,56 @@ export async function dragBookingToColumn(
     x: target.x - start.x,
     y: 0,
   });
+  await touch.endTouch();
+}
+
+export function getShopDate(): string {
+  return convertToLocalTime(Date.now(), SHOP_TIME_ZONE).date;
+}
+
+/** Creates a booking at 8:00 today. */
+export async function createBooking(
+  api: MemberApiClient,
+  overrides: Partial<Schemas["BookingFields"]>,
+): Promise<void> {
+  const localStart = { date: getShopDate(), minuteOfDay: 8 * 60 };
+  const fields = {
+    vehicleId: null,
+    customerId: null,
+    memberId: null,
+    start: convertToTimestamp(localStart, SHOP_TIME_ZONE),
+    durationMin: 90,
+    notes: "Logbook service",
+    recurrenceRule: null,
+    ...overrides,
+  };
+  await api.pushMutations([
+    { type: "booking.create", recordId: randomUUID(), fields },
+  ]);
+}
+
+/** Brings the shop to six mechanics, of whom Zoe has the last column. */
+export async function addMechanics(
+  openApi: (login: TestLogin) => Promise<MemberApiClient>,
+  shop: ProShop,
+): Promise<void> {
+  const adminApi = await openApi(shop.admin);
+  for (const name of ADDED_MECHANIC_NAMES) {
+    const login = buildNewUserLogin({ name });
+    const { data: invite } = await adminApi.http.post<Member>("/invites", {
+      email: login.email,
+      role: "mechanic",
+    });
+    const { http } = await openApi(login);
+    await http.post(`/invites/${invite.id}/accept`, { name });
+  }
+}
+
+/** Swipes across the whole grid of a phone. */
+export async function swipeLeft(page: Page): Promise<void> {
+  // Waits until no closing sheet covers the screen.
+  await getButton(page, "Today").click({ trial: true });
+  const touch = await startTouch(page, { x: 370, y: 500 });
+  await touch.moveTo({ x: 50, y: 500 });
   await touch.endTouch();
 }

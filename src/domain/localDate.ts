@@ -11,6 +11,8 @@ export const MINUTE_MS = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;
 export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 export const DAYS_PER_WEEK = 7;
+/** Weekdays are numbered from Sunday, which is 0. */
+export const MONDAY = 1;
 
 export function getUtcDate(timeMs: number): LocalDate {
   return new Date(timeMs).toISOString().slice(0, 10);
@@ -35,10 +37,11 @@ export function listDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
   );
 }
 
-/** Returns the Monday on or before `date`. */
-export function getWeekStart(date: LocalDate): LocalDate {
-  const daysSinceMonday = (dayjs.utc(date).day() + 6) % DAYS_PER_WEEK;
-  return addDays(date, -daysSinceMonday);
+/** Returns the `firstWeekday` on or before `date`. */
+export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
+  const dayIndex =
+    (dayjs.utc(date).day() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return addDays(date, -dayIndex);
 }
 
 export function getMonthStart(date: LocalDate): LocalDate {

@@ -7,7 +7,10 @@ import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
 import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
-import type { CalendarView } from "../../domain/calendarPeriod";
+import {
+  type CalendarView,
+  getDefaultBookingStart,
+} from "../../domain/calendarPeriod";
 import type { LocalDate } from "../../domain/localDate";
 import {
   getOccurrenceReference,
@@ -23,8 +26,6 @@ import { CalendarNotices } from "./CalendarNotices";
 import { MonthGrid } from "./month/MonthGrid";
 import { TimeGrid } from "./timeGrid/TimeGrid";
 import { usePeriodPager } from "./usePeriodPager";
-
-const DEFAULT_START_HOUR = 8;
 
 interface Props {
   initialView: CalendarView;
@@ -64,12 +65,13 @@ export function Calendar({ initialView, onViewChange }: Props) {
   }
 
   function startDefaultBooking(): void {
-    const now = getLocalTime();
-    const date = pager.anchorDate;
-    const nextHour = date === now.date ? Math.ceil(now.minuteOfDay / 60) : 0;
-    const minuteOfDay = Math.max(nextHour, DEFAULT_START_HOUR) * 60;
+    const localStart = getDefaultBookingStart(
+      view,
+      pager.anchorDate,
+      getLocalTime(),
+    );
     startBooking({
-      start: convertToTimestamp({ date, minuteOfDay }, timeZone),
+      start: convertToTimestamp(localStart, timeZone),
       memberId,
     });
   }

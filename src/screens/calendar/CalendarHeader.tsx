@@ -2,13 +2,14 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { Icon } from "../../components/Icon";
 import { IconButton } from "../../components/IconButton";
 import { MemberAvatar } from "../../components/MemberAvatar";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import { OptionSheet } from "../../components/sheet/OptionSheet";
+import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
 import { Touchable } from "../../components/Touchable";
+import { useAdapters } from "../../context/AdaptersContext";
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import type { CalendarView } from "../../domain/calendarPeriod";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
@@ -54,6 +55,7 @@ export function CalendarHeader({
   const isCompact = useWindowDimensions().width < MIN_REGULAR_TOOLBAR_WIDTH;
   const formatters = useCalendarFormatters();
   const today = useToday();
+  const { firstWeekday } = useAdapters().device;
   const selectedMember = useMember(memberId);
   const memberOptions = useAssignableMembers().map(({ id, name }) => ({
     value: id,
@@ -64,11 +66,14 @@ export function CalendarHeader({
 
   return (
     <ScreenHeader>
-      <HeaderTitle
-        title={formatPeriodTitle(view, pager.anchorDate, today, formatters)}
-      >
-        <ConnectionPill />
-      </HeaderTitle>
+      <ShopHeaderTitle
+        isPillCompact={isCompact}
+        title={formatPeriodTitle(view, pager.anchorDate, {
+          today,
+          firstWeekday,
+          formatters,
+        })}
+      />
       <View style={[styles.toolbar, isCompact && styles.compactToolbar]}>
         <View style={styles.navigation}>
           <View style={styles.pill} />
@@ -157,7 +162,7 @@ const useStyles = createStylesHook((colors) =>
     toolbar: {
       flexDirection: "row",
       gap: 6,
-      marginTop: -spacing.md,
+      marginTop: -spacing.sm,
       marginBottom: -spacing.sm,
     },
     compactToolbar: { marginHorizontal: -spacing.sm },

@@ -49,6 +49,17 @@ test("the chosen view survives a restart", async () => {
   ).toBeOnTheScreen();
 });
 
+test("the week starts on the device's first weekday", async () => {
+  const { adapters } = await renderCalendar();
+  adapters.device.firstWeekday = 0;
+
+  await selectCalendarView("Week");
+
+  expect(
+    screen.getByRole("heading", { name: /Sunday.* 8 March/ }),
+  ).toBeOnTheScreen();
+});
+
 test("Today returns from a later period", async () => {
   await renderCalendar({ records });
   await pressButton("Later");

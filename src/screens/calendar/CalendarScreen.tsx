@@ -1,7 +1,7 @@
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { QueryContent } from "../../components/QueryContent";
 import { Screen } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
 import { useShop } from "../../context/ShopProvider";
 import { useHasAnyBooking } from "../../hooks/useBookings";
 import { useCalendarView } from "../../hooks/useCalendarView";
@@ -19,9 +19,7 @@ export function CalendarScreen() {
   return (
     <Screen>
       <ScreenHeader>
-        <HeaderTitle overline={shop.name} title="Calendar">
-          <ConnectionPill />
-        </HeaderTitle>
+        <ShopHeaderTitle title="Calendar" />
       </ScreenHeader>
       <QueryContent query={hasAnyBookingQuery}>
         {() => !isReadable && <CalendarUpgradePrompt />}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
 import { QueryContent } from "../../../components/QueryContent";
+import { useAdapters } from "../../../context/AdaptersContext";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { getCalendarPeriod } from "../../../domain/calendarPeriod";
 import {
@@ -30,23 +31,25 @@ interface Props extends Pick<CalendarViewProps, "pager" | "memberId"> {
 export function MonthGrid({ pager, ...pageProps }: Props) {
   const styles = useStyles();
   const { formatShortWeekday } = useCalendarFormatters();
+  const { firstWeekday } = useAdapters().device;
   const [{ width, height }, handleLayout] = useLayoutSize();
   return (
     <>
       <View aria-hidden style={styles.weekdays}>
-        {listDates(getWeekStart(pager.anchorDate), DAYS_PER_WEEK).map(
-          (date) => (
-            <AppText
-              key={date}
-              variant="caption"
-              color="muted"
-              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-              style={styles.weekday}
-            >
-              {formatShortWeekday(date)}
-            </AppText>
-          ),
-        )}
+        {listDates(
+          getWeekStart(pager.anchorDate, firstWeekday),
+          DAYS_PER_WEEK,
+        ).map((date) => (
+          <AppText
+            key={date}
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {formatShortWeekday(date)}
+          </AppText>
+        ))}
       </View>
       <View onLayout={handleLayout} style={styles.weeks}>
         <PeriodPages
@@ -69,13 +72,14 @@ interface PageProps extends Omit<Props, "pager"> {
 function MonthPage({ anchorDate, memberId, height, onOpenDay }: PageProps) {
   const styles = useStyles();
   const today = useToday();
-  const period = getCalendarPeriod("month", anchorDate);
+  const { firstWeekday } = useAdapters().device;
+  const period = getCalendarPeriod("month", anchorDate, firstWeekday);
   const query = useCalendarDays(period, memberId);
   const cellHeight = height / (period.dayCount / DAYS_PER_WEEK);
   return (
     <QueryContent query={query}>
       {(days) =>
-        [...groupBy(days, ({ date }) => getWeekStart(date))].map(
+        [...groupBy(days, ({ date }) => getWeekStart(date, firstWeekday))].map(
           ([weekStart, weekDays]) => (
             <View key={weekStart} style={styles.week}>
               {weekDays.map((day) => (

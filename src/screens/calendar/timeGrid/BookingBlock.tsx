@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Touchable } from "../../../components/Touchable";
-import { type DaySegment, getSegmentKey } from "../../../domain/calendarLayout";
+import type { DaySegment } from "../../../domain/calendarLayout";
 import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import { spacing } from "../../../theme/tokens";
 import { useBookingColors } from "../useBookingColors";
@@ -33,9 +33,8 @@ export function BookingBlock({
   const { title, subtitle, startTime, memberName, icon, accessibilityLabel } =
     useSegmentDescription(segment);
   const changeLabel = useRecentChangeLabel(segment.occurrence.id);
-  const { source, endDrag } = drag;
-  const isDragged =
-    source !== null && getSegmentKey(source.segment) === getSegmentKey(segment);
+  const { endDrag } = drag;
+  const isDragged = drag.isSegmentDragged(segment);
 
   // A colleague's change can unmount the block, and then its gesture never ends.
   useEffect(() => (isDragged ? endDrag : undefined), [isDragged, endDrag]);

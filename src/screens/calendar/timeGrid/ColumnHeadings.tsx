@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import type { SharedValue } from "react-native-reanimated";
 
 import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/MemberAvatar";
@@ -10,13 +11,18 @@ import { getFirstName } from "../../../utils/formatText";
 import { MAX_GRID_FONT_SCALE } from "../calendarViewProps";
 import { DayNumber } from "../DayNumber";
 import { useBookingColors } from "../useBookingColors";
+import { ScrolledColumns } from "./ScrolledColumns";
 import { type GridPageOptions, useGridColumns } from "./useGridColumns";
 
-export function ColumnHeadings(options: GridPageOptions) {
+interface Props extends GridPageOptions {
+  columnOffset: SharedValue<number>;
+}
+
+export function ColumnHeadings({ columnOffset, ...options }: Props) {
   const today = useToday();
-  const { columns } = useGridColumns(options);
+  const { columns, overflowWidth } = useGridColumns(options);
   return (
-    <View style={styles.row}>
+    <ScrolledColumns columnOffset={columnOffset} overflowWidth={overflowWidth}>
       {columns.map(({ date, memberId }) =>
         memberId === undefined ? (
           <DateHeading key={date} date={date} isToday={date === today} />
@@ -24,7 +30,7 @@ export function ColumnHeadings(options: GridPageOptions) {
           <MemberHeading key={memberId} memberId={memberId} />
         ),
       )}
-    </View>
+    </ScrolledColumns>
   );
 }
 
@@ -68,6 +74,5 @@ function HeadingLabel({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: "row" },
   heading: { flex: 1, alignItems: "center", justifyContent: "center", gap: 1 },
 });

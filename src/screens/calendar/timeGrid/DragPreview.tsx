@@ -32,6 +32,7 @@ interface Props {
   source: DragSource;
   pointer: SharedValue<DragPointer>;
   columns: readonly GridColumn[];
+  columnWidth: number;
   viewport: GridViewport;
 }
 
@@ -40,6 +41,7 @@ export function DragPreview({
   source: { segment, frame },
   pointer,
   columns,
+  columnWidth,
   viewport,
 }: Props) {
   const { haptics } = useAdapters();
@@ -49,9 +51,8 @@ export function DragPreview({
     (target && columns[target.columnIndex]) ?? {};
   const colors = useBookingColors(memberId);
   const { title, subtitle } = getBookingLabels(segment.occurrence);
-  const { width: pageWidth, scrollOffset } = viewport;
+  const { width: pageWidth, scrollOffset, columnOffset } = viewport;
   const columnCount = columns.length;
-  const columnWidth = pageWidth / columnCount;
   const width = Math.max(frame.width, MIN_PREVIEW_WIDTH);
   const height = Math.max(frame.height, MIN_PREVIEW_HEIGHT);
 
@@ -62,7 +63,12 @@ export function DragPreview({
 
   useEdgeScrolling(pointer, viewport);
   const dropCell = useDerivedValue(() =>
-    getDropCell(pointer.get(), scrollOffset.get(), pageWidth, columnCount),
+    getDropCell(
+      pointer.get(),
+      { x: columnOffset.get(), y: scrollOffset.get() },
+      columnWidth,
+      columnCount,
+    ),
   );
   useAnimatedReaction(
     () => dropCell.get(),
@@ -77,7 +83,10 @@ export function DragPreview({
   );
   const slotStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: dropCell.get().columnIndex * columnWidth },
+      {
+        translateX:
+          dropCell.get().columnIndex * columnWidth - columnOffset.get(),
+      },
       {
         translateY:
           dropCell.get().minuteOfDay * MINUTE_HEIGHT - scrollOffset.get(),

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import type { SharedValue } from "react-native-reanimated";
 
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { useShop } from "../../../context/ShopProvider";
@@ -16,13 +17,14 @@ import {
   GRID_HEIGHT,
   MINUTE_HEIGHT,
 } from "./gridGeometry";
+import { ScrolledColumns } from "./ScrolledColumns";
 import type { BookingDrag } from "./useBookingDrag";
 import { type GridPageOptions, useGridColumns } from "./useGridColumns";
 
 const MAX_TAP_DISTANCE = 10;
 
 interface Props extends GridPageOptions {
-  width: number;
+  columnOffset: SharedValue<number>;
   drag: BookingDrag;
   onOpenBooking(occurrence: Occurrence): void;
   onPressSlot?(slot: BookingSlot): void;
@@ -30,7 +32,7 @@ interface Props extends GridPageOptions {
 
 /** The columns and bookings of one period. */
 export function GridPage({
-  width,
+  columnOffset,
   drag,
   onOpenBooking,
   onPressSlot,
@@ -39,8 +41,7 @@ export function GridPage({
   const styles = useStyles();
   const { timeZone } = useShop();
   const today = useToday();
-  const { columns } = useGridColumns(options);
-  const columnWidth = width / columns.length;
+  const { columns, columnWidth, overflowWidth } = useGridColumns(options);
   const isDayView = options.view === "day";
   const todayIndex = columns.findIndex(({ date }) => date === today);
 
@@ -58,7 +59,7 @@ export function GridPage({
     });
 
   return (
-    <>
+    <ScrolledColumns columnOffset={columnOffset} overflowWidth={overflowWidth}>
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.columns}>
           {columns.map((_, index) => (
@@ -81,10 +82,10 @@ export function GridPage({
       {todayIndex >= 0 && (
         <CurrentTimeLine
           left={todayIndex * columnWidth}
-          width={isDayView ? width : columnWidth}
+          width={isDayView ? columns.length * columnWidth : columnWidth}
         />
       )}
-    </>
+    </ScrolledColumns>
   );
 }
 
@@ -100,7 +101,7 @@ function CurrentTimeLine({ left, width }: { left: number; width: number }) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    columns: { height: GRID_HEIGHT, flexDirection: "row" },
+    columns: { flex: 1, height: GRID_HEIGHT, flexDirection: "row" },
     column: { flex: 1, borderLeftWidth: 1, borderColor: colors.border },
     timeLine: {
       position: "absolute",

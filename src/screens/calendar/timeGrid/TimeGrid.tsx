@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedRef,
@@ -47,13 +47,14 @@ export function TimeGrid({
 }: Props) {
   const styles = useStyles();
   const moveBooking = useMoveBooking();
-  const { columns, query } = useGridColumns({
-    view,
-    anchorDate: pager.anchorDate,
-    memberId,
-  });
   const [{ width, height }, handleLayout] = useLayoutSize();
   const pageWidth = width - GUTTER_WIDTH;
+  const pageOptions = { view, memberId, pageWidth };
+  const { columns, columnWidth, overflowWidth, query } = useGridColumns({
+    ...pageOptions,
+    anchorDate: pager.anchorDate,
+  });
+  const { columnOffset, maxColumnOffset } = pager;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(INITIAL_SCROLL_OFFSET);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
@@ -61,15 +62,22 @@ export function TimeGrid({
   );
   const hasScrolledRef = useRef(false);
 
+  useEffect(() => {
+    maxColumnOffset.set(overflowWidth);
+    columnOffset.set(Math.min(columnOffset.get(), overflowWidth));
+    return () => maxColumnOffset.set(0);
+  }, [columnOffset, maxColumnOffset, overflowWidth]);
+
   const drag = useBookingDrag({
     isEnabled: canDrag,
     pageIndex: pager.pageIndex,
     scrollOffset,
+    columnOffset,
     async onDrop(segment, pointer) {
       const cell = getDropCell(
         pointer,
-        scrollOffset.get(),
-        pageWidth,
+        { x: columnOffset.get(), y: scrollOffset.get() },
+        columnWidth,
         columns.length,
       );
       const column = columns[cell.columnIndex];
@@ -94,9 +102,9 @@ export function TimeGrid({
           pageWidth={pageWidth}
           renderPage={(anchorDate) => (
             <ColumnHeadings
-              view={view}
+              {...pageOptions}
               anchorDate={anchorDate}
-              memberId={memberId}
+              columnOffset={columnOffset}
             />
           )}
         />
@@ -117,10 +125,9 @@ export function TimeGrid({
             pinnedPageIndex={drag.source?.pageIndex}
             renderPage={(anchorDate) => (
               <GridPage
-                view={view}
+                {...pageOptions}
                 anchorDate={anchorDate}
-                memberId={memberId}
-                width={pageWidth}
+                columnOffset={columnOffset}
                 drag={drag}
                 onOpenBooking={onOpenBooking}
                 onPressSlot={onPressSlot}
@@ -134,11 +141,14 @@ export function TimeGrid({
               source={drag.source}
               pointer={drag.pointer}
               columns={columns}
+              columnWidth={columnWidth}
               viewport={{
                 width: pageWidth,
                 height,
                 scrollRef,
                 scrollOffset,
+                columnOffset,
+                overflowWidth,
                 scrollByPages: pager.scrollByPages,
               }}
             />

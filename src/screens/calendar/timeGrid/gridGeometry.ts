@@ -1,6 +1,7 @@
 /** Converts between the time grid's points and its columns and minutes. */
 import {
   getDisplayEndMinute,
+  type GridColumn,
   type LaneSegment,
 } from "../../../domain/calendarLayout";
 import { MINUTES_PER_DAY } from "../../../domain/localDate";
@@ -13,6 +14,8 @@ export const GUTTER_WIDTH = 46;
 const DRAG_STEP_MINUTES = 15;
 const TAP_STEP_MINUTES = 30;
 const BLOCK_GAP = 2;
+const MIN_MEMBER_COLUMN_WIDTH = 80;
+const MIN_MEMBER_LANE_WIDTH = 24;
 
 export interface Frame {
   left: number;
@@ -35,6 +38,24 @@ export interface DragPointer {
   offsetY: number;
   /** False until the finger has left the point of the long press. */
   hasMoved: boolean;
+}
+
+/** Date columns always fit `pageWidth`. Member columns stay readable, and may overflow it. */
+export function calculateColumnWidth(
+  columns: readonly GridColumn[],
+  pageWidth: number,
+): number {
+  const minWidths = columns
+    .filter(({ memberId }) => memberId !== undefined)
+    .flatMap(({ segments }) => [
+      MIN_MEMBER_COLUMN_WIDTH,
+      ...segments.map(({ laneCount }) => laneCount * MIN_MEMBER_LANE_WIDTH),
+    ]);
+  const minWidth = Math.max(0, ...minWidths);
+  if (minWidth * columns.length <= pageWidth) return pageWidth / columns.length;
+  // Half of a column stays visible, to show that the columns scroll.
+  const visibleCount = Math.max(1, Math.round(pageWidth / minWidth) - 0.5);
+  return pageWidth / visibleCount;
 }
 
 export function getSegmentFrame(
@@ -67,14 +88,14 @@ export function getTappedCell(
 /** Returns the column under the finger, and the snapped time of the block's top edge. */
 export function getDropCell(
   pointer: DragPointer,
-  scrollOffset: number,
-  pageWidth: number,
+  scrollOffset: { x: number; y: number },
+  columnWidth: number,
   columnCount: number,
 ): GridCell {
   "worklet";
-  const columnIndex = Math.floor((pointer.x / pageWidth) * columnCount);
+  const columnIndex = Math.floor((pointer.x + scrollOffset.x) / columnWidth);
   const topMinute =
-    (pointer.y - pointer.offsetY + scrollOffset) / MINUTE_HEIGHT;
+    (pointer.y - pointer.offsetY + scrollOffset.y) / MINUTE_HEIGHT;
   const minuteOfDay =
     Math.round(topMinute / DRAG_STEP_MINUTES) * DRAG_STEP_MINUTES;
   return {

@@ -5,7 +5,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useAdapters } from "../../../context/AdaptersContext";
 import { useFeedback } from "../../../context/FeedbackProvider";
-import type { DaySegment } from "../../../domain/calendarLayout";
+import { type DaySegment, getSegmentKey } from "../../../domain/calendarLayout";
 import type { DragPointer, Frame } from "./gridGeometry";
 
 const LONG_PRESS_DURATION_MS = 300;
@@ -21,6 +21,7 @@ export interface BookingDrag {
   /** Null unless a drag is in progress or being saved. */
   source: DragSource | null;
   pointer: SharedValue<DragPointer>;
+  isSegmentDragged(segment: DaySegment): boolean;
   createGesture(segment: DaySegment, frame: Frame): PanGesture;
   endDrag(): void;
 }
@@ -29,6 +30,7 @@ interface Options {
   isEnabled: boolean;
   pageIndex: number;
   scrollOffset: SharedValue<number>;
+  columnOffset: SharedValue<number>;
   /** The drag preview stays until this resolves. */
   onDrop(segment: DaySegment, pointer: DragPointer): Promise<void>;
 }
@@ -38,6 +40,7 @@ export function useBookingDrag({
   isEnabled,
   pageIndex,
   scrollOffset,
+  columnOffset,
   onDrop,
 }: Options): BookingDrag {
   const { haptics } = useAdapters();
@@ -54,6 +57,13 @@ export function useBookingDrag({
   const viewportOrigin = useSharedValue({ x: 0, y: 0 });
   const endDrag = useCallback(() => setSource(null), []);
 
+  function isSegmentDragged(segment: DaySegment): boolean {
+    return (
+      source !== null &&
+      getSegmentKey(source.segment) === getSegmentKey(segment)
+    );
+  }
+
   function createGesture(segment: DaySegment, frame: Frame): PanGesture {
     const startDrag = () => {
       haptics.playFeedback("impact");
@@ -64,11 +74,13 @@ export function useBookingDrag({
       onDrop(segment, finalPointer).catch(showError).finally(endDrag);
     };
 
+    // Every gesture writes `pointer`, so a second finger would change the first's target.
+    const isBlocked = source !== null && !isSegmentDragged(segment);
     return Gesture.Pan()
-      .enabled(isEnabled)
+      .enabled(isEnabled && !isBlocked)
       .activateAfterLongPress(LONG_PRESS_DURATION_MS)
       .onStart((event) => {
-        const x = frame.left + event.x;
+        const x = frame.left + event.x - columnOffset.get();
         const y = frame.top + event.y - scrollOffset.get();
         viewportOrigin.set({ x: event.absoluteX - x, y: event.absoluteY - y });
         pointer.set({
@@ -99,5 +111,5 @@ export function useBookingDrag({
       });
   }
 
-  return { source, pointer, createGesture, endDrag };
+  return { source, pointer, isSegmentDragged, createGesture, endDrag };
 }

@@ -14,7 +14,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { type DragPointer, GRID_HEIGHT } from "./gridGeometry";
 
 const VERTICAL_EDGE_SIZE = 56;
-const HORIZONTAL_EDGE_SIZE = 16;
+const HORIZONTAL_EDGE_SIZE = 32;
+const PAGE_CHANGE_EDGE_SIZE = 16;
 const MAX_SCROLL_POINTS_PER_MS = 0.5;
 const PAGE_CHANGE_DELAY_MS = 700;
 
@@ -24,41 +25,63 @@ export interface GridViewport {
   height: number;
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
+  columnOffset: SharedValue<number>;
+  overflowWidth: number;
   scrollByPages(pageCount: number): void;
 }
 
-/** Scrolls the hours, or changes the period, while `pointer` is at an edge of the grid. */
+/** Returns points per millisecond, which is zero further than `edgeSize` from both ends. */
+function calculateEdgeVelocity(
+  position: number,
+  length: number,
+  edgeSize: number,
+): number {
+  "worklet";
+  const edgeDepth = position - clamp(position, edgeSize, length - edgeSize);
+  return clamp(edgeDepth / edgeSize, -1, 1) * MAX_SCROLL_POINTS_PER_MS;
+}
+
+/** Scrolls the hours or columns, or changes the period, while `pointer` is at an edge. */
 export function useEdgeScrolling(
   pointer: SharedValue<DragPointer>,
-  { width, height, scrollRef, scrollOffset, scrollByPages }: GridViewport,
+  {
+    width,
+    height,
+    scrollRef,
+    scrollOffset,
+    columnOffset,
+    overflowWidth,
+    scrollByPages,
+  }: GridViewport,
 ): void {
   const edgeDurationMs = useSharedValue(0);
 
   // A new callback would restart the frame timer on every render.
   const scrollAtEdge = useCallback(
-    ({ timeSincePreviousFrame }: FrameInfo) => {
+    ({ timeSincePreviousFrame: elapsedMs }: FrameInfo) => {
       "worklet";
       const { x, y, hasMoved } = pointer.get();
-      if (!hasMoved || !timeSincePreviousFrame) return;
+      if (!hasMoved || !elapsedMs) return;
 
-      const edgeDepth =
-        y - clamp(y, VERTICAL_EDGE_SIZE, height - VERTICAL_EDGE_SIZE);
-      if (edgeDepth !== 0) {
-        const velocity =
-          clamp(edgeDepth / VERTICAL_EDGE_SIZE, -1, 1) *
-          MAX_SCROLL_POINTS_PER_MS;
-        const offset = scrollOffset.get() + velocity * timeSincePreviousFrame;
-        scrollTo(
-          scrollRef,
-          0,
-          clamp(offset, 0, GRID_HEIGHT - height + VERTICAL_EDGE_SIZE),
-          false,
-        );
+      const velocityY = calculateEdgeVelocity(y, height, VERTICAL_EDGE_SIZE);
+      if (velocityY !== 0) {
+        const maxOffsetY = GRID_HEIGHT - height + VERTICAL_EDGE_SIZE;
+        const offsetY = scrollOffset.get() + velocityY * elapsedMs;
+        scrollTo(scrollRef, 0, clamp(offsetY, 0, maxOffsetY), false);
       }
 
-      const isAtSide = x < 0 || x > width - HORIZONTAL_EDGE_SIZE;
+      const velocityX = calculateEdgeVelocity(x, width, HORIZONTAL_EDGE_SIZE);
+      const offsetX = clamp(
+        columnOffset.get() + velocityX * elapsedMs,
+        0,
+        overflowWidth,
+      );
+      const isScrollingColumns = offsetX !== columnOffset.get();
+      columnOffset.set(offsetX);
+
+      const isAtSide = x < 0 || x > width - PAGE_CHANGE_EDGE_SIZE;
       edgeDurationMs.set(
-        isAtSide ? edgeDurationMs.get() + timeSincePreviousFrame : 0,
+        isAtSide && !isScrollingColumns ? edgeDurationMs.get() + elapsedMs : 0,
       );
       if (edgeDurationMs.get() > PAGE_CHANGE_DELAY_MS) {
         edgeDurationMs.set(0);
@@ -66,8 +89,10 @@ export function useEdgeScrolling(
       }
     },
     [
+      columnOffset,
       edgeDurationMs,
       height,
+      overflowWidth,
       pointer,
       scrollByPages,
       scrollOffset,

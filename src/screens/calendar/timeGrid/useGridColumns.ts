@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
+import { useAdapters } from "../../../context/AdaptersContext";
 import { useMembers } from "../../../context/ShopProvider";
 import {
   type CalendarDay,
@@ -13,11 +14,21 @@ import {
 } from "../../../domain/calendarPeriod";
 import { listDates, type LocalDate } from "../../../domain/localDate";
 import { useCalendarDays } from "../../../hooks/useBookings";
+import { calculateColumnWidth } from "./gridGeometry";
 
 export interface GridPageOptions {
   view: CalendarView;
   anchorDate: LocalDate;
   memberId: string | null;
+  pageWidth: number;
+}
+
+interface GridColumns {
+  columns: GridColumn[];
+  columnWidth: number;
+  /** How far the columns extend past `pageWidth`. */
+  overflowWidth: number;
+  query: UseQueryResult<CalendarDay[]>;
 }
 
 /** The columns of one page, which are empty while its bookings load. */
@@ -25,12 +36,11 @@ export function useGridColumns({
   view,
   anchorDate,
   memberId,
-}: GridPageOptions): {
-  columns: GridColumn[];
-  query: UseQueryResult<CalendarDay[]>;
-} {
+  pageWidth,
+}: GridPageOptions): GridColumns {
+  const { firstWeekday } = useAdapters().device;
   const members = useMembers();
-  const period = getCalendarPeriod(view, anchorDate);
+  const period = getCalendarPeriod(view, anchorDate, firstWeekday);
   const query = useCalendarDays(period, memberId);
   const days =
     query.data ??
@@ -44,5 +54,7 @@ export function useGridColumns({
       ? { ...layOutDateColumn(day), memberId }
       : layOutMemberColumns(day, members);
   });
-  return { columns, query };
+  const columnWidth = calculateColumnWidth(columns, pageWidth);
+  const overflowWidth = Math.round(columnWidth * columns.length - pageWidth);
+  return { columns, columnWidth, overflowWidth, query };
 }
