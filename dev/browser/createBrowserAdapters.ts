@@ -4,6 +4,7 @@ import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { FakeFileStore } from "./FakeFileStore";
 import { FakePdf } from "./FakePdf";
 import { FakeSecureStore } from "./FakeSecureStore";
+import { getFirstWeekday } from "./getFirstWeekday";
 import { limitDatabaseCount } from "./limitDatabaseCount";
 
 /** Replaces the adapters that cannot run in the browser preview. */
@@ -12,6 +13,10 @@ export function createBrowserAdapters(adapters: Adapters): Adapters {
     ...adapters,
     camera: fakeCamera,
     DateTimePicker: FakeDateTimePicker,
+    device: {
+      ...adapters.device,
+      firstWeekday: getFirstWeekday(adapters.device.locale),
+    },
     fileStore: new FakeFileStore(),
     haptics: { playFeedback: () => {} },
     pdf: new FakePdf(),

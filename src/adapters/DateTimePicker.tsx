@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from "react-native";
 
 import { Button } from "../components/Button";
 import { useBrandTheme } from "../context/BrandThemeProvider";
+import { resolveTimeZoneName } from "../domain/timeZoneAliases";
 import type { DateTimePickerProps } from "../types/adapters";
 
 const DISPLAY_FORMATS = {
@@ -24,14 +25,14 @@ export function DateTimePicker({
   const pickerProps = {
     mode,
     value,
-    timeZoneName: timeZone,
+    timeZoneName: resolveTimeZoneName(timeZone),
     onValueChange: (_event: unknown, date: Date) => onChange(date),
   };
 
   if (Platform.OS === "android") {
     const text = value.toLocaleString(undefined, {
       ...DISPLAY_FORMATS[mode],
-      timeZone,
+      timeZone: pickerProps.timeZoneName,
     });
     return (
       <Button

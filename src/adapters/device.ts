@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { openURL } from "expo-linking";
-import { getCalendars, getLocales } from "expo-localization";
+import { getCalendars, getLocales, Weekday } from "expo-localization";
 import { AppState } from "react-native";
 
 import type { Device } from "../types/adapters";
@@ -13,6 +13,7 @@ export function createDevice(): Device {
     locale: locale.languageTag,
     regionCode: locale.regionCode,
     timeZone: calendar.timeZone ?? "UTC",
+    firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     getTimeMs: () => Date.now(),
     generateUuid: () => randomUUID(),
     onForeground(listener) {

@@ -56,7 +56,13 @@ export function HeaderTitle({
             {overline}
           </AppText>
         ) : null}
-        <AppText variant="title" color="onBrand" role="heading">
+        <AppText
+          variant="title"
+          color="onBrand"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </AppText>
       </View>

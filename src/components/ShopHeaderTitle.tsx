@@ -7,10 +7,11 @@ interface Props {
   title: string;
   /** Replaces the shop's saved logo, for a preview. */
   logoKey?: string | null;
+  isPillCompact?: boolean;
 }
 
 /** A tab's title, with the shop's logo and name and the connection pill. */
-export function ShopHeaderTitle({ title, logoKey }: Props) {
+export function ShopHeaderTitle({ title, logoKey, isPillCompact }: Props) {
   const shop = useShop();
   return (
     <HeaderTitle
@@ -23,7 +24,7 @@ export function ShopHeaderTitle({ title, logoKey }: Props) {
       overline={shop.name}
       title={title}
     >
-      <ConnectionPill />
+      <ConnectionPill isCompact={isPillCompact} />
     </HeaderTitle>
   );
 }

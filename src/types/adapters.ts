@@ -90,6 +90,8 @@ export interface Device {
   regionCode: string | null;
   /** An IANA time zone name. */
   timeZone: string;
+  /** The first day of the week, from 0 for Sunday. */
+  firstWeekday: number;
   getTimeMs(): number;
   generateUuid(): string;
   onForeground(listener: () => void): Unsubscribe;

@@ -6,6 +6,7 @@ import {
   type DisplayUnit,
   DYNO_UNITS,
 } from "../domain/dyno";
+import { resolveTimeZoneName } from "../domain/timeZoneAliases";
 import type { Shop } from "../types/api";
 
 export interface Formatters {
@@ -33,7 +34,8 @@ export interface FormatterOptions extends Pick<
 
 /** Formats in the device's locale, with the shop's currency, units and time zone. */
 export function createFormatters(options: FormatterOptions): Formatters {
-  const { locale, timeZone } = options;
+  const { locale } = options;
+  const timeZone = resolveTimeZoneName(options.timeZone);
   const dynoUnits = DYNO_UNITS[options.powerUnit];
   const numberFormat = new Intl.NumberFormat(locale, {
     maximumFractionDigits: 3,

@@ -7,6 +7,7 @@ export class FakeDevice implements Device {
   locale = "en-AU";
   regionCode: string | null = "AU";
   timeZone = "Australia/Perth";
+  firstWeekday = 1;
   /** Device time minus server time. */
   clockSkewMs = 0;
   readonly foregroundEvents = new EventChannel();
