@@ -5,10 +5,10 @@ Timer times are never clamped, because that would change a duration.
 """
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import or_, select, tuple_
 
 from hoistbook.jobs.guards import get_editable_job
 from hoistbook.jobs.models import Job, JobStatus
@@ -16,6 +16,9 @@ from hoistbook.labour.minutes import calculate_labour_minutes
 from hoistbook.labour.models import LabourEntry, LabourSource
 from hoistbook.labour.schemas import TimerStartFields
 from hoistbook.sync.transaction import ShopTransaction
+
+# `created_at` is clamped to server time, so a later start than this is clock skew.
+MAX_START_SKEW = timedelta(minutes=5)
 
 
 def start_timer(
@@ -30,11 +33,19 @@ def start_timer(
         **fields.dump_fields(),
     )
     transaction.add_record(timer)
-    previous_timer, next_timer = find_adjacent_timers(transaction, timer)
-    if previous_timer:
-        end_timer(transaction, previous_timer, timer.started_at)
-    if next_timer:
-        end_timer(transaction, timer, next_timer.started_at)
+    for adjacent_timer in filter(None, find_adjacent_timers(transaction, timer)):
+        earlier, later = sorted(
+            [timer, adjacent_timer],
+            key=lambda entry: (estimate_start(entry), entry.started_at, entry.id),
+        )
+        duration = estimate_start(later) - estimate_start(earlier)
+        end_timer(transaction, earlier, earlier.started_at + duration)
+
+
+def estimate_start(timer: LabourEntry) -> datetime:
+    """Return the start in server time, even if a fast clock dated it in the future."""
+    is_future_dated = timer.started_at > timer.created_at + MAX_START_SKEW
+    return timer.created_at if is_future_dated else timer.started_at
 
 
 def end_timer(
@@ -61,6 +72,11 @@ def find_adjacent_timers(
             LabourEntry.shop_id == transaction.shop_id,
             LabourEntry.member_id == timer.member_id,
             LabourEntry.source != LabourSource.MANUAL,
+            # An ended, future-dated timer would sort among timers that followed it.
+            or_(
+                LabourEntry.ended_at.is_(None),
+                LabourEntry.started_at <= LabourEntry.created_at + MAX_START_SKEW,
+            ),
         )
         .limit(1)
     )
