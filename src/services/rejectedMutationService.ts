@@ -35,7 +35,7 @@ export async function dismissRejectedMutations(
   replica.tableChanges.emitEvent(["rejectedMutations"]);
 }
 
-/** Queues the same changes again, as new mutations with new ids. */
+/** Queues the same changes again, as new mutations. After a crash, start-up completes the dismissal. */
 export async function retryRejectedMutations(
   services: ShopServices,
   rejections: readonly RejectedMutation[],
