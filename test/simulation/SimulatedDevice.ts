@@ -6,11 +6,15 @@ import {
   openShopServices,
   type ShopServices,
 } from "../../src/services/shopServices";
-import { getDatabaseName } from "../../src/services/shopStorage";
+import {
+  createUserStore,
+  getDatabaseName,
+} from "../../src/services/shopStorage";
 import type { Adapters } from "../../src/types/adapters";
 import type { FakeAdapters } from "../fakes/createFakeAdapters";
 import type { Action } from "./actions/Action";
 import { AppProcess } from "./AppProcess";
+import { checkQueueIsVisible } from "./invariants/checkQueueIsVisible";
 import { WriteLog } from "./invariants/WriteLog";
 import type { Random } from "./Random";
 import type { SimulatedNetwork } from "./SimulatedNetwork";
@@ -57,6 +61,10 @@ export class SimulatedDevice {
       userId,
       memberId,
     });
+    await checkQueueIsVisible(
+      await this.inspectDatabase(),
+      createUserStore(this.adapters, userId).createScope(memberId),
+    );
     this.writeLog.observeReplica(this.services.replica);
     this.services.syncEngine.start();
   }

@@ -35,8 +35,6 @@ beforeEach(() => {
   jest.setSystemTime(START_TIME_MS);
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 test.each(seeds)(
   "every invariant holds with SIMULATION_SEED=%i",
   async (seed) => {

@@ -11,6 +11,7 @@ import { PART_ACTIONS } from "./parts";
 import { PHOTO_ACTIONS } from "./photos";
 import { REJECTED_MUTATION_ACTIONS } from "./rejectedMutations";
 import { SHOP_ACTIONS } from "./shop";
+import { SMS_MESSAGE_ACTIONS } from "./smsMessages";
 import { VEHICLE_ACTIONS } from "./vehicles";
 
 const ACTIONS = [
@@ -25,6 +26,7 @@ const ACTIONS = [
   ...PHOTO_ACTIONS,
   ...REJECTED_MUTATION_ACTIONS,
   ...SHOP_ACTIONS,
+  ...SMS_MESSAGE_ACTIONS,
   ...VEHICLE_ACTIONS,
 ];
 

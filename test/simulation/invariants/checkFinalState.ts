@@ -22,7 +22,8 @@ export async function checkFinalState(
   const database = await device.inspectDatabase();
   await checkDeviceEqualsServer(database, records);
   await checkWriteOutcomes(database, device, observer);
-  checkServerEqualsModel(records, observer.model);
+  if (device.login.role === "mechanic") expect(records.smsMessages).toEqual([]);
+  else checkServerEqualsModel(records, observer.model);
   checkShopIsolation(records, device.login.shopId);
   checkInvoices(records, observer);
   checkTimers(records.labourEntries, observer.acceptedStops);

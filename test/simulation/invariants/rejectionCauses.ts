@@ -7,7 +7,8 @@ import {
 } from "./ShopModel";
 
 const FREE_JOB_LIMIT = 5;
-const PRO_MUTATION_PATTERN = /^(booking|photo\.create)/;
+const PRO_MUTATION_PATTERN =
+  /^(booking|photo\.create|smsMessage\.(create|retry))/;
 
 function countActiveJobs({ records }: ShopModel): number {
   return [...records.values()].filter(
