@@ -2,13 +2,13 @@
 
 import os
 import subprocess
-import sys
 
 import httpx2
 
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.network import find_free_port
 from tests.support.polling import wait_until
+from tests.support.server_process import API_COMMAND, HOST
 
 STARTUP_TIMEOUT_SECONDS = 90
 
@@ -20,13 +20,11 @@ class ApiProcess:
         self._environment = os.environ | environment
         self._port = find_free_port()
         self._process: subprocess.Popen | None = None
-        self.base_url = f"http://127.0.0.1:{self._port}"
+        self.base_url = f"http://{HOST}:{self._port}"
 
     def start(self) -> None:
-        factory = "hoistbook.main:create_production_app"
-        options = ["--host=127.0.0.1", f"--port={self._port}", "--log-level=warning"]
         self._process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", "--factory", factory, *options],
+            [*API_COMMAND, f"--host={HOST}", f"--port={self._port}"],
             cwd=SERVER_DIRECTORY,
             env=self._environment,
         )
