@@ -14,7 +14,7 @@ export interface TestBackend extends BackendUrls {
   stop(): Promise<void>;
 }
 
-function generateDatabaseUrl(): string {
+export function generateDatabaseUrl(): string {
   const url = new URL(
     process.env.TEST_POSTGRES_URL || "postgresql://localhost/postgres",
   );

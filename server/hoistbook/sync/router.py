@@ -9,7 +9,8 @@ from hoistbook.dependencies import Context
 from hoistbook.errors import ErrorCode
 from hoistbook.members.sync_status import record_member_sync
 from hoistbook.sms.tasks import request_sms_scan
-from hoistbook.sync.pull import read_change_page
+from hoistbook.sync.models import SyncCounter
+from hoistbook.sync.pull import read_change_page, resolve_cursor
 from hoistbook.sync.push import apply_mutations
 from hoistbook.sync.schemas import (
     MutationResult,
@@ -41,12 +42,22 @@ def get_push_status(results: Iterable[MutationResult]) -> HTTPStatus:
     },
 )
 def push_mutations(
-    context: Context, member: CurrentMember, body: PushRequest, response: Response
+    context: Context,
+    member: CurrentMember,
+    body: PushRequest,
+    response: Response,
+    since: str | None = None,
 ) -> PushResponse:
-    """Apply queued mutations in order. A rejected one does not affect the others."""
+    """Apply queued mutations in order. A rejected one does not affect the others.
+
+    If the cursor `since` requires a reset, nothing is applied.
+    """
     with open_shop_transaction(
         context, shop_id=member.shop_id, actor_id=member.id
     ) as transaction:
+        if since:
+            counter = transaction.session.get_one(SyncCounter, member.shop_id)
+            resolve_cursor(since, counter=counter, role=member.role)
         results = apply_mutations(transaction, body.mutations)
     request_sms_scan(context, body.mutations)
     response.status_code = get_push_status(results)

@@ -5,9 +5,11 @@ POLL_INTERVAL_SECONDS = 0.01
 TIMEOUT_SECONDS = 15
 
 
-def wait_until(condition: Callable[[], object]) -> None:
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def wait_until(
+    condition: Callable[[], object], timeout_seconds: float = TIMEOUT_SECONDS
+) -> None:
+    deadline = time.monotonic() + timeout_seconds
     while not condition():
         if time.monotonic() > deadline:
-            raise TimeoutError(f"condition was still false after {TIMEOUT_SECONDS} s")
+            raise TimeoutError(f"condition was still false after {timeout_seconds} s")
         time.sleep(POLL_INTERVAL_SECONDS)

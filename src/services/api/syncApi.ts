@@ -17,9 +17,14 @@ function isPushResponse(body: unknown): body is PushResponse {
 export async function pushMutations(
   http: HttpClient,
   mutations: Mutation[],
+  cursor: string | null = null,
 ): Promise<MutationResult[]> {
   try {
-    const { data } = await http.post<PushResponse>("/sync/push", { mutations });
+    const { data } = await http.post<PushResponse>(
+      "/sync/push",
+      { mutations },
+      { params: { since: cursor } },
+    );
     return data.results;
   } catch (error) {
     // A 403 or 409 caused by one mutation still lists every result.

@@ -10,6 +10,7 @@ import type {
   SyncedRecord,
 } from "../../types/api";
 import { EventChannel } from "../../utils/EventChannel";
+import { selectJsonValues } from "../database/expressions";
 import {
   type Database,
   type DatabaseSchema,
@@ -23,6 +24,7 @@ import {
   replaceRows,
 } from "../database/syncedRecords";
 import type { ScopedStore } from "../ScopedStore";
+import { deriveRetryId } from "./deriveRetryId";
 import type { MutationQueue } from "./MutationQueue";
 import {
   getJobId,
@@ -115,7 +117,16 @@ export class LocalReplica {
       .selectFrom("rejectedMutations")
       .select("id")
       .execute();
-    await queue.removeMutations(rejections.map(({ id }) => id));
+    const rejectedIds = rejections.map(({ id }) => id);
+    await queue.removeMutations(rejectedIds);
+    const queuedIds = new Set(queue.listMutations().map(({ id }) => id));
+    const retriedIds = rejectedIds.filter((id) =>
+      queuedIds.has(deriveRetryId(id)),
+    );
+    await database
+      .deleteFrom("rejectedMutations")
+      .where("id", "in", selectJsonValues(retriedIds))
+      .execute();
     await database
       .transaction()
       .execute((transaction) =>
@@ -180,14 +191,23 @@ export class LocalReplica {
   }
 
   /** An edit is timestamped later than the value it replaces, whatever the clock says. */
-  private async createMutation(input: MutationInput): Promise<Mutation> {
-    const { clock, device } = this.dependencies;
-    const record = await this.findTargetRecord(input);
-    const earliestTimeMs = record ? Date.parse(record.updatedAt) + 1 : 0;
+  private async createMutation(
+    input: MutationInput | Mutation,
+  ): Promise<Mutation> {
+    const { clock, device, queue } = this.dependencies;
+    // During a reset, the record is absent but can still have queued edits.
+    const previous =
+      (await this.findTargetRecord(input)) ??
+      queue
+        .listMutations()
+        .findLast(({ recordId }) => recordId === input.recordId);
+    const earliestTimeMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
     const updatedAt = new Date(
       Math.max(clock.getTimeMs(), earliestTimeMs),
     ).toISOString();
-    return { ...input, id: device.generateUuid(), updatedAt };
+    // Only a rejected mutation that is being retried has an id already.
+    const id = "id" in input ? deriveRetryId(input.id) : device.generateUuid();
+    return { ...input, id, updatedAt };
   }
 
   private async findTargetRecord(

@@ -39,7 +39,7 @@ export class SyncEngine {
   private readonly pullTask = this.createTask(() => this.pullChanges());
   private readonly subscription: LiveSubscription;
   /** The sync version of each accepted mutation. After a restart, a resend returns it again. */
-  private readonly acceptedVersions = new Map<string, number>();
+  private acceptedVersions = new Map<string, number>();
   private pulledSyncVersion = 0;
   private cleanups: Unsubscribe[] = [];
 
@@ -117,12 +117,16 @@ export class SyncEngine {
       batch.length > 0;
       batch = this.getNextBatch()
     ) {
+      // A reset replaces the map, which discards the receipts of a request in flight.
+      const { acceptedVersions } = this;
+      // The batch omits accepted mutations, so a restored server must refuse it.
+      const cursor =
+        acceptedVersions.size > 0 ? await replica.loadCursor() : null;
       const results = await pushBatchPrefix(batch, (mutations) =>
-        pushMutations(http, mutations),
+        pushMutations(http, mutations, cursor),
       );
       for (const { mutationId, syncVersion, error } of results) {
-        if (mutationId && !error)
-          this.acceptedVersions.set(mutationId, syncVersion);
+        if (mutationId && !error) acceptedVersions.set(mutationId, syncVersion);
       }
       this.pullTask.schedule();
       await replica.rejectMutations(results);
@@ -166,9 +170,9 @@ export class SyncEngine {
     } catch (error) {
       if (cursor === null || !hasFailureCode(error, "sync_reset_required"))
         throw error;
-      await replica.resetRecords();
       // A restored server may have lost accepted mutations, so send them again.
-      this.acceptedVersions.clear();
+      this.acceptedVersions = new Map();
+      await replica.resetRecords();
       this.pushTask.schedule();
       return this.fetchNextPage();
     }

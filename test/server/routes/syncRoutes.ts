@@ -63,8 +63,17 @@ function getPushStatus(results: MutationResult[]): number {
   return codes.includes("forbidden") ? 403 : 200;
 }
 
+function resolveCursor(server: FakeServer, request: FakeRequest) {
+  const scope = `${server.records.epoch}.${server.requireMember(request).role}`;
+  const since = String(request.query.since ?? `${scope}:0`);
+  const [cursorScope, cursorVersion] = since.split(":");
+  if (cursorScope !== scope) throw new ApiError(410, "sync_reset_required");
+  return { scope, cursorVersion };
+}
+
 function pushMutations(server: FakeServer, request: FakeRequest): FakeResponse {
   const member = server.requireMember(request);
+  resolveCursor(server, request);
   const { mutations } = request.body as Schemas["PushRequest"];
   const results = mutations.map(
     (mutation) =>
@@ -76,10 +85,7 @@ function pushMutations(server: FakeServer, request: FakeRequest): FakeResponse {
 
 function pullChanges(server: FakeServer, request: FakeRequest): FakeResponse {
   const { records, pageSize } = server;
-  const scope = `${records.epoch}.${server.requireMember(request).role}`;
-  const since = String(request.query.since ?? `${scope}:0`);
-  const [cursorScope, cursorVersion] = since.split(":");
-  if (cursorScope !== scope) throw new ApiError(410, "sync_reset_required");
+  const { scope, cursorVersion } = resolveCursor(server, request);
 
   const unreadChanges = records.listChangesAfter(Number(cursorVersion));
   const page = unreadChanges.slice(0, Number(request.query.limit ?? pageSize));
