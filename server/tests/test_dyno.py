@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.builders.dyno import build_create_dyno_run
@@ -101,3 +103,36 @@ def test_invoiced_job_locks_its_runs(mechanic_client, dyno_run, invoiced_job):
     response = push_mutations(mechanic_client, mutations)
 
     assert get_error_codes(response) == ["job_invoiced"] * 4
+
+
+def test_run_links_photo_of_its_job(mechanic_client, job, photo):
+    mutation = build_create_dyno_run(job_id=job.id, photo_id=photo.id)
+
+    assert commit_mutation(mechanic_client, mutation).photo_id == photo.id
+
+
+def test_run_with_deleted_photo_is_accepted(mechanic_client, job, photo):
+    commit_mutation(mechanic_client, build_mutation("photo.delete", photo.id))
+    mutation = build_create_dyno_run(job_id=job.id, photo_id=photo.id)
+
+    assert commit_mutation(mechanic_client, mutation).run_no == 1
+
+
+def test_photo_id_must_exist_in_shop(mechanic_client, job, dyno_run):
+    mutations = [
+        build_create_dyno_run(job_id=job.id, photo_id=uuid4()),
+        build_mutation("dynoRun.update", dyno_run.id, photo_id=uuid4()),
+    ]
+
+    response = push_mutations(mechanic_client, mutations)
+
+    assert get_error_codes(response) == ["not_found"] * 2
+
+
+def test_run_cannot_link_photo_of_another_job(admin_client, vehicle, photo):
+    other_job = commit_mutation(admin_client, build_create_job(vehicle=vehicle))
+    mutation = build_create_dyno_run(job_id=other_job.id, photo_id=photo.id)
+
+    response = push_mutations(admin_client, [mutation])
+
+    assert get_error_codes(response) == ["invalid_request"]

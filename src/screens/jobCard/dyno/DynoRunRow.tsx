@@ -4,6 +4,7 @@ import { useFormatters } from "../../../context/ShopProvider";
 import { calculatePowerGain, getRunName } from "../../../domain/dyno";
 import { useDynoUnits } from "../../../hooks/useDynoRuns";
 import { useMember } from "../../../hooks/useMembers";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import type { WithPendingState } from "../../../services/database/expressions";
 import type { DynoRun } from "../../../types/api";
 import { getFirstName, joinDetails } from "../../../utils/formatText";
@@ -32,9 +33,9 @@ function PowerGainBadge({ run, firstRun }: Pick<Props, "run" | "firstRun">) {
 export function DynoRunRow({ run, firstRun, isEditable, onOpenSheet }: Props) {
   const { formatNumber, formatPower, formatTorque } = useFormatters();
   const author = useMember(run.createdBy);
+  const changeLabel = useRecentChangeLabel(run.id);
   return (
     <>
-      {" "}
       <ListRow
         title={joinDetails(
           getRunName(run),
@@ -44,7 +45,7 @@ export function DynoRunRow({ run, firstRun, isEditable, onOpenSheet }: Props) {
         subtitle={joinDetails(
           run.atRpm !== null && `At ${formatNumber(run.atRpm)} rpm`,
           run.note,
-          author && getFirstName(author.name),
+          changeLabel ?? (author && getFirstName(author.name)),
         )}
         trailing={
           <LineValue isPending={run.isPending}>

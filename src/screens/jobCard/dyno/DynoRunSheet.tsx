@@ -7,6 +7,7 @@ import { canDeleteDynoRun } from "../../../domain/dyno";
 import { useDeleteLine } from "../../../hooks/useDeleteLine";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { useDynoRunActions, useDynoUnits } from "../../../hooks/useDynoRuns";
+import { usePhotos } from "../../../hooks/usePhotos";
 import type { DynoRun } from "../../../types/api";
 import { GraphPhotoField } from "../photos/GraphPhotoField";
 import {
@@ -14,6 +15,7 @@ import {
   buildDynoRunPatch,
   createDynoRunSchema,
   getInitialValues,
+  unlinkMissingPhoto,
 } from "./dynoRunForm";
 
 interface Props {
@@ -26,6 +28,7 @@ export function DynoRunSheet({ jobId, run, onClose }: Props) {
   const { locale } = useAdapters().device;
   const member = useCurrentMember();
   const units = useDynoUnits();
+  const { data: photos = [] } = usePhotos(jobId);
   const { addDynoRun, updateDynoRun } = useDynoRunActions();
   const deleteLine = useDeleteLine("dynoRun", "Dyno run deleted");
   const form = useDraftForm({
@@ -33,9 +36,13 @@ export function DynoRunSheet({ jobId, run, onClose }: Props) {
     initialValues: getInitialValues(run, locale, units),
     schema: createDynoRunSchema(locale, units),
     async onSubmit(output, changes) {
-      if (!run) await addDynoRun(buildDynoRunFields(jobId, output, units));
-      else if (changes)
-        await updateDynoRun(run.id, buildDynoRunPatch(changes, units));
+      if (!run) {
+        const fields = buildDynoRunFields(jobId, output, units);
+        await addDynoRun(unlinkMissingPhoto(fields, photos));
+      } else if (changes) {
+        const patch = buildDynoRunPatch(changes, units);
+        await updateDynoRun(run.id, unlinkMissingPhoto(patch, photos));
+      }
     },
   });
 

@@ -15,7 +15,7 @@ import {
   wholeNumberSchema,
 } from "../../../domain/fieldSchemas";
 import type { FormSchema } from "../../../hooks/useValidatedForm";
-import type { DynoRun, Schemas } from "../../../types/api";
+import type { DynoRun, Photo, Schemas } from "../../../types/api";
 
 // The limits of the server's schema.
 const MAX_POWER_KW = 3000;
@@ -108,4 +108,14 @@ export function buildDynoRunPatch(
   if (peakTorque)
     patch.peakTorqueNm = convertToStoredUnit(peakTorque, units.torque);
   return patch;
+}
+
+/** A draft can refer to a rejected photo, which would make the server reject the run too. */
+export function unlinkMissingPhoto<Fields extends Schemas["DynoRunPatch"]>(
+  fields: Fields,
+  photos: readonly Photo[],
+): Fields {
+  const isMissing =
+    fields.photoId && !photos.some(({ id }) => id === fields.photoId);
+  return isMissing ? { ...fields, photoId: null } : fields;
 }
