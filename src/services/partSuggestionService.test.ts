@@ -135,6 +135,33 @@ describe("findLastPrice", () => {
     ).toBeNull();
   });
 
+  describe("with two priced lines", () => {
+    const newest = buildShopLine({
+      unitPrice: "950",
+      createdAt: getTimestamp(-1000),
+    });
+    const previous = buildShopLine({
+      unitPrice: "95",
+      createdAt: getTimestamp(-2000),
+    });
+
+    test("uses the previous price once the newest line is deleted", async () => {
+      const services = await createServices(previous, newest);
+
+      await deleteLine(services, "partLine", newest.id);
+
+      expect(await findLastPrice(services, part)).toBe("95");
+    });
+
+    test("uses the previous price once the newest line is unpriced", async () => {
+      const services = await createServices(previous, newest);
+
+      await updatePartLine(services, newest.id, { unitPrice: null });
+
+      expect(await findLastPrice(services, part)).toBe("95");
+    });
+  });
+
   test("ignores the price of a deleted line", async () => {
     const line = buildShopLine({ unitPrice: "950" });
     const services = await createServices(line);

@@ -139,13 +139,17 @@ export async function findLastPrice(
   { database }: ShopServices,
   { description, partNo }: Part,
 ): Promise<string | null> {
-  const usage = await database
-    .selectFrom("partUsage")
-    .select("lastPrice")
-    .where("description", "=", description)
-    .$if(partNo !== null, (query) => query.where("partNo", "=", partNo))
-    .orderBy("pricedAt", "desc")
+  const line = await database
+    .selectFrom("partLines")
+    .select("unitPrice")
+    .where(sql`description COLLATE NOCASE`, "=", description)
+    .$if(partNo !== null, (query) =>
+      query.where(sql`partNo COLLATE NOCASE`, "=", partNo),
+    )
+    .where("unitPrice", "is not", null)
+    .where("deletedAt", "is", null)
+    .orderBy("createdAt", "desc")
     .limit(1)
     .executeTakeFirst();
-  return usage?.lastPrice ?? null;
+  return line?.unitPrice ?? null;
 }

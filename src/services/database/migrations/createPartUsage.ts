@@ -4,23 +4,15 @@ import type { Migration } from "./Migration";
 function buildAddUsageStatement(condition: string): string {
   return `
     INSERT INTO partUsage
-    SELECT description, coalesce(partNo, ''), 1,
-      unitPrice, iif(unitPrice IS NULL, '', createdAt), id
+    SELECT description, coalesce(partNo, ''), 1
     FROM partLines WHERE deletedAt IS NULL AND ${condition}
-    ON CONFLICT DO UPDATE SET
-      useCount = useCount + 1,
-      lastPrice = iif(excluded.pricedAt >= pricedAt, excluded.lastPrice, lastPrice),
-      priceLineId = iif(excluded.pricedAt >= pricedAt, excluded.priceLineId, priceLineId),
-      pricedAt = max(excluded.pricedAt, pricedAt)`;
+    ON CONFLICT DO UPDATE SET useCount = useCount + 1`;
 }
 
-/** Subtracts the stored part line whose id is `lineId`, and withdraws its price. */
+/** Subtracts the stored part line whose id is `lineId`. */
 function buildSubtractUsageStatement(lineId: string): string {
   return `
-    UPDATE partUsage SET
-      useCount = useCount - 1,
-      lastPrice = iif(priceLineId = ${lineId}, NULL, lastPrice),
-      pricedAt = iif(priceLineId = ${lineId}, '', pricedAt)
+    UPDATE partUsage SET useCount = useCount - 1
     WHERE (description, partNo) = (
       SELECT description, coalesce(partNo, '') FROM partLines
       WHERE id = ${lineId} AND deletedAt IS NULL)`;
@@ -31,8 +23,7 @@ export const createPartUsage: Migration = {
   requiresFullSync: false,
   statements: [
     `CREATE TABLE partUsage (
-      description TEXT COLLATE NOCASE, partNo TEXT COLLATE NOCASE,
-      useCount INTEGER, lastPrice TEXT, pricedAt TEXT, priceLineId TEXT,
+      description TEXT COLLATE NOCASE, partNo TEXT COLLATE NOCASE, useCount INTEGER,
       PRIMARY KEY (description, partNo)) WITHOUT ROWID`,
     buildAddUsageStatement("true"),
     // Lines are written by INSERT OR REPLACE, which fires no update or delete trigger.
@@ -42,5 +33,8 @@ export const createPartUsage: Migration = {
       BEGIN ${buildAddUsageStatement("rowid = NEW.rowid")}; END`,
     `CREATE TRIGGER subtractDeletedPartLine BEFORE DELETE ON partLines
       BEGIN ${buildSubtractUsageStatement("OLD.id")}; END`,
+    `CREATE INDEX pricedLinesByDescription
+      ON partLines (description COLLATE NOCASE, createdAt, partNo)
+      WHERE unitPrice IS NOT NULL AND deletedAt IS NULL`,
   ],
 };
