@@ -54,3 +54,7 @@ test("vehicles with one registration are listed once, with all their jobs", asyn
     { model: "Prado", jobCount: 2 },
   ]);
 });
+
+test("a vehicle that matches by registration and by owner is listed once", async () => {
+  expect(await searchRegistrations("a")).toEqual(["AB12CD", "KAN482"]);
+});

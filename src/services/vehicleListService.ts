@@ -1,15 +1,13 @@
-import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
-
-import { normaliseRegistration } from "../domain/registration";
 import { normaliseSearchText } from "../domain/searchText";
-import {
-  matchPrefix,
-  matchSubstring,
-  selectJsonValues,
-} from "./database/expressions";
-import type { DatabaseSchema } from "./database/schema";
+import { matchSubstring, selectJsonValues } from "./database/expressions";
 import type { ShopServices } from "./shopServices";
-import { selectLatestVehicles, type VehicleWithOwner } from "./vehicleService";
+import {
+  matchLatestVehicle,
+  OWNER_COLUMNS,
+  searchVehiclesByRegistration,
+  selectLatestVehicles,
+  type VehicleWithOwner,
+} from "./vehicleService";
 
 const PHONE_PUNCTUATION = /[\s+().-]/g;
 // Stored numbers are E.164, which has no leading zeros for a trunk or exit code.
@@ -20,20 +18,51 @@ export interface VehicleSummary extends VehicleWithOwner {
   lastJobAt: string | null;
 }
 
-function matchSearchText(
-  builder: ExpressionBuilder<DatabaseSchema, "vehicles" | "customers">,
+function searchVehiclesByOwner(
+  { database }: ShopServices,
   text: string,
-): Expression<SqlBool> {
+  limit: number,
+): Promise<VehicleWithOwner[]> {
   const searchText = normaliseSearchText(text);
-  const registration = normaliseRegistration(text);
   const phoneDigits = PHONE_DIGITS.exec(
     searchText.replace(PHONE_PUNCTUATION, ""),
   )?.[1];
   const matches = [matchSubstring("customers.searchText", searchText)];
-  if (registration)
-    matches.push(matchPrefix("vehicles.registration", registration));
   if (phoneDigits) matches.push(matchSubstring("customers.phone", phoneDigits));
-  return builder.or(matches);
+  return (
+    database
+      .selectFrom("customers")
+      // SQLite keeps the table order of a CROSS JOIN, so it filters customers first.
+      .crossJoin("vehicles")
+      .whereRef("vehicles.customerId", "=", "customers.id")
+      .selectAll("vehicles")
+      .select(OWNER_COLUMNS)
+      .where((builder) => builder.or(matches))
+      .where(matchLatestVehicle)
+      .orderBy("customers.searchText")
+      .orderBy("vehicles.registration")
+      .limit(limit)
+      .execute()
+  );
+}
+
+async function searchVehicles(
+  services: ShopServices,
+  text: string,
+  limit: number,
+): Promise<VehicleWithOwner[]> {
+  if (text.trim() === "") {
+    return selectLatestVehicles(services)
+      .orderBy("vehicles.registration")
+      .limit(limit)
+      .execute();
+  }
+  const matches = [
+    ...(await searchVehiclesByRegistration(services, text, limit)),
+    ...(await searchVehiclesByOwner(services, text, limit)),
+  ];
+  const matchesById = new Map(matches.map((vehicle) => [vehicle.id, vehicle]));
+  return [...matchesById.values()].slice(0, limit);
 }
 
 /**
@@ -45,19 +74,7 @@ export async function listVehicleSummaries(
   text: string,
   limit: number,
 ): Promise<VehicleSummary[]> {
-  const vehicles = await selectLatestVehicles(services)
-    .$if(text.trim() !== "", (query) =>
-      query
-        .where((builder) => matchSearchText(builder, text))
-        .orderBy(
-          matchPrefix("vehicles.registration", normaliseRegistration(text)),
-          "desc",
-        ),
-    )
-    .orderBy("vehicles.registration")
-    .limit(limit)
-    .execute();
-
+  const vehicles = await searchVehicles(services, text, limit);
   const registrations = vehicles.map(({ registration }) => registration);
   const jobStatistics = await services.database
     .selectFrom("vehicles")

@@ -1,8 +1,11 @@
+import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
+
 import { normaliseRegistration } from "../domain/registration";
 import type { MutationInput, Schemas, Vehicle } from "../types/api";
 import { pickChangedFields } from "../utils/changedFields";
 import { type CustomerSelection, resolveCustomer } from "./customerService";
 import { matchPrefix } from "./database/expressions";
+import type { DatabaseSchema } from "./database/schema";
 import type { ShopServices } from "./shopServices";
 
 export type VehicleDescription = Pick<
@@ -15,28 +18,36 @@ export interface VehicleWithOwner extends Vehicle {
   customerPhone: string | null;
 }
 
+export const OWNER_COLUMNS = [
+  "customers.name as customerName",
+  "customers.phone as customerPhone",
+] as const;
+
 /**
- * Selects the most recently changed vehicle of each registration, with its owner.
+ * Matches the most recently changed vehicle of each registration.
  * Two offline devices can create the same registration.
  */
+export function matchLatestVehicle(
+  builder: ExpressionBuilder<DatabaseSchema, "vehicles" | "customers">,
+): Expression<SqlBool> {
+  const latestVehicleId = builder
+    .selectFrom("vehicles as candidates")
+    .select("candidates.id")
+    .whereRef("candidates.registration", "=", "vehicles.registration")
+    .where("candidates.deletedAt", "is", null)
+    .orderBy("candidates.updatedAt", "desc")
+    .orderBy("candidates.id")
+    .limit(1);
+  return builder("vehicles.id", "=", latestVehicleId);
+}
+
 export function selectLatestVehicles({ database }: ShopServices) {
   return database
     .selectFrom("vehicles")
     .innerJoin("customers", "customers.id", "vehicles.customerId")
     .selectAll("vehicles")
-    .select([
-      "customers.name as customerName",
-      "customers.phone as customerPhone",
-    ])
-    .where("vehicles.id", "=", ({ selectFrom }) =>
-      selectFrom("vehicles as candidates")
-        .select("candidates.id")
-        .whereRef("candidates.registration", "=", "vehicles.registration")
-        .where("candidates.deletedAt", "is", null)
-        .orderBy("candidates.updatedAt", "desc")
-        .orderBy("candidates.id")
-        .limit(1),
-    );
+    .select(OWNER_COLUMNS)
+    .where(matchLatestVehicle);
 }
 
 /** Lists the most recently changed vehicle for each registration that starts with `text`. */
