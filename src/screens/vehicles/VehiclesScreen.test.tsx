@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildJob, buildJobCard } from "../../../test/builders/jobs";
 import {
@@ -7,25 +7,16 @@ import {
   type TestApp,
 } from "../../../test/renderApp";
 import { renderJobCard } from "../../../test/renderJobCard";
-import {
-  fillField,
-  flushUpdates,
-  pressButton,
-} from "../../../test/userActions";
+import { fillField, pressButton, pressTab } from "../../../test/userActions";
 
 const jobCard = buildJobCard({ customer: { phone: "+61491570157" } });
 const { records } = jobCard;
-
-async function openVehiclesTab(): Promise<void> {
-  fireEvent.press(screen.getByLabelText("Vehicles"));
-  await flushUpdates();
-}
 
 async function renderVehicleHistory(
   options?: RenderAppOptions,
 ): Promise<TestApp> {
   const app = await renderApp({ records, ...options });
-  await openVehiclesTab();
+  await pressTab("Vehicles");
   await pressButton(/AB12CD/);
   return app;
 }
@@ -33,18 +24,24 @@ async function renderVehicleHistory(
 test("a shop without vehicles says how to add one", async () => {
   await renderApp();
 
-  await openVehiclesTab();
+  await pressTab("Vehicles");
 
   expect(screen.getByText("No vehicles yet")).toBeOnTheScreen();
 });
 
 test("a search without matches says so", async () => {
   await renderApp({ records });
-  await openVehiclesTab();
+  await pressTab("Vehicles");
 
   await fillField("Search vehicles", "ZZ");
 
   expect(screen.getByText("No vehicles match")).toBeOnTheScreen();
+});
+
+test("the history keeps the tab bar", async () => {
+  await renderVehicleHistory();
+
+  expect(screen.getByLabelText("Calendar")).toBeOnTheScreen();
 });
 
 test("a job in the history opens its card", async () => {

@@ -2,20 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
+import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
 import { SplitView } from "../../components/SplitView";
-import { useShop } from "../../context/ShopProvider";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { VehicleHistoryPane } from "./VehicleHistoryPane";
 import { VehicleList } from "./VehicleList";
 
 export function VehiclesScreen() {
   const navigation = useNavigation();
-  const shop = useShop();
   const isWide = useIsWideLayout();
   const [searchText, setSearchText] = useState("");
   const [selectedVehicleId, setSelectedVehicleId] = useState<string | null>(
@@ -33,9 +31,7 @@ export function VehiclesScreen() {
       list={
         <Screen>
           <ScreenHeader>
-            <HeaderTitle overline={shop.name} title="Vehicles">
-              <ConnectionPill />
-            </HeaderTitle>
+            <ShopHeaderTitle title="Vehicles" />
             <SearchField
               accessibilityLabel="Search vehicles"
               placeholder="Registration, name or phone"
