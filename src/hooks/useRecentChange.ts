@@ -4,9 +4,8 @@ import { useServices } from "../context/ServicesProvider";
 import { useFormatters } from "../context/ShopProvider";
 import type { RecentChange } from "../services/RecentChangeStore";
 import { getFirstName } from "../utils/formatText";
+import { useIsJustNow } from "./useIsJustNow";
 import { useMember } from "./useMembers";
-
-const JUST_NOW_MAX_AGE_MS = 60_000;
 
 /** Returns a colleague's change to the record, for a few seconds after it arrives. */
 export function useRecentChange(recordId: string): RecentChange | undefined {
@@ -18,15 +17,11 @@ export function useRecentChange(recordId: string): RecentChange | undefined {
 
 /** Formats that change as "Sam, just now", or with its time if it arrived late. */
 export function useRecentChangeLabel(recordId: string): string | undefined {
-  const { clock } = useServices();
   const { formatDayAndTime } = useFormatters();
   const change = useRecentChange(recordId);
   const author = useMember(change?.authorId ?? null);
+  const isJustNow = useIsJustNow(change?.changedAt);
   if (!change || !author) return undefined;
-  const ageMs = clock.getTimeMs() - Date.parse(change.changedAt);
-  const time =
-    ageMs < JUST_NOW_MAX_AGE_MS
-      ? "just now"
-      : formatDayAndTime(change.changedAt);
+  const time = isJustNow ? "just now" : formatDayAndTime(change.changedAt);
   return `${getFirstName(author.name)}, ${time}`;
 }

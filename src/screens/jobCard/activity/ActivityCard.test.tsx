@@ -2,8 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { buildNoteActivity } from "../../../../test/builders/activity";
 import { buildJobCard } from "../../../../test/builders/jobs";
+import { MINUTE_MS } from "../../../../test/clock";
 import { renderApp, type TestApp } from "../../../../test/renderApp";
-import { flushUpdates, pressButton } from "../../../../test/userActions";
+import {
+  advanceTimers,
+  flushUpdates,
+  pressButton,
+} from "../../../../test/userActions";
 
 const { job, records } = buildJobCard();
 
@@ -22,6 +27,16 @@ test("the activity refreshes when the job's version changes", async () => {
   await flushUpdates();
 
   expect(screen.getAllByText("Added a note")).toHaveLength(2);
+});
+
+test("an entry says Just now for its first minute", async () => {
+  await renderJobList(1);
+  await pressButton(/AB12CD/);
+  expect(screen.getByText(/Just now/)).toBeOnTheScreen();
+
+  await advanceTimers(MINUTE_MS);
+
+  expect(screen.queryByText(/Just now/)).not.toBeOnTheScreen();
 });
 
 test("earlier entries are shown on request", async () => {

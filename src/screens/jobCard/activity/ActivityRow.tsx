@@ -3,6 +3,7 @@ import { memo } from "react";
 import { ListRow } from "../../../components/ListRow";
 import { MemberAvatar } from "../../../components/MemberAvatar";
 import { useFormatters, useMembers } from "../../../context/ShopProvider";
+import { useIsJustNow } from "../../../hooks/useIsJustNow";
 import { useMember } from "../../../hooks/useMembers";
 import type { ActivityEntry } from "../../../types/api";
 import { describeActivity } from "../../../utils/describeActivity";
@@ -16,13 +17,14 @@ export const ActivityRow = memo(function ActivityRow({
   const formatters = useFormatters();
   const members = useMembers();
   const actor = useMember(entry.actorId);
+  const isJustNow = useIsJustNow(entry.changedAt);
   return (
     <ListRow
       leading={<MemberAvatar memberId={entry.actorId} />}
       title={describeActivity(entry, members, formatters)}
       subtitle={joinDetails(
         actor && abbreviateName(actor.name),
-        formatters.formatDayAndTime(entry.changedAt),
+        isJustNow ? "Just now" : formatters.formatDayAndTime(entry.changedAt),
       )}
     />
   );
