@@ -1,7 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "../../../components/AppText";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { Touchable } from "../../../components/Touchable";
+import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import { spacing } from "../../../theme/tokens";
 import type { Photo } from "../../../types/api";
 import { PhotoThumbnail } from "./PhotoThumbnail";
@@ -20,6 +23,8 @@ interface Props {
 
 /** A square thumbnail with its upload state, as wide as its parent. */
 export function PhotoTile({ photo, label, onPress }: Props) {
+  const styles = useStyles();
+  const changeLabel = useRecentChangeLabel(photo.id);
   const badge = BADGES[photo.uploadState];
   return (
     <Touchable
@@ -28,6 +33,11 @@ export function PhotoTile({ photo, label, onPress }: Props) {
       style={styles.tile}
     >
       <PhotoThumbnail photo={photo} />
+      {changeLabel && (
+        <AppText variant="caption" numberOfLines={1} style={styles.changeLabel}>
+          {changeLabel}
+        </AppText>
+      )}
       {badge && (
         <View style={styles.badge}>
           <Badge {...badge} />
@@ -37,13 +47,24 @@ export function PhotoTile({ photo, label, onPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { width: "100%", aspectRatio: 1 },
-  badge: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: spacing.xs,
-    alignItems: "center",
-  },
-});
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    tile: { width: "100%", aspectRatio: 1 },
+    changeLabel: {
+      position: "absolute",
+      top: 0,
+      left: 0,
+      right: 0,
+      paddingBottom: 2,
+      textAlign: "center",
+      backgroundColor: colors.tint,
+    },
+    badge: {
+      position: "absolute",
+      left: 0,
+      right: 0,
+      bottom: spacing.xs,
+      alignItems: "center",
+    },
+  }),
+);

@@ -102,16 +102,32 @@ test("the camera does not open on the free plan", async () => {
   expect(queryButton("Take photo")).not.toBeOnTheScreen();
 });
 
-test("a dyno run opens its graph photo", async () => {
-  await renderJobCard(jobCard, { role: "mechanic" });
+async function addDynoRunWithGraph(): Promise<void> {
   await pressButton("Add dyno run");
   await fillField(/^Peak power/, "204");
   await fillField(/^Peak torque/, "405");
   await pressButton("Add graph photo");
   await pressButton("Take photo");
   await pressButton("Add run");
+}
+
+test("a dyno run opens its graph photo", async () => {
+  await renderJobCard(jobCard, { role: "mechanic" });
+  await addDynoRunWithGraph();
 
   await pressButton("View graph");
 
   expect(screen.getByText("Photo 1 of 1")).toBeOnTheScreen();
+});
+
+test("a dyno run is saved without a graph photo that the server rejected", async () => {
+  const { server } = await renderJobCard(jobCard, { role: "mechanic" });
+  server.getRejectionCode = ({ type }) =>
+    type === "photo.create" ? "pro_plan_required" : null;
+
+  await addDynoRunWithGraph();
+
+  expect(server.records.listRecords("dynoRuns")).toMatchObject([
+    { photoId: null },
+  ]);
 });

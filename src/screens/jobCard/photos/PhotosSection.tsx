@@ -1,12 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ChangeHighlight } from "../../../components/ChangeHighlight";
 import { QueryContent } from "../../../components/QueryContent";
 import { SectionCard, SectionMessage } from "../../../components/SectionCard";
 import { usePaywall } from "../../../context/PaywallProvider";
 import { useShop } from "../../../context/ShopProvider";
 import { usePhotos } from "../../../hooks/usePhotos";
-import { spacing } from "../../../theme/tokens";
+import { radii, spacing } from "../../../theme/tokens";
 import type { SectionProps } from "../sectionProps";
 import { PhotoTile } from "./PhotoTile";
 
@@ -42,7 +43,11 @@ export const PhotosSection = memo(function PhotosSection({
           ) : (
             <View style={styles.grid}>
               {photos.map((photo, index) => (
-                <View key={photo.id} style={styles.cell}>
+                <ChangeHighlight
+                  key={photo.id}
+                  recordId={photo.id}
+                  style={styles.cell}
+                >
                   <PhotoTile
                     photo={photo}
                     label={`Photo ${index + 1}`}
@@ -50,7 +55,7 @@ export const PhotosSection = memo(function PhotosSection({
                       onOpenSheet({ kind: "photoViewer", photoId: photo.id })
                     }
                   />
-                </View>
+                </ChangeHighlight>
               ))}
             </View>
           )}
@@ -62,5 +67,10 @@ export const PhotosSection = memo(function PhotosSection({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", padding: spacing.md },
-  cell: { width: "33.33%", padding: spacing.xs },
+  cell: {
+    width: "33.33%",
+    padding: spacing.xs,
+    overflow: "hidden",
+    borderRadius: radii.card,
+  },
 });

@@ -1,0 +1,96 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
+import { captureScreenshot, expect, test } from "../support";
+import { createPricedJob, issueInvoice } from "../support/invoices";
+import { getButton, openJob } from "../support/jobCard";
+
+/** Adds the record of a photo whose file never arrives. */
+function pushPhoto(api: MemberApiClient, jobId: string): Promise<void> {
+  const fields = { jobId, takenAt: new Date().toISOString() };
+  return api.pushMutations([
+    { type: "photo.create", recordId: randomUUID(), fields },
+  ]);
+}
+
+/** Takes a photo as the member of `api`, and sends a text file in place of its upload. */
+async function captureFailedPhoto(
+  page: Page,
+  api: MemberApiClient,
+): Promise<void> {
+  await page.route("**/photos", (route) => route.abort());
+  const uploadRequest = page.waitForRequest("**/photos");
+  await getButton(page, "Photo").click();
+  await getButton(page, "Take photo").click();
+  await getButton(page, "Done").click();
+  await uploadRequest;
+  const { records } = await api.pullChanges();
+  const photo = records.photos?.find(
+    ({ uploadState }) => uploadState === "pending",
+  );
+  await api.http.postForm(
+    "/photos",
+    { photoId: photo?.id, file: new Blob(["text"]) },
+    { validateStatus: null, env: { FormData } },
+  );
+}
+
+async function scrollToPhotos(page: Page): Promise<void> {
+  await page
+    .getByRole("heading", { name: "Photos" })
+    .evaluate((heading) => heading.scrollIntoView({ block: "center" }));
+}
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`failed and placeholder photos, ${colorScheme}`, async ({
+    openDevice,
+    openApi,
+    demoShop,
+  }) => {
+    const { page } = await openDevice(demoShop.mechanic, { colorScheme });
+    await openJob(page, "KTR482");
+    await captureFailedPhoto(page, await openApi(demoShop.mechanic));
+    await pushPhoto(
+      await openApi(demoShop.secondMechanic),
+      demoShop.jobIds.brakes,
+    );
+    await expect(getButton(page, "Photo 5, Waiting")).toBeVisible();
+    await scrollToPhotos(page);
+    await captureScreenshot(page, `photo-states-${colorScheme}`);
+    await getButton(page, "Photo 4, Failed").click();
+    await captureScreenshot(page, `photo-failed-${colorScheme}`);
+    await getButton(page, "Next").click();
+    await captureScreenshot(page, `photo-placeholder-${colorScheme}`);
+  });
+
+  test(`locked photos, ${colorScheme}`, async ({
+    openDevice,
+    openApi,
+    proShop,
+  }) => {
+    const api = await openApi(proShop.admin);
+    const { jobId } = await createPricedJob(api, proShop);
+    await pushPhoto(api, jobId);
+    const { page } = await openDevice(proShop.admin, { colorScheme });
+    await issueInvoice(page);
+    await getButton(page, "Back").click();
+    await scrollToPhotos(page);
+    await captureScreenshot(page, `photos-locked-${colorScheme}`);
+  });
+
+  test(`photos on the free plan, ${colorScheme}`, async ({
+    openDevice,
+    openApi,
+    freeShop,
+  }) => {
+    await (await openApi(freeShop.admin)).createJob();
+    const { page } = await openDevice(freeShop.admin, { colorScheme });
+    await openJob(page, "KTR482");
+    await scrollToPhotos(page);
+    await captureScreenshot(page, `photos-free-${colorScheme}`);
+    await getButton(page, "Add photo").click();
+    await captureScreenshot(page, `photos-paywall-${colorScheme}`);
+  });
+}
