@@ -44,6 +44,31 @@ test("a colleague's change leaves a price's text, focus and position alone", asy
   expect(await priceField.boundingBox()).toEqual(expectedBounds);
 });
 
+test("a longer description and a new assignee do not move a focused price", async ({
+  openDevice,
+  openApi,
+  demoShop,
+}) => {
+  const api = await openApi(demoShop.admin);
+  const { page } = await openDevice(demoShop.frontDesk);
+  await openJob(page, "KTR482");
+  const priceField = getField(page, "Unit price of Front brake pad set");
+  await priceField.tap();
+  const expectedBounds = await priceField.boundingBox();
+  const fields = {
+    description: "Check the rear brakes too. ".repeat(9),
+    assignedMemberId: demoShop.frontDesk.memberId,
+  };
+
+  await api.pushMutations([
+    { type: "job.update", recordId: demoShop.jobIds.brakes, fields },
+  ]);
+  await expect(getVisibleText(page, /, just now$/)).toBeVisible();
+  await expect(getVisibleText(page, /· Just now$/)).toBeVisible();
+
+  expect(await priceField.boundingBox()).toEqual(expectedBounds);
+});
+
 test("a colleague's change leaves a note's text and focus alone", async ({
   openDevice,
   openApi,

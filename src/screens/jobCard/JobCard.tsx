@@ -21,9 +21,11 @@ import { LabourSection } from "./labour/LabourSection";
 import { TimerCard } from "./labour/TimerCard";
 import { NotesSection } from "./notes/NotesSection";
 import { PartsSection } from "./parts/PartsSection";
+import { usePriceFocus } from "./parts/usePriceFocus";
 import { PhotosSection } from "./photos/PhotosSection";
 import type { SectionProps, SheetRequest } from "./sectionProps";
 import { TotalsCard } from "./TotalsCard";
+import { useFrozenValue } from "./useFrozenValue";
 import { useSectionPositions } from "./useSectionPositions";
 
 interface Props {
@@ -36,8 +38,15 @@ interface Props {
 export function JobCard({ details, isEmbedded, onClose }: Props) {
   const { job } = details;
   const isReadOnly = useIsReadOnly();
-  const { data: rejections = [] } = useRejectedMutations();
-  const { timerPosition, totalsPosition } = useSectionPositions(job);
+  const priceFocusState = usePriceFocus();
+  // Content above the parts is frozen, so that a colleague's change cannot move the input.
+  const isPriceFocused = priceFocusState.focusedLineId !== null;
+  const frozenDetails = useFrozenValue(details, isPriceFocused);
+  const rejections =
+    useFrozenValue(useRejectedMutations().data, isPriceFocused) ?? [];
+  const { timerPosition, totalsPosition } = useSectionPositions(
+    frozenDetails.job,
+  );
   const [sheetRequest, setSheetRequest] = useState<SheetRequest | null>(null);
   const sectionProps: SectionProps = {
     jobId: job.id,
@@ -47,7 +56,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
   const timer = (
     <TimerCard
       jobId={job.id}
-      canStart={job.status === "open" && !isReadOnly}
+      canStart={frozenDetails.job.status === "open" && !isReadOnly}
       isCompact={timerPosition === "afterParts"}
     />
   );
@@ -56,7 +65,8 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
   return (
     <Screen>
       <JobCardLayout
-        details={details}
+        details={frozenDetails}
+        status={job.status}
         onBack={isEmbedded ? undefined : onClose}
         onOpenMenu={
           sectionProps.isEditable
@@ -75,10 +85,10 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}
         />
         <LockBanner job={job} />
-        <AppText selectable>{job.description}</AppText>
+        <AppText selectable>{frozenDetails.job.description}</AppText>
         {timerPosition === "beforeParts" && timer}
         {totalsPosition === "beforeParts" && totals}
-        <PartsSection {...sectionProps} />
+        <PartsSection {...sectionProps} {...priceFocusState} />
         {totalsPosition === "afterParts" && totals}
         {timerPosition === "afterParts" && timer}
         <LabourSection {...sectionProps} />

@@ -12,6 +12,7 @@ import {
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import type { JobDetails } from "../../services/jobService";
 import { spacing } from "../../theme/tokens";
+import type { Job } from "../../types/api";
 import { JobCardBar } from "./JobCardBar";
 import { JobCardHeader } from "./JobCardHeader";
 
@@ -21,6 +22,8 @@ const MAX_OVERSCROLL_HEIGHT = 1000;
 
 interface Props {
   details: JobDetails;
+  /** Current even while `details` is frozen. */
+  status: Job["status"];
   /** Without it the card has no bar, and its header does not collapse. */
   onBack?(): void;
   onOpenMenu?(): void;
@@ -32,6 +35,7 @@ interface Props {
 /** The card's header and its scrolling columns. */
 export function JobCardLayout({
   details,
+  status,
   onBack,
   onOpenMenu,
   sideColumn,
@@ -43,7 +47,7 @@ export function JobCardLayout({
   const maxWidth = use(MaxContentWidthContext);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const { job, vehicle, customer } = details;
-  const { id: jobId, status, odometer } = job;
+  const { id: jobId, odometer } = job;
   const headerProps = { jobId, vehicle, customer, status, odometer };
   const menuButton = onOpenMenu && (
     <IconButton

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildDynoRun } from "../../../test/builders/dynoRuns";
 import {
   buildNote,
   buildPartLine,
@@ -7,6 +8,7 @@ import {
 } from "../../../test/builders/jobLines";
 import { buildJobCard } from "../../../test/builders/jobs";
 import { MEMBERS } from "../../../test/builders/members";
+import { buildPhoto } from "../../../test/builders/photos";
 import { getTimestamp } from "../../../test/clock";
 import { recordTextRenders } from "../../../test/recordTextRenders";
 import { renderJobCard } from "../../../test/renderJobCard";
@@ -32,12 +34,16 @@ const records = {
   notes: [buildNote(job)],
 };
 
+function buildAdminEdit(): Pick<PartLine, "updatedAt" | "updatedBy"> {
+  return { updatedAt: getTimestamp(), updatedBy: MEMBERS.admin.id };
+}
+
 /** Changes `line` as the admin. A line change also increments its job's version. */
 async function receiveLineChange(
   server: FakeServer,
   line: PartLine,
 ): Promise<void> {
-  const editFields = { updatedAt: getTimestamp(), updatedBy: MEMBERS.admin.id };
+  const editFields = buildAdminEdit();
   server.records.saveRecords({
     partLines: [{ ...line, ...editFields }],
     jobs: [{ ...job, ...editFields, version: job.version + 1 }],
@@ -82,6 +88,42 @@ test("a line deleted above a focused price stays until the blur", async () => {
   fireEvent(screen.getByLabelText("Unit price of Rotor"), "blur");
 
   expect(screen.queryByText("Brake pads")).not.toBeOnTheScreen();
+});
+
+test("a description edited above a focused price appears after the blur", async () => {
+  const { server } = await renderJobCard(jobCard, {
+    role: "front_desk",
+    records,
+  });
+  fireEvent(screen.getByLabelText("Unit price of Rotor"), "focus");
+  await receiveLineChange(server, { ...pads, description: "Ceramic pads" });
+  expect(screen.getByText("Brake pads")).toBeOnTheScreen();
+
+  fireEvent(screen.getByLabelText("Unit price of Rotor"), "blur");
+
+  expect(screen.getByText("Ceramic pads")).toBeOnTheScreen();
+});
+
+test("a colleague's dyno run names its author", async () => {
+  const { server } = await renderJobCard(jobCard, { role: "front_desk" });
+
+  server.records.saveRecord("dynoRuns", buildDynoRun(job, buildAdminEdit()));
+  await flushUpdates();
+
+  expect(screen.getByRole("button", { name: /Run 1/ })).toHaveTextContent(
+    /Ada, just now/,
+  );
+});
+
+test("a colleague's photo names its author", async () => {
+  const { server } = await renderJobCard(jobCard, { role: "front_desk" });
+
+  server.records.saveRecord("photos", buildPhoto(job, buildAdminEdit()));
+  await flushUpdates();
+
+  expect(screen.getByRole("button", { name: /Photo 1/ })).toHaveTextContent(
+    /Ada, just now/,
+  );
 });
 
 test("a job deleted elsewhere names who deleted it", async () => {

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
@@ -25,6 +25,8 @@ import type { PriceFocus } from "./usePriceFocus";
 interface Props extends Omit<SectionProps, "jobId"> {
   line: WithPendingState<PartLine>;
   isPriceEditable: boolean;
+  /** Stays true after a blur, so that the button is not removed during a press on it. */
+  isLastPriceOffered: boolean;
   nextUnpricedLineId: string | undefined;
   priceFocus: PriceFocus;
 }
@@ -33,6 +35,7 @@ export const PartLineRow = memo(function PartLineRow({
   line,
   isEditable,
   isPriceEditable,
+  isLastPriceOffered,
   nextUnpricedLineId,
   priceFocus,
   onOpenSheet,
@@ -44,8 +47,6 @@ export const PartLineRow = memo(function PartLineRow({
   const editor = usePriceEditor(line.id);
   const needsPrice = isPriceEditable && line.unitPrice === null;
   const lastPrice = useLastPrice(needsPrice ? line : null);
-  // Stays true after a blur, so that the button is not removed during a press on it.
-  const [isLastPriceOffered, setIsLastPriceOffered] = useState(false);
 
   function getSubtitle(): string {
     if (lastPrice !== null)
@@ -94,7 +95,6 @@ export const PartLineRow = memo(function PartLineRow({
                   nextLineId={nextUnpricedLineId}
                   editor={editor}
                   priceFocus={priceFocus}
-                  onFocus={() => setIsLastPriceOffered(true)}
                 />
               </LineValue>
             </View>

@@ -10,8 +10,10 @@ import type { WithPendingState } from "../../../services/database/expressions";
 import type { PartLine } from "../../../types/api";
 import type { SectionProps } from "../sectionProps";
 import { PartLineRow } from "./PartLineRow";
-import { useFrozenOrder } from "./useFrozenOrder";
-import { usePriceFocus } from "./usePriceFocus";
+import type { PriceFocusState } from "./usePriceFocus";
+import { useStableLines } from "./useStableLines";
+
+type Props = SectionProps & PriceFocusState;
 
 /** Finds the unpriced line after the unpriced `line`, wrapping to the first. */
 function findNextUnpricedLine(
@@ -28,7 +30,7 @@ function findNextUnpricedLine(
 export const PartsSection = memo(function PartsSection({
   jobId,
   ...cardProps
-}: SectionProps) {
+}: Props) {
   const query = usePartLines(jobId);
   return (
     <QueryContent query={query} skeletonCardCount={1}>
@@ -37,15 +39,20 @@ export const PartsSection = memo(function PartsSection({
   );
 });
 
-interface PartsCardProps extends Omit<SectionProps, "jobId"> {
+interface PartsCardProps extends Omit<Props, "jobId"> {
   lines: WithPendingState<PartLine>[];
 }
 
-function PartsCard({ lines, isEditable, onOpenSheet }: PartsCardProps) {
+function PartsCard({
+  lines,
+  isEditable,
+  priceFocus,
+  focusedLineId,
+  lastFocusedLineId,
+  onOpenSheet,
+}: PartsCardProps) {
   const isPriceEditable = canSetPrice(useCurrentMember()) && isEditable;
-  const { priceFocus, isPriceFocused } = usePriceFocus();
-  // A colleague's change must not move the focused input.
-  const visibleLines = useFrozenOrder(lines, isPriceFocused);
+  const visibleLines = useStableLines(lines, focusedLineId);
   const unpricedCount = countUnpricedLines(lines);
   return (
     <SectionCard
@@ -74,6 +81,7 @@ function PartsCard({ lines, isEditable, onOpenSheet }: PartsCardProps) {
           line={line}
           isEditable={isEditable}
           isPriceEditable={isPriceEditable}
+          isLastPriceOffered={line.id === lastFocusedLineId}
           nextUnpricedLineId={findNextUnpricedLine(visibleLines, line)?.id}
           priceFocus={priceFocus}
           onOpenSheet={onOpenSheet}

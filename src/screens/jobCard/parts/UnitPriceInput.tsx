@@ -20,7 +20,6 @@ interface Props {
   nextLineId: string | undefined;
   editor: PriceEditor;
   priceFocus: PriceFocus;
-  onFocus(): void;
 }
 
 /** Edits a line's price in place, and saves it when the user leaves the field. */
@@ -29,7 +28,6 @@ export function UnitPriceInput({
   nextLineId,
   editor,
   priceFocus,
-  onFocus,
 }: Props) {
   const styles = useStyles();
   const { colors } = useBrandTheme();
@@ -39,13 +37,12 @@ export function UnitPriceInput({
 
   function handleFocus(): void {
     setIsFocused(true);
-    priceFocus.setIsFocused(true);
-    onFocus();
+    priceFocus.reportFocus(line.id);
   }
 
   function handleBlur(): void {
     setIsFocused(false);
-    priceFocus.setIsFocused(false);
+    priceFocus.reportBlur(line.id);
     editor.saveTypedText();
   }
 
