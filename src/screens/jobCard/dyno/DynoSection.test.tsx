@@ -99,3 +99,14 @@ test("an invoiced job's runs are read-only", async () => {
     screen.queryByRole("button", { name: /Run 1|Add dyno run/ }),
   ).not.toBeOnTheScreen();
 });
+
+test("no string is rendered outside Text, which is an error on a phone", async () => {
+  await renderJobCard(jobCard, { records });
+
+  const views = screen.UNSAFE_root.findAll(
+    ({ type }) => String(type) === "View",
+  );
+
+  const children = views.flatMap((view) => view.children);
+  expect(children.filter((child) => typeof child === "string")).toEqual([]);
+});
