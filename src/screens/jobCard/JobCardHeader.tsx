@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { CallButton } from "../../components/CallButton";
@@ -10,6 +10,9 @@ import { spacing } from "../../theme/tokens";
 import type { Customer, Job, Vehicle } from "../../types/api";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
 import { VehicleHistoryLink } from "./VehicleHistoryLink";
+
+// Below this window width, at the user's font scale, no label fits beside the status.
+const MIN_WIDTH_FOR_LABEL = 360;
 
 // Not the whole job, whose version changes with every line.
 interface Props extends Pick<Job, "status" | "odometer"> {
@@ -32,8 +35,7 @@ export const JobCardHeader = memo(function JobCardHeader({
   return (
     <>
       <View style={styles.row}>
-        <VehicleHistoryLink vehicle={vehicle} />
-        <ChangeAuthor jobId={jobId} />
+        <RegistrationAndAuthor jobId={jobId} vehicle={vehicle} />
         <JobStatusBadge status={status} />
         {menuButton}
       </View>
@@ -57,18 +59,29 @@ export const JobCardHeader = memo(function JobCardHeader({
   );
 });
 
-/** Names the author of changes that have no row to tint, such as a new status. */
-function ChangeAuthor({ jobId }: { jobId: string }) {
-  const label = useRecentChangeLabel(jobId);
+/** The author of a recent change, such as a new status, replaces the link's label. */
+function RegistrationAndAuthor({
+  jobId,
+  vehicle,
+}: Pick<Props, "jobId" | "vehicle">) {
+  const { width, fontScale } = useWindowDimensions();
+  const changeLabel = useRecentChangeLabel(jobId);
+  const canShowLabel = width / fontScale >= MIN_WIDTH_FOR_LABEL;
   return (
-    <AppText
-      variant="caption"
-      color="onBrand"
-      numberOfLines={1}
-      style={styles.changeAuthor}
-    >
-      {label}
-    </AppText>
+    <>
+      <VehicleHistoryLink
+        vehicle={vehicle}
+        isLabelVisible={canShowLabel && !changeLabel}
+      />
+      <AppText
+        variant="caption"
+        color="onBrand"
+        numberOfLines={2}
+        style={styles.changeAuthor}
+      >
+        {canShowLabel && changeLabel}
+      </AppText>
+    </>
   );
 }
 

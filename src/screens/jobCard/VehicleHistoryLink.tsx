@@ -9,7 +9,13 @@ import { sizes, spacing } from "../../theme/tokens";
 import type { Vehicle } from "../../types/api";
 
 /** The card's registration plate, as a link to the vehicle's history. */
-export function VehicleHistoryLink({ vehicle }: { vehicle: Vehicle }) {
+export function VehicleHistoryLink({
+  vehicle,
+  isLabelVisible,
+}: {
+  vehicle: Vehicle;
+  isLabelVisible: boolean;
+}) {
   const navigation = useNavigation();
   return (
     <Touchable
@@ -20,14 +26,16 @@ export function VehicleHistoryLink({ vehicle }: { vehicle: Vehicle }) {
       style={styles.link}
     >
       <RegistrationPlate registration={vehicle.registration} isLarge />
-      <AppText
-        variant="detailStrong"
-        color="onBrand"
-        numberOfLines={1}
-        style={styles.label}
-      >
-        History
-      </AppText>
+      {isLabelVisible && (
+        <AppText
+          variant="detailStrong"
+          color="onBrand"
+          numberOfLines={1}
+          style={styles.label}
+        >
+          History
+        </AppText>
+      )}
       <Icon name="chevron-forward" size={16} color="onBrand" />
     </Touchable>
   );
