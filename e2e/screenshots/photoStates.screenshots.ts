@@ -26,8 +26,8 @@ async function captureFailedPhoto(
   await getButton(page, "Take photo").click();
   await getButton(page, "Done").click();
   await uploadRequest;
-  const { records } = await api.pullChanges();
-  const photo = records.photos?.find(
+  const { changes } = await api.pullChanges();
+  const photo = changes.photos?.find(
     ({ uploadState }) => uploadState === "pending",
   );
   await api.http.postForm(
