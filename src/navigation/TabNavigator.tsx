@@ -17,9 +17,9 @@ import { JobsScreen } from "../screens/jobs/JobsScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { useSettingsTab } from "../screens/settings/useSettingsTab";
 import { TimerBar } from "../screens/timer/TimerBar";
-import { VehiclesScreen } from "../screens/vehicles/VehiclesScreen";
 import { fonts } from "../theme/tokens";
 import type { TabRouteParams } from "../types/navigation";
+import { VehiclesNavigator } from "./VehiclesNavigator";
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -90,7 +90,7 @@ export function TabNavigator() {
       )}
       <Tab.Screen
         name="Vehicles"
-        component={VehiclesScreen}
+        component={VehiclesNavigator}
         options={createTabOptions("Vehicles", "car-sport", "car-sport-outline")}
       />
       <Tab.Screen

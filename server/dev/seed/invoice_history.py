@@ -80,7 +80,7 @@ MISFIRE = WorkSeed(
 PAST_JOBS = [
     PastJobSeed(358, "KTR482", "mechanic", MAJOR_SERVICE),
     PastJobSeed(336, "ZRW915", "thirdMechanic", MINOR_SERVICE),
-    PastJobSeed(315, "AB12CD", "secondMechanic", MINOR_SERVICE),
+    PastJobSeed(315, "1MV4RD", "secondMechanic", MINOR_SERVICE),
     PastJobSeed(287, "1QX7PL", "thirdMechanic", MINOR_SERVICE),
     PastJobSeed(266, "CLM731", "secondMechanic", MISFIRE),
     PastJobSeed(238, "KTR482", "thirdMechanic", BATTERY),

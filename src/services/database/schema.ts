@@ -38,10 +38,6 @@ export interface PartUsage {
   /** Empty for a part without a number. */
   partNo: string;
   useCount: number;
-  lastPrice: string | null;
-  /** The `createdAt` of the line that has `lastPrice`, or empty. */
-  pricedAt: string;
-  priceLineId: string;
 }
 
 type SyncedTables = { [Table in SyncedTableName]: SyncedRecord<Table> };

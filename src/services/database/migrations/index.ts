@@ -5,6 +5,7 @@ import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobActivityTable } from "./createJobActivityTable";
 import { createJobCardTables } from "./createJobCardTables";
+import { createOwnerSearchIndexes } from "./createOwnerSearchIndexes";
 import { createPartUsage } from "./createPartUsage";
 import { createPhotoTable } from "./createPhotoTable";
 import { createSmsTables } from "./createSmsTables";
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly Migration[] = [
   createJobActivityTable,
   addInviteColumns,
   createSmsTables,
+  createOwnerSearchIndexes,
 ];
