@@ -2,7 +2,7 @@ const APPLICATION_ID = "app.hoistbook";
 const BRAND_COLOR = "#0077B6";
 
 /** @type {import("expo/config").ExpoConfig} */
-module.exports = {
+const baseConfig = {
   name: "Hoistbook",
   slug: "hoistbook",
   scheme: "hoistbook",
@@ -64,9 +64,32 @@ module.exports = {
       },
     ],
   ],
-  extra: {
-    apiBaseUrl: process.env.HOISTBOOK_API_URL,
-    privacyUrl: process.env.HOISTBOOK_PRIVACY_URL,
-    termsUrl: process.env.HOISTBOOK_TERMS_URL,
-  },
 };
+
+function readRequiredUrl(variableName) {
+  const value = process.env[variableName] ?? "";
+  if (!/^https?:\/\/\S+$/.test(value) || !URL.canParse(value)) {
+    throw new Error(
+      `${variableName}="${value}"; expected an HTTP or HTTPS URL, set in the environment or in .env`,
+    );
+  }
+  return value;
+}
+
+/**
+ * Expo calls this on every build, so a missing URL fails the build.
+ * @returns {import("expo/config").ExpoConfig}
+ */
+function createReleaseConfig() {
+  return {
+    ...baseConfig,
+    extra: {
+      apiBaseUrl: readRequiredUrl("HOISTBOOK_API_URL"),
+      privacyUrl: readRequiredUrl("HOISTBOOK_PRIVACY_URL"),
+      termsUrl: readRequiredUrl("HOISTBOOK_TERMS_URL"),
+    },
+  };
+}
+
+module.exports = createReleaseConfig;
+module.exports.baseConfig = baseConfig;

@@ -4,14 +4,9 @@ import { createElement } from "react";
 
 import { App } from "./App";
 import { createDeviceAdapters } from "./src/adapters/createDeviceAdapters";
-import { loadLegalUrls } from "./src/adapters/legalUrls";
 
-const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
-if (typeof apiBaseUrl !== "string") {
-  throw new Error(
-    "extra.apiBaseUrl is missing; build with HOISTBOOK_API_URL set",
-  );
-}
-const adapters = createDeviceAdapters(apiBaseUrl, loadLegalUrls());
+// app.config.js validates these URLs at build time.
+const { apiBaseUrl, privacyUrl, termsUrl } = Constants.expoConfig?.extra ?? {};
+const adapters = createDeviceAdapters(apiBaseUrl, { privacyUrl, termsUrl });
 
 registerRootComponent(() => createElement(App, { adapters }));

@@ -10,6 +10,12 @@ const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|e2e|benchmark)\/|^src\/.*\.test\.tsx?$/;
+// app.config.js requires these. The exported app is never run.
+const PLACEHOLDER_URLS = {
+  HOISTBOOK_API_URL: "https://api.hoistbook.invalid",
+  HOISTBOOK_PRIVACY_URL: "https://hoistbook.invalid/privacy",
+  HOISTBOOK_TERMS_URL: "https://hoistbook.invalid/terms",
+};
 
 /** Returns the bundle's source paths, relative to the repository root. */
 function listBundleSources(platform: string): string[] {
@@ -56,7 +62,12 @@ runCommand(async () => {
     {
       cwd: ROOT_DIRECTORY,
       stdio: "inherit",
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      env: {
+        ...process.env,
+        ...PLACEHOLDER_URLS,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+      },
     },
   );
   PLATFORMS.forEach(checkBundleSources);
