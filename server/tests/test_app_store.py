@@ -3,7 +3,6 @@ from datetime import timedelta
 import jwt
 import pytest
 
-from hoistbook.errors import ApiError
 from tests.support.app_store import GRACE_PERIOD, AppleStatus
 from tests.support.apple import BUNDLE_ID
 from tests.support.billing import (
@@ -37,21 +36,6 @@ def test_rejects_transaction_with_unexpected_claim(admin_client, app_store, clai
     response = submit_purchase(admin_client, purchase)
 
     assert get_error(response) == (422, "invalid_purchase")
-
-
-def test_sandbox_transaction_is_checked_in_sandbox(app_store):
-    token = app_store.sign_transaction(environment="Sandbox")
-
-    app_store.create_verifier().verify_purchase(token)
-
-    assert app_store.requests[0].path.startswith("/sandbox/")
-
-
-def test_sandbox_can_be_disabled(app_store):
-    token = app_store.sign_transaction(environment="Sandbox")
-
-    with pytest.raises(ApiError, match="environment=Sandbox"):
-        app_store.create_verifier(allow_sandbox=False).verify_purchase(token)
 
 
 def test_api_request_has_signed_bearer_token(app_store):

@@ -3,18 +3,8 @@ from datetime import timedelta
 import pytest
 
 from hoistbook.billing.subscriptions import RECHECK_INTERVAL, RECHECK_RETRY_DELAY
-from hoistbook.billing.tasks import recheck_subscriptions
 from tests.support.app_store import AppleStatus
 from tests.support.billing import get_plan, get_subscription, purchase_pro
-
-
-@pytest.fixture
-def recheck_after(app, clock):
-    def run_recheck(delay):
-        clock.advance_time(delay)
-        recheck_subscriptions(app.state.context)
-
-    return run_recheck
 
 
 def test_follows_renewal(admin_client, billing_store, recheck_after):

@@ -42,8 +42,8 @@ class AppStoreSettings(EnvironmentSettings):
     app_store_issuer_id: str
     app_store_key_id: str
     app_store_private_key: SecretStr
-    # App Review and TestFlight buy in the sandbox, against the production server.
-    app_store_allow_sandbox: bool = True
+    # App Review and TestFlight buy in the sandbox, where purchases are unpaid.
+    app_store_allow_sandbox: bool = False
 
 
 class AppStoreVerifier:

@@ -151,6 +151,7 @@ def build_state(
         shop_id=purchase.external_account_identifiers.obfuscated_external_account_id,
         expires_at=item.expiry_time,
         is_auto_renewing=item.auto_renewing_plan.auto_renew_enabled,
+        is_sandbox=purchase.test_purchase is not None,
         needs_acknowledgement=(
             status in ENTITLED_STATUSES
             and purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"

@@ -32,3 +32,5 @@ class SubscriptionPurchase(StoreModel):
     acknowledgement_state: str | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
     linked_purchase_token: str | None = None
+    # An empty object, present only on a licence tester's unpaid purchase.
+    test_purchase: StoreModel | None = None

@@ -4,7 +4,11 @@ import logging
 
 from sqlalchemy import select
 
-from hoistbook.adapters.purchase_verifier import Store
+from hoistbook.adapters.purchase_verifier import (
+    Store,
+    SubscriptionState,
+    SubscriptionStatus,
+)
 from hoistbook.billing.models import Subscription
 from hoistbook.billing.service import apply_store_update, get_verifier
 from hoistbook.billing.subscriptions import RECHECK_RETRY_DELAY
@@ -20,7 +24,7 @@ def recheck_subscriptions(context: ServerContext) -> None:
 
 
 def recheck_store_subscriptions(context: ServerContext, store: Store) -> None:
-    """A failure keeps the plan. An outage ends the scan, to wait one timeout only."""
+    """A failure keeps a paid plan. An outage ends the scan after one timeout."""
     verifier = get_verifier(context, store)
     while subscription := claim_due_subscription(context, store):
         try:
@@ -31,8 +35,28 @@ def recheck_store_subscriptions(context: ServerContext, store: Store) -> None:
         except ApiError as error:
             shop_id = subscription.shop_id
             logger.warning("The recheck for shop_id=%s failed: %s", shop_id, error)
+            if subscription.is_sandbox:
+                expire_overdue_subscription(context, subscription)
             if error.body.code == ErrorCode.SERVICE_UNAVAILABLE:
                 return
+
+
+def expire_overdue_subscription(
+    context: ServerContext, subscription: Subscription
+) -> None:
+    """End `subscription` without its store's answer, if `expires_at` has passed."""
+    now = context.adapters.clock()
+    if subscription.expires_at and subscription.expires_at > now:
+        return
+    state = SubscriptionState(
+        store=subscription.store,
+        external_id=subscription.external_id,
+        status=SubscriptionStatus.EXPIRED,
+        observed_at=now,
+        expires_at=subscription.expires_at,
+        is_sandbox=subscription.is_sandbox,
+    )
+    apply_store_update(context, state)
 
 
 def claim_due_subscription(context: ServerContext, store: Store) -> Subscription | None:

@@ -35,10 +35,11 @@ class FakeAppStore(StoreServer):
         self.chain = CertificateChain()
         self.api_key = ec.generate_private_key(ec.SECP256R1())
         self.shop_id: UUID | None = None
+        self.environment = "Production"
         self.status = AppleStatus.ACTIVE
         self.expires_at = clock() + timedelta(days=7)
 
-    def create_verifier(self, *, allow_sandbox: bool = True) -> AppStoreVerifier:
+    def create_verifier(self, **settings) -> AppStoreVerifier:
         return AppStoreVerifier(
             settings=AppStoreSettings(
                 apple_bundle_id=BUNDLE_ID,
@@ -46,7 +47,7 @@ class FakeAppStore(StoreServer):
                 app_store_issuer_id="test-issuer",
                 app_store_key_id="test-key",
                 app_store_private_key=export_private_key(self.api_key),
-                app_store_allow_sandbox=allow_sandbox,
+                **settings,
             ),
             production_url=self.url,
             sandbox_url=f"{self.url}/sandbox",
@@ -62,7 +63,7 @@ class FakeAppStore(StoreServer):
     def sign_transaction(self, **overrides) -> str:
         claims = {
             "bundleId": BUNDLE_ID,
-            "environment": "Production",
+            "environment": self.environment,
             "productId": "hoistbook_pro",
             "originalTransactionId": ORIGINAL_TRANSACTION_ID,
             "expiresDate": convert_to_epoch_ms(self.expires_at),

@@ -26,6 +26,7 @@ class FakePlayStore(StoreServer):
         self.product_id = "hoistbook_pro"
         self.state = "ACTIVE"
         self.expires_at = clock() + timedelta(days=7)
+        self.is_test_purchase = False
         self.is_acknowledged = False
         self.acknowledgement_status = 200
 
@@ -77,4 +78,6 @@ class FakePlayStore(StoreServer):
             purchase["externalAccountIdentifiers"] = identifiers
         if self.linked_token:
             purchase["linkedPurchaseToken"] = self.linked_token
+        if self.is_test_purchase:
+            purchase["testPurchase"] = {}
         return purchase
