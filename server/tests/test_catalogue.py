@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import update
 
 from dev.adapters.fake_parts_catalogue import PARTS
+from dev.seed.catalogue import seed_catalogue
 from hoistbook.catalogue.models import CatalogueKey
 from hoistbook.shops.models import Plan
 from tests.support.errors import get_error
@@ -164,3 +165,11 @@ def test_undecryptable_key_is_reported_as_invalid(
         session.execute(statement.values(ciphertext=b"corrupt"))
 
     assert get_error(search_catalogue(admin_client)) == (424, "catalogue_key_invalid")
+
+
+def test_seeded_connection_is_searchable(admin_client, context):
+    set_plan(admin_client, Plan.PRO)
+
+    seed_catalogue(context, shop_id=admin_client.shop_id)
+
+    assert search_catalogue(admin_client).status_code == 200

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlalchemy import delete, select
 
 from hoistbook.adapters.parts_catalogue import CatalogueConnection
@@ -12,7 +13,7 @@ from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role
 from hoistbook.shops.models import Shop
 from hoistbook.shops.plan_limits import require_pro_plan
-from hoistbook.sync.transaction import open_shop_transaction
+from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
 
 
 def require_pro_shop(context: ServerContext, *, shop_id: UUID) -> None:
@@ -46,15 +47,23 @@ def save_connection(
     member: AuthenticatedMember,
     connection: CatalogueConnection,
 ) -> None:
-    ciphertext = encrypt_secret(connection.api_key, context.settings.encryption_key)
     with open_shop_transaction(
         context, shop_id=member.shop_id, actor_id=member.id
     ) as transaction:
         require_role(transaction.get_actor().role, Role.ADMIN)
-        shop = transaction.get_shop()
-        shop.catalogue_url = connection.base_url
-        transaction.mark_changed(shop)
-        transaction.session.merge(CatalogueKey(shop_id=shop.id, ciphertext=ciphertext))
+        write_connection(transaction, connection, context.settings.encryption_key)
+
+
+def write_connection(
+    transaction: ShopTransaction,
+    connection: CatalogueConnection,
+    encryption_key: SecretStr,
+) -> None:
+    shop = transaction.get_shop()
+    shop.catalogue_url = connection.base_url
+    transaction.mark_changed(shop)
+    ciphertext = encrypt_secret(connection.api_key, encryption_key)
+    transaction.session.merge(CatalogueKey(shop_id=shop.id, ciphertext=ciphertext))
 
 
 def delete_connection(context: ServerContext, *, member: AuthenticatedMember) -> None:
