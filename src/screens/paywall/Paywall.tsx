@@ -19,7 +19,7 @@ import { PurchaseActions } from "./PurchaseActions";
 import { RenewalTerms } from "./RenewalTerms";
 
 // iOS cannot present or dismiss another modal until the paywall's is dismissed.
-const RESUME_DELAY_MS = 150;
+export const RESUME_DELAY_MS = 150;
 
 export function Paywall() {
   const request = usePaywallRequest();
