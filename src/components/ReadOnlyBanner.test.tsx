@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildJobCard } from "../../test/builders/jobs";
 import { buildMember } from "../../test/builders/members";
 import { renderApp } from "../../test/renderApp";
+import { renderCalendar } from "../../test/renderCalendar";
 import { renderJobCard } from "../../test/renderJobCard";
 import { pressButton } from "../../test/userActions";
 
@@ -35,9 +36,9 @@ test("a read-only member's job card has no editing controls", async () => {
 });
 
 test("the paywall tells a mechanic to ask the admin", async () => {
-  await renderApp({ shop, role: "mechanic" });
+  await renderCalendar({ shop, role: "mechanic" });
 
-  await pressButton("Go Pro");
+  await pressButton("Get the calendar with Pro");
 
   expect(screen.getByText("Ask your admin")).toBeOnTheScreen();
 });
