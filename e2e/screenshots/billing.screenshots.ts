@@ -1,10 +1,11 @@
 import { captureScreenshot, expect, test } from "../support";
 import {
   createJobs,
-  openSubscriptionPage,
+  openRejectedJob,
   submitPurchase,
 } from "../support/billing";
 import { getButton, getVisibleText, openJob } from "../support/jobCard";
+import { openSettingsPage, openTab } from "../support/settings";
 
 for (const colorScheme of ["light", "dark"] as const) {
   test(`paywall and subscription, ${colorScheme}`, async ({
@@ -34,7 +35,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureState("paywall-pending", "Waiting for approval");
 
     await getButton(page, "Back").click();
-    await openSubscriptionPage(page);
+    await openSettingsPage(page, "Subscription");
     await captureState("subscription", "Renews");
     await getButton(page, "Manage subscription").click();
     await captureState("fake-store", "Test subscription");
@@ -55,13 +56,39 @@ for (const colorScheme of ["light", "dark"] as const) {
     openDevice,
   }) => {
     await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
-    const { page } = await openDevice(demoShop.mechanic, { colorScheme });
-    await getButton(page, "Go Pro").click();
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+    await openTab(page, "Calendar");
+    await getButton(page, "Booking").click();
     await captureScreenshot(page, `paywall-ask-admin-${colorScheme}`);
     await getButton(page, "OK").click();
+    await captureScreenshot(page, `calendar-read-only-${colorScheme}`);
+    await openTab(page, "Inbox");
+    await captureScreenshot(page, `inbox-read-only-${colorScheme}`);
+    await openTab(page, "Jobs");
     await captureScreenshot(page, `jobs-read-only-${colorScheme}`);
     await openJob(page, "1QX7PL");
     await captureScreenshot(page, `job-card-read-only-${colorScheme}`);
+  });
+
+  test(`over the job limit, ${colorScheme}`, async ({
+    demoShop,
+    devApi,
+    openDevice,
+  }) => {
+    await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
+    const { page } = await openDevice(demoShop.admin, { colorScheme });
+    await expect(getButton(page, "Go Pro")).toBeVisible();
+    await captureScreenshot(page, `jobs-over-limit-${colorScheme}`);
+  });
+
+  test(`refused job, ${colorScheme}`, async ({
+    freeShop,
+    openApi,
+    openDevice,
+  }) => {
+    const device = await openDevice(freeShop.admin, { colorScheme });
+    await openRejectedJob(device, await openApi(freeShop.admin));
+    await captureScreenshot(device.page, `not-saved-job-limit-${colorScheme}`);
   });
 }
 
@@ -71,7 +98,7 @@ for (const viewport of ["smallPhone", "tablet"] as const) {
     openDevice,
   }) => {
     const { page } = await openDevice(freeShop.admin, { viewport });
-    await openSubscriptionPage(page);
+    await openSettingsPage(page, "Subscription");
     await captureScreenshot(page, `subscription-free-${viewport}`);
     await getButton(page, "Go Pro").click();
     await captureScreenshot(page, `paywall-${viewport}`);
