@@ -1,4 +1,4 @@
-const releaseConfig = require("../app.config");
+const releaseConfig = require("../app.config").baseConfig;
 
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from dev.logins import DEMO_TEAM, FREE_TEAM, Team
 from dev.seed.activity import seed_activity
 from dev.seed.bookings import seed_bookings
+from dev.seed.catalogue import seed_catalogue
 from dev.seed.customers import seed_customers
 from dev.seed.dyno import seed_dyno_runs
 from dev.seed.invoices import seed_invoiced_jobs
@@ -71,5 +72,6 @@ def seed_empty_database(context: ServerContext) -> None:
     with context.session_factory() as session:
         if session.scalar(select(User.id).limit(1)):
             return
-    seed_shop(context, kind="demo", team=DEMO_TEAM)
+    demo_shop_id = seed_shop(context, kind="demo", team=DEMO_TEAM)
+    seed_catalogue(context, shop_id=demo_shop_id)
     seed_shop(context, kind="emptyFree", team=FREE_TEAM)

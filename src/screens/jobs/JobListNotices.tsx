@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Banner } from "../../components/Banner";
 import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
@@ -33,11 +33,7 @@ export function JobListNotices() {
           />
         </Touchable>
       )}
-      {plan === "free" && (
-        <View style={styles.notice}>
-          <JobLimitMeter />
-        </View>
-      )}
+      {plan === "free" && <JobLimitMeter />}
       <NotificationPrompt />
     </>
   );

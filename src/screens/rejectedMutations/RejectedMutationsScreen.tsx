@@ -15,6 +15,7 @@ import { spacing } from "../../theme/tokens";
 import type { ScreenProps } from "../../types/navigation";
 import { formatCount } from "../../utils/formatText";
 import { groupBy } from "../../utils/groupBy";
+import { UpgradeAndRetryButton } from "../paywall/UpgradeAndRetryButton";
 import { LockedJobHint } from "./LockedJobHint";
 
 export function RejectedMutationsScreen({
@@ -67,6 +68,7 @@ function RejectionGroups({
           </AppText>
         </View>
         <RejectedMutationBanner rejections={group} />
+        <UpgradeAndRetryButton rejections={group} />
         {jobId && <LockedJobHint jobId={jobId} />}
       </Card>
     );

@@ -82,7 +82,7 @@ export function DynoRunSheet({ jobId, run, onClose }: Props) {
         label="Note"
         placeholder="What changed for this run"
       />
-      <GraphPhotoField name="photoId" jobId={jobId} onCloseSheet={onClose} />
+      <GraphPhotoField name="photoId" jobId={jobId} />
     </FormSheet>
   );
 }

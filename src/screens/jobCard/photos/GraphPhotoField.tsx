@@ -16,14 +16,12 @@ interface Props {
   /** The Formik field that holds the photo's id, or null. */
   name: string;
   jobId: string;
-  /** Called before the paywall opens, because iOS presents one sibling modal at a time. */
-  onCloseSheet(): void;
 }
 
 /** A dyno run's optional graph. The photo is one of the job's, and stays if unlinked. */
-export function GraphPhotoField({ name, jobId, onCloseSheet }: Props) {
+export function GraphPhotoField({ name, jobId }: Props) {
   const isPro = useShop().plan === "pro";
-  const { openPaywall } = usePaywall();
+  const { requirePro } = usePaywall();
   const [{ value }, , { setValue }] = useField<string | null>(name);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const photo = usePhoto(jobId, value);
@@ -31,11 +29,6 @@ export function GraphPhotoField({ name, jobId, onCloseSheet }: Props) {
   function openCamera(): void {
     Keyboard.dismiss();
     setIsCameraOpen(true);
-  }
-
-  function offerUpgrade(): void {
-    onCloseSheet();
-    openPaywall("photos");
   }
 
   function linkPhoto(photoId: string): void {
@@ -58,7 +51,7 @@ export function GraphPhotoField({ name, jobId, onCloseSheet }: Props) {
           variant="secondary"
           icon="camera"
           label={photo ? "Replace" : "Add graph photo"}
-          onPress={isPro ? openCamera : offerUpgrade}
+          onPress={() => requirePro("photos", openCamera)}
           style={styles.button}
         />
         {photo && (
