@@ -1,7 +1,9 @@
 import enum
+import selectors
 from datetime import datetime
 from decimal import Decimal
 
+import psycopg
 from sqlalchemy import (
     DateTime,
     Engine,
@@ -10,8 +12,10 @@ from sqlalchemy import (
     Numeric,
     Text,
     create_engine,
+    event,
     make_url,
 )
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
 SessionFactory = sessionmaker[Session]
@@ -45,11 +49,23 @@ class Base(DeclarativeBase):
     )
 
 
+def reject_closed_connection(connection: psycopg.Connection, *_: object) -> None:
+    """Make the pool reconnect, as `pool_pre_ping` does but without a round trip.
+
+    The socket of an idle connection is readable only if the server has closed it.
+    """
+    with selectors.PollSelector() as selector:
+        selector.register(connection, selectors.EVENT_READ)
+        if selector.select(timeout=0):
+            raise DisconnectionError("The server closed an idle connection")
+
+
 def create_database_engine(database_url: str) -> Engine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    return create_engine(
+    engine = create_engine(
         url,
-        pool_pre_ping=True,
+        # Reusing the latest connection also reuses its prepared statements.
+        pool_use_lifo=True,
         pool_size=10,
         max_overflow=10,
         # Keeps customers' data out of exception messages and logs.
@@ -57,6 +73,8 @@ def create_database_engine(database_url: str) -> Engine:
         # Arithmetic on datetimes in a zone with daylight saving can be an hour out.
         connect_args={"options": "-c TimeZone=UTC"},
     )
+    event.listen(engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:

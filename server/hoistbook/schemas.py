@@ -37,6 +37,11 @@ class ApiModel(BaseModel):
         return self.model_dump(by_alias=False, exclude=exclude)
 
 
+def convert_to_utc(value: datetime) -> datetime:
+    """PostgreSQL cannot parse a UTC offset of 16 hours or more."""
+    return value.astimezone(UTC)
+
+
 def format_timestamp(value: datetime) -> str:
     """Format as JavaScript's toISOString does, so that timestamps sort as text."""
     text = value.astimezone(UTC).isoformat(timespec="milliseconds")
@@ -64,6 +69,7 @@ Timestamp = Annotated[
 TimestampInput = Annotated[
     Timestamp,
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(convert_to_utc),
 ]
 
 DecimalText = Annotated[

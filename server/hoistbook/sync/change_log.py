@@ -2,10 +2,17 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
 from sqlalchemy.orm import Session
 
+from hoistbook.sync.bulk_statements import build_json_insert
 from hoistbook.sync.models import Change, SyncedModel
+
+CHANGE_INSERT = build_json_insert(Change)
+CHANGE_UPSERT = CHANGE_INSERT.on_conflict_do_update(
+    index_elements=[Change.shop_id, Change.id],
+    set_={"sync_version": CHANGE_INSERT.excluded.sync_version},
+)
 
 
 def log_changes(
@@ -13,22 +20,16 @@ def log_changes(
 ) -> None:
     if not records:
         return
-    statement = insert(Change)
-    session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Change.shop_id, Change.id],
-            set_={"sync_version": statement.excluded.sync_version},
-        ),
-        [
-            {
-                "shop_id": record.shop_id,
-                "id": record.id,
-                "table_name": record.__tablename__,
-                "sync_version": sync_version,
-            }
-            for record in records
-        ],
-    )
+    rows = [
+        {
+            "shop_id": record.shop_id,
+            "id": record.id,
+            "table_name": record.__tablename__,
+            "sync_version": sync_version,
+        }
+        for record in records
+    ]
+    session.connection().execute(CHANGE_UPSERT, {"rows": to_json(rows).decode()})
 
 
 def group_ids_by_table(changes: Iterable[tuple[str, UUID]]) -> dict[str, list[UUID]]:

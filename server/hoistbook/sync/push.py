@@ -1,6 +1,6 @@
 """Applies a device's queued mutations in order, each exactly once."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,21 +8,25 @@ from sqlalchemy import select
 from hoistbook.activity.mutations import find_job_version, set_mutation_activity
 from hoistbook.errors import ApiError, ErrorBody
 from hoistbook.shops.write_access import is_member_read_only, require_exempt_mutation
+from hoistbook.sync.bulk_statements import insert_instances, match_ids
 from hoistbook.sync.models import MutationReceipt
 from hoistbook.sync.mutations import Mutation, apply_mutation
 from hoistbook.sync.schemas import InvalidMutation, MutationResult, PushedMutation
 from hoistbook.sync.transaction import ShopTransaction
+
+RECEIPTS_QUERY = select(MutationReceipt).where(match_ids(MutationReceipt))
 
 
 def apply_mutations(
     transaction: ShopTransaction, mutations: Sequence[PushedMutation]
 ) -> list[MutationResult]:
     """Return one result per mutation. A resent mutation gets its stored result."""
-    # A member removed while waiting for the lock fails the whole request.
-    transaction.get_actor()
     valid_mutations = [
         mutation for mutation in mutations if not isinstance(mutation, InvalidMutation)
     ]
+    preload_referenced_records(transaction, valid_mutations)
+    # A member removed while waiting for the lock fails the whole request.
+    transaction.get_actor()
     results_by_id = apply_valid_mutations(transaction, valid_mutations)
     return [
         MutationResult(
@@ -36,13 +40,26 @@ def apply_mutations(
     ]
 
 
+def preload_referenced_records(
+    transaction: ShopTransaction, mutations: Sequence[Mutation]
+) -> None:
+    """Load the actor, each mutation's record, and every record that a field names."""
+    values: list[object] = [transaction.actor_id]
+    for mutation in mutations:
+        values.append(mutation.record_id)
+        if fields := getattr(mutation, "fields", None):
+            values += vars(fields).values()
+    transaction.cache.preload_records(
+        [value for value in values if isinstance(value, UUID)]
+    )
+
+
 def apply_valid_mutations(
     transaction: ShopTransaction, mutations: Sequence[Mutation]
 ) -> dict[UUID, MutationResult]:
     stored_receipts = load_receipts(
         transaction, [mutation.id for mutation in mutations]
     )
-    transaction.cache.preload_records([mutation.record_id for mutation in mutations])
     is_read_only = is_member_read_only(
         transaction.session,
         shop_id=transaction.shop_id,
@@ -54,7 +71,7 @@ def apply_valid_mutations(
             new_receipts[mutation.id] = attempt_mutation(
                 transaction, mutation, is_read_only=is_read_only
             )
-    transaction.session.add_all(new_receipts.values())
+    insert_instances(transaction.session, MutationReceipt, new_receipts.values())
     return {
         mutation_id: convert_receipt_to_result(receipt)
         for mutation_id, receipt in (stored_receipts | new_receipts).items()
@@ -86,13 +103,10 @@ def attempt_mutation(
 
 
 def load_receipts(
-    transaction: ShopTransaction, mutation_ids: Collection[UUID]
+    transaction: ShopTransaction, mutation_ids: list[UUID]
 ) -> dict[UUID, MutationReceipt]:
     receipts = transaction.session.scalars(
-        select(MutationReceipt).where(
-            MutationReceipt.shop_id == transaction.shop_id,
-            MutationReceipt.id.in_(mutation_ids),
-        )
+        RECEIPTS_QUERY, {"shop_id": transaction.shop_id, "ids": mutation_ids}
     )
     return {receipt.id: receipt for receipt in receipts}
 

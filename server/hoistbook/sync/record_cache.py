@@ -1,41 +1,60 @@
+from collections import defaultdict
 from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import event, select
+from sqlalchemy.orm import ORMExecuteState, Session
 
+from hoistbook.jobs.models import JobLine
+from hoistbook.sync.bulk_statements import insert_instances, match_ids
 from hoistbook.sync.change_log import group_ids_by_table
 from hoistbook.sync.models import Change, SyncedModel
 from hoistbook.sync.records import MODELS_BY_TABLE_NAME
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 
+TABLE_NAMES_QUERY = select(Change.table_name, Change.id).where(match_ids(Change))
+QUERIES_BY_TABLE_NAME = {
+    table_name: select(model).where(match_ids(model))
+    for table_name, model in MODELS_BY_TABLE_NAME.items()
+}
+
 
 class RecordCache:
-    """One transaction's view of a shop's records, including its unflushed inserts."""
+    """One transaction's view of a shop's records, including its unflushed inserts.
+
+    New records stay out of the session, whose flush is slow for a large batch,
+    unless the session is about to execute a statement that might need to see them.
+    """
 
     def __init__(self, session: Session, shop_id: UUID):
         self._session = session
         self._shop_id = shop_id
         # None marks an id that no record of any type uses.
         self._records: dict[UUID, SyncedModel | None] = {}
+        self._new_records = defaultdict[type[SyncedModel], list[SyncedModel]](list)
+        event.listen(session, "do_orm_execute", self._move_new_records_to_session)
 
     def preload_records(self, record_ids: Collection[UUID]) -> None:
-        """Load records of any type, so that a batch needs no query per mutation."""
-        unknown_ids = set(record_ids) - self._records.keys()
+        """Load records and their jobs, so that a batch needs no query per mutation."""
+        unknown_ids = list(set(record_ids) - self._records.keys())
+        if not unknown_ids:
+            return
         self._records.update(dict.fromkeys(unknown_ids))
-        changes = self._session.execute(
-            select(Change.table_name, Change.id).where(
-                Change.shop_id == self._shop_id, Change.id.in_(unknown_ids)
-            )
+        changes = self._session.connection().execute(
+            TABLE_NAMES_QUERY, {"shop_id": self._shop_id, "ids": unknown_ids}
         )
+        records: list[SyncedModel] = []
         for table_name, ids in group_ids_by_table(changes).items():
-            model = MODELS_BY_TABLE_NAME[table_name]
-            records = self._session.scalars(
-                select(model).where(model.shop_id == self._shop_id, model.id.in_(ids))
+            parameters = {"shop_id": self._shop_id, "ids": ids}
+            records += self._session.scalars(
+                QUERIES_BY_TABLE_NAME[table_name], parameters
             )
-            self._records.update({record.id: record for record in records})
+        self._records.update({record.id: record for record in records})
+        self.preload_records(
+            [record.job_id for record in records if isinstance(record, JobLine)]
+        )
 
     def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
         if record_id in self._records:
@@ -52,5 +71,17 @@ class RecordCache:
         return self._records[record_id] is not None
 
     def add_record(self, record: SyncedModel) -> None:
-        self._session.add(record)
+        self._new_records[type(record)].append(record)
         self._records[record.id] = record
+
+    def flush_records(self) -> None:
+        """Write every change. It must follow the last change to a new record."""
+        self._session.flush()
+        for model, records in self._new_records.items():
+            insert_instances(self._session, model, records)
+        self._new_records.clear()
+
+    def _move_new_records_to_session(self, _: ORMExecuteState) -> None:
+        for records in self._new_records.values():
+            self._session.add_all(records)
+        self._new_records.clear()

@@ -19,6 +19,7 @@ from hoistbook.sync.schemas import (
 )
 from hoistbook.sync.transaction import open_shop_transaction
 
+JSON_MEDIA_TYPE = "application/json"
 MAX_PAGE_SIZE = 2000
 
 router = APIRouter(prefix="/sync", tags=["sync"])
@@ -35,40 +36,48 @@ def get_push_status(results: Iterable[MutationResult]) -> HTTPStatus:
 
 @router.post(
     "/push",
+    response_model=PushResponse,
     responses={
         403: {"model": PushResponse, "description": "A result is `forbidden`"},
         409: {"model": PushResponse, "description": "A result is `job_invoiced`"},
     },
 )
 def push_mutations(
-    context: Context, member: CurrentMember, body: PushRequest, response: Response
-) -> PushResponse:
+    context: Context, member: CurrentMember, body: PushRequest
+) -> Response:
     """Apply queued mutations in order. A rejected one does not affect the others."""
     with open_shop_transaction(
         context, shop_id=member.shop_id, actor_id=member.id
     ) as transaction:
         results = apply_mutations(transaction, body.mutations)
     request_sms_scan(context, body.mutations)
-    response.status_code = get_push_status(results)
-    return PushResponse(results=results)
+    return Response(
+        PushResponse(results=results).model_dump_json(),
+        status_code=get_push_status(results),
+        media_type=JSON_MEDIA_TYPE,
+    )
 
 
-@router.get("/pull")
+@router.get("/pull", response_model=PullResponse)
 def pull_changes(
     context: Context,
     member: CurrentMember,
     since: str | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
-) -> PullResponse:
+) -> Response:
     """Return the records changed after the cursor `since`, or all without one."""
     record_member_sync(context, member)
-    with context.session_factory() as session:
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        return read_change_page(
-            session,
+    # Commit although nothing is written: a rollback discards prepared statements.
+    with context.session_factory.begin() as session:
+        connection = session.connection(
+            execution_options={"isolation_level": "REPEATABLE READ"}
+        )
+        page_json = read_change_page(
+            connection,
             shop_id=member.shop_id,
             role=member.role,
             since=since,
             limit=limit,
             now=context.adapters.clock(),
         )
+    return Response(page_json, media_type=JSON_MEDIA_TYPE)

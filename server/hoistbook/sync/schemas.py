@@ -67,9 +67,14 @@ class PushResponse(ApiModel):
     results: list[MutationResult] = Field(description="In the order of the request.")
 
 
-class PullResponse(ApiModel):
-    changes: ChangedRecords
+class PullMetadata(ApiModel):
     cursor: str = Field(description="Opaque; send it as `since` in the next pull.")
-    remaining_count: int = Field(description="The records on later pages.")
+    remaining_count: int = Field(
+        description="At least this many records follow. Zero only on the last page."
+    )
     sync_version: int = Field(description="The shop's latest sync version.")
     server_time: Timestamp
+
+
+class PullResponse(PullMetadata):
+    changes: ChangedRecords

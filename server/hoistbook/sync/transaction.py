@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
 from hoistbook.context import ServerContext
@@ -22,6 +22,13 @@ from hoistbook.sync.record_cache import RecordCache
 from hoistbook.worker.scans import Scan, request_scan
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
+
+COUNTER_UPDATE = (
+    update(SyncCounter)
+    .where(SyncCounter.shop_id == bindparam("locked_shop_id"))
+    .values(sync_version=SyncCounter.sync_version + 1)
+    .returning(SyncCounter.sync_version)
+)
 
 
 class ShopTransaction:
@@ -122,12 +129,8 @@ class ShopTransaction:
 
 def increment_sync_version(session: Session, shop_id: UUID) -> int:
     """Take the shop's row lock, which makes sync versions commit in order."""
-    sync_version = session.scalar(
-        update(SyncCounter)
-        .where(SyncCounter.shop_id == shop_id)
-        .values(sync_version=SyncCounter.sync_version + 1)
-        .returning(SyncCounter.sync_version)
-    )
+    parameters = {"locked_shop_id": shop_id}
+    sync_version = session.connection().scalar(COUNTER_UPDATE, parameters)
     if sync_version is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"shop_id={shop_id} does not exist")
     return sync_version
@@ -149,6 +152,7 @@ def open_shop_transaction(
     with context.session_factory.begin() as session:
         if is_new_shop:
             session.add(SyncCounter(shop_id=shop_id))
+            session.flush()
         transaction = ShopTransaction(
             session,
             shop_id=shop_id,
@@ -157,6 +161,7 @@ def open_shop_transaction(
             now=context.adapters.clock(),
         )
         yield transaction
+        transaction.cache.flush_records()
         records = transaction.changed_records.values()
         log_changes(session, sync_version=transaction.sync_version, records=records)
     publish_changes(
