@@ -12,6 +12,8 @@ import type { Database, DatabaseSchema } from "./schema";
 import { SqliteDriver } from "./SqliteDriver";
 import { clearSyncedRecords } from "./syncedRecords";
 
+const CACHE_SIZE_KIB = 32_768;
+
 /** Wraps `connection` in Kysely and applies any outstanding migrations. */
 export async function openDatabase(
   connection: SqliteConnection,
@@ -29,6 +31,8 @@ export async function openDatabase(
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   // A commit must survive power loss, because the cursor saved after it will.
   await sql`PRAGMA synchronous = FULL`.execute(database);
+  // Random ids spread a pulled page over more index pages than the default 2 MB holds.
+  await sql`PRAGMA cache_size = ${sql.lit(-CACHE_SIZE_KIB)}`.execute(database);
   await database
     .transaction()
     .execute((transaction) =>

@@ -1,4 +1,6 @@
 /** Reads and writes records of any synced table, for the sync engine. */
+import type { RawBuilder } from "kysely";
+
 import { normaliseSearchText } from "../../domain/searchText";
 import type { Customer, SyncedRecord, SyncedTableName } from "../../types/api";
 import { selectJsonValues } from "./expressions";
@@ -8,6 +10,25 @@ import {
   type DatabaseSchema,
   SYNCED_TABLE_NAMES,
 } from "./schema";
+
+// Every database has the same columns once it is migrated.
+const columnValuesByTableName = new Map<string, RawBuilder<unknown>>();
+
+/** Lists, in column order, the expressions that read a row from the JSON `value`. */
+async function loadColumnValues(
+  database: Database,
+  tableName: keyof DatabaseSchema,
+): Promise<RawBuilder<unknown>> {
+  const cachedValues = columnValuesByTableName.get(tableName);
+  if (cachedValues) return cachedValues;
+  const { rows: columns } = await sql<{ name: string }>`
+    SELECT name FROM pragma_table_info(${tableName})`.execute(database);
+  const values = sql.raw(
+    columns.map(({ name }) => `value ->> '$.${name}'`).join(),
+  );
+  columnValuesByTableName.set(tableName, values);
+  return values;
+}
 
 /**
  * Inserts or replaces `rows`, passed as one JSON parameter so that a page costs
@@ -19,14 +40,13 @@ export async function replaceRows(
   rows: readonly object[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const { rows: columns } = await sql<{ name: string }>`
-    SELECT name FROM pragma_table_info(${tableName})`.execute(database);
-  const values = columns.map(({ name }) => sql`value ->> ${sql.lit(name)}`);
+  const values = await loadColumnValues(database, tableName);
+  // Materialising as JSONB parses each row once, instead of once for each column.
   await sql`
+    WITH source AS MATERIALIZED (
+      SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
     INSERT OR REPLACE INTO ${sql.table(tableName)}
-    SELECT ${sql.join(values)} FROM json_each(${JSON.stringify(rows)})`.execute(
-    database,
-  );
+    SELECT ${values} FROM source`.execute(database);
 }
 
 function addSearchText(customer: Customer): DatabaseSchema["customers"] {

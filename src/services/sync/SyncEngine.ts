@@ -137,41 +137,49 @@ export class SyncEngine {
   }
 
   private async pullChanges(): Promise<void> {
+    const { replica } = this.dependencies;
     const wasOffline = this.status.connection === "offline";
-    let loadedCount = 0;
-    let page: PullResponse;
-    do {
-      page = await this.fetchNextPage();
-      await this.dependencies.replica.applyPage(page);
-      loadedCount += Object.values(page.changes).flat().length;
-      const { remainingCount } = page;
-      const pullProgress =
-        remainingCount > 0 ? { loadedCount, remainingCount } : null;
-      this.updateStatus({ connection: "online", pullProgress });
-    } while (page.remainingCount > 0);
-    this.pulledSyncVersion = page.syncVersion;
+    try {
+      await this.pullPages(await replica.loadCursor());
+    } catch (error) {
+      if (!hasFailureCode(error, "sync_reset_required")) throw error;
+      await replica.resetRecords();
+      // A restored server may have lost accepted mutations, so send them again.
+      this.acceptedVersions.clear();
+      this.pushTask.schedule();
+      await this.pullPages(null);
+    }
     await this.dequeuePulledMutations();
     // The connection is back, so the queue need not wait for its backoff.
     if (wasOffline) this.pushTask.schedule();
   }
 
-  private async fetchNextPage(): Promise<PullResponse> {
-    const { adapters, http, replica, clock } = this.dependencies;
-    const cursor = await replica.loadCursor();
-    const deviceTimeAtRequestMs = adapters.device.getTimeMs();
-    try {
-      const page = await fetchChangePage(http, cursor);
-      await clock.observeServerTime(page.serverTime, deviceTimeAtRequestMs);
-      return page;
-    } catch (error) {
-      if (cursor === null || !hasFailureCode(error, "sync_reset_required"))
-        throw error;
-      await replica.resetRecords();
-      // A restored server may have lost accepted mutations, so send them again.
-      this.acceptedVersions.clear();
-      this.pushTask.schedule();
-      return this.fetchNextPage();
+  /** Applies pages in order, and fetches each one while the previous is being applied. */
+  private async pullPages(cursor: string | null): Promise<void> {
+    const { replica } = this.dependencies;
+    let loadedCount = 0;
+    let page = await this.fetchPage(cursor);
+    while (page.remainingCount > 0) {
+      const nextPage = this.fetchPage(page.cursor);
+      // Its rejection is thrown below, and is irrelevant if applyPage throws first.
+      nextPage.catch(() => {});
+      await replica.applyPage(page);
+      loadedCount += Object.values(page.changes).flat().length;
+      const pullProgress = { loadedCount, remainingCount: page.remainingCount };
+      this.updateStatus({ connection: "online", pullProgress });
+      page = await nextPage;
     }
+    await replica.applyPage(page);
+    this.updateStatus({ connection: "online", pullProgress: null });
+    this.pulledSyncVersion = page.syncVersion;
+  }
+
+  private async fetchPage(cursor: string | null): Promise<PullResponse> {
+    const { adapters, http, clock } = this.dependencies;
+    const deviceTimeAtRequestMs = adapters.device.getTimeMs();
+    const page = await fetchChangePage(http, cursor);
+    await clock.observeServerTime(page.serverTime, deviceTimeAtRequestMs);
+    return page;
   }
 
   /** Dequeuing a mutation before a pull has delivered its effect would briefly undo it. */
