@@ -109,3 +109,32 @@ def test_cursor_never_skips_concurrent_writes(admin_client):
     pulled_ids.update(get_records_by_id(pull_page(admin_client, since=page.cursor)))
 
     assert pulled_ids == {mutation["recordId"] for mutation in mutations}
+
+
+def test_remaining_count_decreases_with_each_page(admin_client):
+    cursor = pull_page(admin_client).cursor
+    commit_mutations(admin_client, [build_create_customer() for _ in range(5)])
+    first_page = pull_page(admin_client, since=cursor, limit=2)
+
+    second_page = pull_page(admin_client, since=first_page.cursor, limit=2)
+
+    assert (first_page.remaining_count, second_page.remaining_count) == (3, 1)
+
+
+def test_remaining_count_includes_record_added_between_pages(admin_client):
+    cursor = pull_page(admin_client).cursor
+    commit_mutations(admin_client, [build_create_customer() for _ in range(4)])
+    first_page = pull_page(admin_client, since=cursor, limit=2)
+    commit_mutations(admin_client, [build_create_customer()])
+
+    second_page = pull_page(admin_client, since=first_page.cursor, limit=2)
+
+    assert second_page.remaining_count == 1
+
+
+def test_timestamp_with_large_offset_is_pulled_in_utc(admin_client):
+    mutation = {**build_create_customer(), "updatedAt": "2020-01-02T00:00:00+23:00"}
+
+    customer = commit_mutation(admin_client, mutation)
+
+    assert customer.created_at.isoformat() == "2020-01-01T01:00:00+00:00"

@@ -179,3 +179,21 @@ test("the first sync reads every page, with a line before its job", async () => 
     await services.database.selectFrom("jobs").selectAll().execute(),
   ).toEqual([job]);
 });
+
+test("a page that fails to apply is not skipped by the prefetched page", async () => {
+  const { replica, syncEngine } = device.services;
+  server.pageSize = 1;
+  device.network.isOffline = true;
+  server.records.saveRecord("partLines", buildPartLine(job));
+  server.records.saveRecord("partLines", buildPartLine(job));
+  await flushPromises();
+  device.network.isOffline = false;
+  jest
+    .spyOn(replica, "applyPage")
+    .mockRejectedValueOnce(new Error("I/O error"));
+  await expect(syncEngine.syncNow()).rejects.toThrow("I/O error");
+
+  await syncEngine.syncNow();
+
+  expect(await listPartLines(device.services, job.id)).toHaveLength(3);
+});
