@@ -1,9 +1,12 @@
 """The development entry point, for `uvicorn --factory`."""
 
+import gc
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
+from dev.benchmark.router import router as benchmark_router
 from dev.billing_router import router as billing_router
 from dev.mail_router import router as mail_router
 from dev.notification_router import router as notification_router
@@ -17,10 +20,13 @@ BROWSER_PREVIEW_ORIGIN_PATTERN = r"http://(([\w-]+\.)?localhost|127\.0\.0\.1)(:\
 
 
 def create_dev_app() -> FastAPI:
+    # Keeps the objects created at start-up out of every later garbage collection.
+    gc.freeze()
     settings = DevSettings()
     adapters = create_dev_adapters(settings, MqttEventPublisher(settings))
     app = create_app(settings, adapters)
     app.include_router(router)
+    app.include_router(benchmark_router)
     app.include_router(billing_router)
     app.include_router(mail_router)
     app.include_router(notification_router)

@@ -1,5 +1,7 @@
 """The production entry point, for `uvicorn --factory`."""
 
+import gc
+
 from fastapi import FastAPI
 
 from hoistbook.adapters import Adapters
@@ -55,4 +57,6 @@ def create_production_adapters() -> Adapters:
 
 def create_production_app() -> FastAPI:
     configure_logging(LogSettings())
+    # Keeps the objects created at start-up out of every later garbage collection.
+    gc.freeze()
     return create_app(Settings(), create_production_adapters())

@@ -1,12 +1,13 @@
 """Authenticates a request. Session, membership and role come from the database."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from hoistbook.auth.models import DeviceSession
 from hoistbook.auth.service import renew_device_session
@@ -23,6 +24,7 @@ class AuthenticatedMember:
     shop_id: UUID
     role: Role
     device_session_id: UUID
+    last_synced_at: datetime | None
 
 
 @dataclass(frozen=True)
@@ -36,6 +38,26 @@ BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
+SESSION_QUERY = (
+    select(
+        DeviceSession.user_id,
+        DeviceSession.expires_at,
+        Member.id,
+        Member.shop_id,
+        Member.role,
+        Member.last_synced_at,
+    )
+    .outerjoin(
+        Member,
+        (Member.user_id == DeviceSession.user_id)
+        & (Member.status == MemberStatus.ACTIVE),
+    )
+    .where(
+        DeviceSession.id == bindparam("id"),
+        DeviceSession.expires_at > bindparam("now"),
+    )
+)
+
 
 def authenticate_user(context: Context, bearer: BearerCredentials) -> AuthenticatedUser:
     if bearer is None:
@@ -44,35 +66,22 @@ def authenticate_user(context: Context, bearer: BearerCredentials) -> Authentica
         bearer.credentials, context.settings.session_secret
     )
     now = context.adapters.clock()
-    query = (
-        select(
-            DeviceSession.user_id,
-            DeviceSession.expires_at,
-            Member.id,
-            Member.shop_id,
-            Member.role,
-        )
-        .outerjoin(
-            Member,
-            (Member.user_id == DeviceSession.user_id)
-            & (Member.status == MemberStatus.ACTIVE),
-        )
-        .where(
-            DeviceSession.id == device_session_id,
-            DeviceSession.expires_at > now,
-        )
-    )
     with context.session_factory.begin() as session:
-        row = session.execute(query).one_or_none()
+        # Autocommit saves two round trips on every request.
+        connection = session.connection(
+            execution_options={"isolation_level": "AUTOCOMMIT"}
+        )
+        parameters = {"id": device_session_id, "now": now}
+        row = connection.execute(SESSION_QUERY, parameters).one_or_none()
         if row is None:
             message = "The session is expired or revoked"
             raise ApiError(ErrorCode.UNAUTHENTICATED, message)
-        user_id, expires_at, member_id, shop_id, role = row
+        user_id, expires_at, member_id, shop_id, role, last_synced_at = row
         renew_device_session(
             session, device_session_id=device_session_id, expires_at=expires_at, now=now
         )
     member = (
-        AuthenticatedMember(member_id, shop_id, role, device_session_id)
+        AuthenticatedMember(member_id, shop_id, role, device_session_id, last_synced_at)
         if member_id
         else None
     )

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
-from sqlalchemy import or_, update
+from sqlalchemy import update
 
 from hoistbook.auth.dependencies import AuthenticatedMember, CurrentMember
 from hoistbook.context import ServerContext
@@ -30,17 +30,12 @@ class MemberSyncStatus(ApiModel):
 
 def record_member_sync(context: ServerContext, member: AuthenticatedMember) -> None:
     now = context.adapters.clock()
+    if member.last_synced_at and member.last_synced_at > now - MIN_WRITE_INTERVAL:
+        return
     with context.session_factory.begin() as session:
         session.execute(
             update(Member)
-            .where(
-                Member.shop_id == member.shop_id,
-                Member.id == member.id,
-                or_(
-                    Member.last_synced_at.is_(None),
-                    Member.last_synced_at <= now - MIN_WRITE_INTERVAL,
-                ),
-            )
+            .where(Member.shop_id == member.shop_id, Member.id == member.id)
             .values(last_synced_at=now)
         )
 

@@ -58,7 +58,12 @@ def push_mutations(
     ) as transaction:
         if since:
             counter = transaction.session.get_one(SyncCounter, member.shop_id)
-            resolve_cursor(since, counter=counter, role=member.role)
+            resolve_cursor(
+                since,
+                epoch=counter.epoch,
+                sync_version=counter.sync_version,
+                role=member.role,
+            )
         results = apply_mutations(transaction, body.mutations)
     request_sms_scan(context, body.mutations)
     return Response(

@@ -1,5 +1,6 @@
 import { addCatalogueUrl } from "./addCatalogueUrl";
 import { addInviteColumns } from "./addInviteColumns";
+import { addListIndexes } from "./addListIndexes";
 import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
@@ -23,5 +24,6 @@ export const MIGRATIONS: readonly Migration[] = [
   createJobActivityTable,
   addInviteColumns,
   createSmsTables,
+  addListIndexes,
   createOwnerSearchIndexes,
 ];
