@@ -1,3 +1,5 @@
+import { Mutex } from "async-mutex";
+
 import type { Adapters } from "../types/adapters";
 import type { Account, Schemas } from "../types/api";
 import type { HttpRequestError } from "../types/HttpRequestError";
@@ -21,18 +23,21 @@ export interface SignedInState extends Session {
 export interface SignedOutState {
   status: "signedOut";
   isExpired: boolean;
-  deletedAccount?: Schemas["AccountDeletion"] & { userId: string };
+  /** Only the device that made the request receives its `AccountDeletion`. */
+  deletedAccount?: Partial<Schemas["AccountDeletion"]> & { userId: string };
 }
 
 export type SessionState =
   { status: "loading" } | SignedOutState | SignedInState;
 
-/** Holds who is signed in. Ending a session never deletes that user's queued changes. */
+/** Holds who is signed in. Sign-out and expiry keep that user's queued changes. */
 export class SessionManager {
   readonly stateChanges = new EventChannel();
   private state: SessionState = { status: "loading" };
   /** Background requests fail during a deletion, which is not an expiry. */
   private isDeletingAccount = false;
+  /** Stops an account update from storing a session that is being deleted. */
+  private readonly storageMutex = new Mutex();
 
   constructor(private readonly adapters: Adapters) {}
 
@@ -79,20 +84,25 @@ export class SessionManager {
     }
   }
 
-  async updateAccount(account: Account): Promise<void> {
-    if (
-      this.state.status !== "signedIn" ||
-      this.state.account.userId !== account.userId
-    )
-      return;
-    const { sessionToken } = this.state;
-    this.setState({ ...this.state, account });
-    await saveSession(this.adapters.secureStore, { sessionToken, account });
+  updateAccount(account: Account): Promise<void> {
+    return this.storageMutex.runExclusive(async () => {
+      if (
+        this.state.status !== "signedIn" ||
+        this.state.account.userId !== account.userId
+      )
+        return;
+      const { sessionToken } = this.state;
+      this.setState({ ...this.state, account });
+      await saveSession(this.adapters.secureStore, { sessionToken, account });
+    });
   }
 
   async refreshAccount(): Promise<void> {
-    if (this.state.status !== "signedIn") return;
-    await this.updateAccount(await fetchAccount(this.state.http));
+    const initialState = this.state;
+    if (initialState.status !== "signedIn") return;
+    const account = await fetchAccount(initialState.http);
+    // A stale response could undo a new membership, which deletes its local data.
+    if (this.state === initialState) await this.updateAccount(account);
   }
 
   private startSession(session: Session): void {
@@ -102,23 +112,30 @@ export class SessionManager {
         const isCurrentSession =
           this.state.status === "signedIn" && this.state.http === http;
         if (isCurrentSession && !this.isDeletingAccount)
-          this.handleRequestError(error).catch(logUnexpectedError);
+          this.handleRequestError(error, session.account.userId).catch(
+            logUnexpectedError,
+          );
       },
     });
     this.setState({ status: "signedIn", ...session, http });
   }
 
-  private async handleRequestError({ code }: HttpRequestError): Promise<void> {
+  private async handleRequestError(
+    { code }: HttpRequestError,
+    userId: string,
+  ): Promise<void> {
+    if (code === "account_deleted")
+      await this.endSession({ isExpired: false, deletedAccount: { userId } });
     if (code === "unauthenticated") await this.endSession({ isExpired: true });
     if (code === "not_a_member" || code === "already_a_member")
       await this.refreshAccount();
   }
 
-  private async endSession(
-    reason: Omit<SignedOutState, "status">,
-  ): Promise<void> {
-    await deleteSession(this.adapters.secureStore);
-    this.setState({ status: "signedOut", ...reason });
+  private endSession(reason: Omit<SignedOutState, "status">): Promise<void> {
+    return this.storageMutex.runExclusive(async () => {
+      await deleteSession(this.adapters.secureStore);
+      this.setState({ status: "signedOut", ...reason });
+    });
   }
 
   private setState(state: SessionState): void {

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from hoistbook.auth.models import AppleRefreshToken
+from hoistbook.auth.models import AppleRefreshToken, DeletedUser
 from hoistbook.auth.schemas import AccountDeletion
 from hoistbook.auth.service import lock_user_without_shop
 from hoistbook.context import ServerContext
@@ -36,6 +36,7 @@ def delete_user_account(
             select(exists().where(AppleRefreshToken.user_id == user_id))
         ).one()
         session.delete(user)
+        session.add(DeletedUser(user_id=user_id))
     return AccountDeletion(needs_manual_apple_revocation=not has_apple_token)
 
 

@@ -7,8 +7,9 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
-from hoistbook.auth.models import DeviceSession
+from hoistbook.auth.models import DeletedUser, DeviceSession
 from hoistbook.auth.service import renew_device_session
 from hoistbook.auth.session_tokens import decode_session_token
 from hoistbook.dependencies import Context
@@ -37,12 +38,17 @@ BearerCredentials = Annotated[
 ]
 
 
+def build_ended_session_error(session: Session, *, user_id: UUID) -> ApiError:
+    if session.get(DeletedUser, user_id):
+        return ApiError(ErrorCode.ACCOUNT_DELETED, f"user_id={user_id} is deleted")
+    return ApiError(ErrorCode.UNAUTHENTICATED, "The session is expired or revoked")
+
+
 def authenticate_user(context: Context, bearer: BearerCredentials) -> AuthenticatedUser:
     if bearer is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "Missing bearer token")
-    device_session_id = decode_session_token(
-        bearer.credentials, context.settings.session_secret
-    )
+    claims = decode_session_token(bearer.credentials, context.settings.session_secret)
+    device_session_id = claims.device_session_id
     now = context.adapters.clock()
     query = (
         select(
@@ -65,8 +71,7 @@ def authenticate_user(context: Context, bearer: BearerCredentials) -> Authentica
     with context.session_factory.begin() as session:
         row = session.execute(query).one_or_none()
         if row is None:
-            message = "The session is expired or revoked"
-            raise ApiError(ErrorCode.UNAUTHENTICATED, message)
+            raise build_ended_session_error(session, user_id=claims.user_id)
         user_id, expires_at, member_id, shop_id, role = row
         renew_device_session(
             session, device_session_id=device_session_id, expires_at=expires_at, now=now

@@ -17,6 +17,17 @@ class User(Base):
     created_at: Mapped[datetime]
 
 
+class DeletedUser(Base):
+    """A tombstone, which tells the user's other devices to erase their data.
+
+    A missing `User` is not proof of deletion: a restored backup can lack one too.
+    """
+
+    __tablename__ = "deleted_users"
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
 class DeviceSession(Base):
     """One sign-in on one device. Deleting the row revokes its session token."""
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from hoistbook.adapters.apple_identity import AppleIdentity
 from hoistbook.auth.models import DeviceSession, User
 from hoistbook.auth.schemas import Account, Membership, SignInResponse
-from hoistbook.auth.session_tokens import encode_session_token
+from hoistbook.auth.session_tokens import SessionClaims, encode_session_token
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.queries import (
     find_active_member,
@@ -28,8 +28,9 @@ def create_device_session(
         id=uuid4(), user_id=user_id, expires_at=now + SESSION_LIFETIME
     )
     session.add(device_session)
+    claims = SessionClaims(device_session_id=device_session.id, user_id=user_id)
     return SignInResponse(
-        session_token=encode_session_token(device_session.id, secret),
+        session_token=encode_session_token(claims, secret),
         account=load_account(session, user_id=user_id),
     )
 

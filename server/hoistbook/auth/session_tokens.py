@@ -1,5 +1,6 @@
-"""A session token only names a `DeviceSession`; that row holds the expiry."""
+"""A session token names a user and a `DeviceSession`, whose row holds the expiry."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
 import jwt
@@ -11,24 +12,36 @@ ALGORITHM = "HS256"
 AUDIENCE = "hoistbook-session"
 
 
+@dataclass(frozen=True, kw_only=True)
+class SessionClaims:
+    device_session_id: UUID
+    user_id: UUID
+
+
 def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
-def encode_session_token(device_session_id: UUID, secret: SecretStr) -> str:
-    claims = {"jti": str(device_session_id), "aud": AUDIENCE}
-    return jwt.encode(claims, load_signing_key(secret), ALGORITHM)
+def encode_session_token(claims: SessionClaims, secret: SecretStr) -> str:
+    payload = {
+        "jti": str(claims.device_session_id),
+        "sub": str(claims.user_id),
+        "aud": AUDIENCE,
+    }
+    return jwt.encode(payload, load_signing_key(secret), ALGORITHM)
 
 
-def decode_session_token(token: str, secret: SecretStr) -> UUID:
+def decode_session_token(token: str, secret: SecretStr) -> SessionClaims:
     try:
-        claims = jwt.decode(
+        payload = jwt.decode(
             token,
             load_signing_key(secret),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
-            options={"require": ["jti"]},
+            options={"require": ["jti", "sub"]},
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "Invalid session token") from error
-    return UUID(claims["jti"])
+    return SessionClaims(
+        device_session_id=UUID(payload["jti"]), user_id=UUID(payload["sub"])
+    )

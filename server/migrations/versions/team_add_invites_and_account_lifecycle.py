@@ -24,6 +24,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("shop_id", name=op.f("pk_deleted_shops")),
     )
     op.create_table(
+        "deleted_users",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_deleted_users")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -101,6 +106,7 @@ def downgrade() -> None:
     op.drop_table("browser_sign_ins")
     op.drop_table("apple_refresh_tokens")
     op.drop_table("rate_limit_counters")
+    op.drop_table("deleted_users")
     op.drop_table("deleted_shops")
     op.drop_index(op.f("ix_broker_grants_shop_id"), table_name="broker_grants")
     op.drop_table("broker_grants")

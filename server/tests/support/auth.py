@@ -33,3 +33,7 @@ def sign_in_client(client: TestClient, issuer: FakeAppleIssuer, **claims) -> Acc
     body = SignInResponse.model_validate(response.raise_for_status().json())
     client.headers["Authorization"] = f"Bearer {body.session_token}"
     return body.account
+
+
+def post_deletion(client: TestClient, shop_name: str | None = None) -> Response:
+    return client.post("/auth/account/deletion", json={"shopName": shop_name})

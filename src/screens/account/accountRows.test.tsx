@@ -2,9 +2,15 @@ import { screen } from "@testing-library/react-native";
 
 import { MEMBERS } from "../../../test/builders/members";
 import { buildShop } from "../../../test/builders/shops";
+import { PULL_INTERVAL_MS } from "../../../test/fakes/createFakeAdapters";
 import { renderApp } from "../../../test/renderApp";
 import { FakeServer } from "../../../test/server/FakeServer";
-import { fillField, pressButton, pressTab } from "../../../test/userActions";
+import {
+  advanceTimers,
+  fillField,
+  pressButton,
+  pressTab,
+} from "../../../test/userActions";
 
 async function renderMechanicProfile() {
   const app = await renderApp({ role: "mechanic" });
@@ -45,6 +51,27 @@ test("account deletion erases the device's data", async () => {
 
   expect(adapters.sqlite.listDatabaseNames()).toEqual([]);
   expect(await adapters.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test("deletion on another device erases this device's data", async () => {
+  const { adapters, server, restartApp } = await renderMechanicProfile();
+
+  server.deletedUserIds.add(MEMBERS.mechanic.userId);
+  await restartApp();
+
+  expect(adapters.sqlite.listDatabaseNames()).toEqual([]);
+  expect(await adapters.keyValueStore.getAllKeys()).toEqual([]);
+});
+
+test("a deletion whose response is lost completes at the next pull", async () => {
+  const { network } = await renderMechanicProfile();
+  network.dropsResponses = true;
+  await confirmAccountDeletion();
+
+  network.dropsResponses = false;
+  await advanceTimers(PULL_INTERVAL_MS);
+
+  expect(screen.getByText("Your account has been deleted.")).toBeOnTheScreen();
 });
 
 test("deletion without an Apple token explains manual revocation", async () => {

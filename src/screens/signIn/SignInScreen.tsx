@@ -84,7 +84,7 @@ export function SignInScreen({ session }: { session: SignedOutState }) {
           <Banner
             tone="success"
             icon="checkmark-circle"
-            title="Your account has been deleted."
+            title={getFailureMessage("account_deleted")}
             message={
               session.deletedAccount.needsManualAppleRevocation
                 ? "To finish, remove Hoistbook under Sign in with Apple in your Apple Account settings."

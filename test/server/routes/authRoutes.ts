@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Schemas } from "../../../src/types/api";
-import type { Route } from "../http";
+import { ApiError, type Route } from "../http";
 
 export const authRoutes: Route[] = [
   {
@@ -25,6 +25,18 @@ export const authRoutes: Route[] = [
       status: 200,
       body: server.getAccount(server.requireUserId(request)),
     }),
+  },
+  {
+    method: "POST",
+    path: "/auth/account/deletion",
+    handleRequest(server, request) {
+      const { shopName } = request.body as Schemas["AccountDeletionRequest"];
+      const [shop] = server.records.listRecords("shops");
+      if (shopName && shopName !== shop?.name)
+        throw new ApiError(409, "shop_name_mismatch");
+      server.deletedUserIds.add(server.requireUserId(request));
+      return { status: 200, body: { needsManualAppleRevocation: true } };
+    },
   },
   {
     method: "DELETE",
