@@ -154,6 +154,12 @@ def test_revoked_invite_cannot_be_accepted(admin_client, invitee_client, invite)
     assert get_error(response) == (409, "invite_not_pending")
 
 
+def test_revoked_invite_keeps_no_address(admin_client, invite):
+    admin_client.delete(f"/invites/{invite.id}")
+
+    assert invite.email not in admin_client.get("/sync/pull").text
+
+
 def test_other_shop_cannot_revoke_invite(other_shop_client, invite):
     response = other_shop_client.delete(f"/invites/{invite.id}")
 

@@ -4,6 +4,7 @@ from hoistbook.members.models import Role
 from tests.support.errors import get_error
 from tests.support.shops import add_member
 from tests.support.sync import pull_record
+from tests.support.team import post_invite_code
 
 
 def put_role(client, member_id, role):
@@ -70,6 +71,42 @@ def test_removal_keeps_name(admin_client, mechanic_client):
     delete_member(admin_client, mechanic_client.member_id)
 
     assert pull_record(admin_client, mechanic_client.member_id).name == "Test mechanic"
+
+
+def test_removal_revokes_invites_of_admin(
+    admin_client, user_client, apple_issuer, invite_code
+):
+    second_admin_client = add_member(admin_client, apple_issuer, Role.ADMIN)
+    delete_member(second_admin_client, admin_client.member_id)
+
+    response = post_invite_code(user_client, invite_code)
+
+    assert get_error(response) == (404, "invalid_invite_code")
+
+
+def test_demotion_revokes_invites_of_admin(
+    admin_client, user_client, apple_issuer, invite_code
+):
+    second_admin_client = add_member(admin_client, apple_issuer, Role.ADMIN)
+    put_role(second_admin_client, admin_client.member_id, "mechanic")
+
+    response = post_invite_code(user_client, invite_code)
+
+    assert get_error(response) == (404, "invalid_invite_code")
+
+
+def test_removal_keeps_invites_of_other_members(admin_client, mechanic_client, invite):
+    delete_member(admin_client, mechanic_client.member_id)
+
+    assert pull_record(admin_client, invite.id).status == "invited"
+
+
+def test_invite_cannot_be_removed_as_member(admin_client, invite):
+    assert get_error(delete_member(admin_client, invite.id)) == (404, "not_found")
+
+
+def test_role_of_invite_cannot_be_changed(admin_client, invite):
+    assert get_error(put_role(admin_client, invite.id, "admin")) == (404, "not_found")
 
 
 def test_account_names_former_shop(admin_client, mechanic_client):

@@ -12,6 +12,8 @@ from hoistbook.members.models import Member, MemberStatus, Role
 from hoistbook.shops.plan_limits import require_pro_plan
 from hoistbook.sync.transaction import ShopTransaction
 
+REVOKED_INVITE_NAME = "Revoked invite"
+
 
 def add_invite(transaction: ShopTransaction, *, email: str, role: Role) -> Member:
     require_pro_plan(transaction.get_shop())
@@ -35,7 +37,22 @@ def delete_invite(transaction: ShopTransaction, invite_id: UUID) -> None:
     invite = get_pending_invite(transaction, invite_id)
     invalidate_code(transaction, invite)
     invite.status = MemberStatus.REMOVED
+    # The tombstone syncs to every device, so it must not keep the address.
+    invite.name, invite.email = REVOKED_INVITE_NAME, None
     transaction.delete_record(invite)
+
+
+def delete_invites_sent_by(transaction: ShopTransaction, inviter: Member) -> None:
+    """Stop a former admin from regaining access through an invite to themselves."""
+    invite_ids = transaction.session.scalars(
+        select(Member.id).filter_by(
+            shop_id=transaction.shop_id,
+            status=MemberStatus.INVITED,
+            created_by=inviter.id,
+        )
+    ).all()
+    for invite_id in invite_ids:
+        delete_invite(transaction, invite_id)
 
 
 def get_pending_invite(transaction: ShopTransaction, invite_id: UUID) -> Member:

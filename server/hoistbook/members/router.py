@@ -18,7 +18,7 @@ from hoistbook.members.invite_acceptance import (
     join_shop,
 )
 from hoistbook.members.invites import add_invite, delete_invite, renew_invite
-from hoistbook.members.models import Member, Role
+from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role
 from hoistbook.members.schemas import (
     InviteCodeRequest,
@@ -27,7 +27,12 @@ from hoistbook.members.schemas import (
     MemberRecord,
     MemberRoleRequest,
 )
-from hoistbook.members.service import change_role, end_membership, rename_actor
+from hoistbook.members.service import (
+    change_role,
+    end_membership,
+    get_active_member,
+    rename_actor,
+)
 from hoistbook.rate_limits.service import enforce_rate_limit
 from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
 from hoistbook.worker.scans import request_scan
@@ -127,12 +132,12 @@ def set_member_role(
     context: Context, caller: CurrentMember, member_id: UUID, body: MemberRoleRequest
 ) -> None:
     with open_admin_transaction(context, caller) as transaction:
-        change_role(transaction, transaction.get_record(Member, member_id), body.role)
+        change_role(transaction, get_active_member(transaction, member_id), body.role)
 
 
 @router.delete("/members/{member_id}", status_code=HTTPStatus.NO_CONTENT)
 def remove_member(context: Context, caller: CurrentMember, member_id: UUID) -> None:
     """End a member's API and broker access, and stop their timer."""
     with open_admin_transaction(context, caller) as transaction:
-        end_membership(transaction, transaction.get_record(Member, member_id))
+        end_membership(transaction, get_active_member(transaction, member_id))
     revoke_stale_broker_grants(context, shop_id=caller.shop_id)

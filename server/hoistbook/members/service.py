@@ -1,9 +1,12 @@
+from uuid import UUID
+
 from sqlalchemy import select
 
 from hoistbook.auth.models import User
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.labour.models import LabourEntry
 from hoistbook.labour.timers import end_timer
+from hoistbook.members.invites import delete_invites_sent_by
 from hoistbook.members.models import Member, MemberStatus, Role
 from hoistbook.sync.transaction import ShopTransaction
 
@@ -13,6 +16,14 @@ def list_active_members(transaction: ShopTransaction) -> list[Member]:
         Member.shop_id == transaction.shop_id, Member.status == MemberStatus.ACTIVE
     )
     return list(transaction.session.scalars(query))
+
+
+def get_active_member(transaction: ShopTransaction, member_id: UUID) -> Member:
+    member = transaction.get_record(Member, member_id)
+    if member.status != MemberStatus.ACTIVE:
+        message = f"member_id={member_id} has status={member.status}; expected active"
+        raise ApiError(ErrorCode.NOT_FOUND, message)
+    return member
 
 
 def require_other_admin(transaction: ShopTransaction, member: Member) -> None:
@@ -25,6 +36,7 @@ def require_other_admin(transaction: ShopTransaction, member: Member) -> None:
 def change_role(transaction: ShopTransaction, member: Member, role: Role) -> None:
     if role != Role.ADMIN:
         require_other_admin(transaction, member)
+        delete_invites_sent_by(transaction, member)
     member.role = role
     transaction.mark_changed(member)
 
@@ -41,6 +53,7 @@ def end_membership(transaction: ShopTransaction, member: Member) -> None:
     ).all()
     for timer in running_timers:
         end_timer(transaction, timer, transaction.now)
+    delete_invites_sent_by(transaction, member)
     member.status = MemberStatus.REMOVED
     transaction.mark_changed(member)
 
