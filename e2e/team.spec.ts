@@ -108,6 +108,33 @@ test("a member deletes their account", async ({ openDevice, proShop }) => {
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
 });
 
+test("account deletion reaches the member's other phone", async ({
+  openApi,
+  openDevice,
+  proShop,
+}) => {
+  const { page } = await openDevice(proShop.mechanic, {
+    isPeriodicPullEnabled: false,
+  });
+  await expectConnection(page, "Live");
+  const api = await openApi(proShop.mechanic);
+
+  await api.http.post("/auth/account/deletion", { shopName: null });
+
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
+});
+
+test("a tablet opens Team beside the Settings list", async ({
+  openDevice,
+  proShop,
+}) => {
+  const { page } = await openDevice(proShop.admin, { viewport: "tablet" });
+
+  await openTeam(page);
+
+  await expect(getRow(page, "Shop details")).toBeVisible();
+});
+
 test("a second user on the same phone neither sees nor sends the first user's queue", async ({
   openApi,
   openDevice,

@@ -1,16 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import type { Shop } from "../src/types/api";
 import { renderApp, type RenderAppOptions, type TestApp } from "./renderApp";
-import { flushUpdates, pressButton } from "./userActions";
+import { pressButton, pressTab } from "./userActions";
 
 export async function renderSettings(
   options?: RenderAppOptions,
 ): Promise<TestApp> {
   const app = await renderApp(options);
-  // The tab's role is "button" on iOS and "tab" on Android.
-  fireEvent.press(screen.getByLabelText("Settings"));
-  await flushUpdates();
+  await pressTab("Settings");
   return app;
 }
 

@@ -31,6 +31,11 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `team-remove-${colorScheme}`);
     await submitSheet(page, "Remove");
 
+    await getRow(page, proShop.admin.name).click();
+    await page.getByRole("radio", { name: /^Mechanic/ }).click();
+    await captureScreenshot(page, `team-demotion-${colorScheme}`);
+    await submitSheet(page, "Close");
+
     await goOffline();
     await expect(page.getByText("Connect to change the team.")).toBeVisible();
     await captureScreenshot(page, `team-offline-${colorScheme}`);
@@ -61,6 +66,22 @@ for (const colorScheme of ["light", "dark"] as const) {
     await getButton(page, "Join shop").click();
     await expect(page.getByRole("alert")).toBeVisible();
     await captureScreenshot(page, `join-code-${colorScheme}`);
+  });
+
+  test(`read-only team, ${colorScheme}`, async ({
+    devApi,
+    openApi,
+    openDevice,
+    demoShop,
+  }) => {
+    const { http } = await openApi(demoShop.admin);
+    await http.put(`/members/${demoShop.frontDesk.memberId}/role`, {
+      role: "admin",
+    });
+    await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+    await openTeam(page);
+    await captureScreenshot(page, `team-read-only-${colorScheme}`);
   });
 
   test(`only member, ${colorScheme}`, async ({ openDevice, freeShop }) => {

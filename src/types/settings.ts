@@ -8,4 +8,5 @@ export type SettingsPageName =
   | "region"
   | "shopDetails"
   | "sms"
-  | "subscription";
+  | "subscription"
+  | "team";

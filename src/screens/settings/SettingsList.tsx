@@ -1,9 +1,9 @@
 import { Card } from "../../components/Card";
 import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { ProfileRow } from "../profile/ProfileRow";
+import { TeamRow } from "../team/TeamRow";
 import { BrandingRow } from "./branding/BrandingRow";
 import { CatalogueRow } from "./catalogue/CatalogueRow";
-import { TeamRow } from "../team/TeamRow";
 import { SettingsGroup } from "./SettingsGroup";
 import {
   NumberingRow,
@@ -23,10 +23,10 @@ export function SettingsList() {
         <ProfileRow />
       </Card>
       <SettingsGroup title="Shop">
+        <TeamRow />
         <ShopDetailsRow />
         <BrandingRow />
         <RegionRow />
-        <TeamRow />
       </SettingsGroup>
       <SettingsGroup title="Invoices">
         <RatesRow />
@@ -35,8 +35,6 @@ export function SettingsList() {
       </SettingsGroup>
       <SettingsGroup title="Integrations">
         <CatalogueRow />
-      </SettingsGroup>
-      <SettingsGroup title="Customers">
         <SmsRow />
       </SettingsGroup>
       <SettingsGroup title="Plan">

@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { SettingsPageName } from "../../types/settings";
 import { ProfilePage } from "../profile/ProfilePage";
+import { TeamPage } from "../team/TeamPage";
 import { BrandingPage } from "./branding/BrandingPage";
 import { CataloguePage } from "./catalogue/CataloguePage";
 import { NumberingPage } from "./shop/NumberingPage";
@@ -24,4 +25,5 @@ export const SETTINGS_PAGES: Record<SettingsPageName, ComponentType> = {
   shopDetails: ShopDetailsPage,
   sms: SmsPage,
   subscription: SubscriptionPage,
+  team: TeamPage,
 };

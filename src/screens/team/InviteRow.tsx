@@ -14,7 +14,8 @@ const BADGES: Record<Schemas["MailStatus"] | "expired", BadgeProps> = {
 
 interface Props {
   invite: Member;
-  onPress(): void;
+  /** Omit it where the invite cannot be changed. */
+  onPress?(): void;
 }
 
 export function InviteRow({ invite, onPress }: Props) {
@@ -28,7 +29,7 @@ export function InviteRow({ invite, onPress }: Props) {
       title={invite.name}
       subtitle={joinDetails(
         ROLE_LABELS[invite.role],
-        isExpired ? "tap to resend" : expiry,
+        isExpired ? onPress && "tap to resend" : expiry,
       )}
       trailing={status && <Badge {...BADGES[status]} />}
       onPress={onPress}

@@ -8,7 +8,7 @@ import { ROLE_LABELS } from "../../utils/formatText";
 
 interface Props {
   member: Member;
-  /** Omit it for a removed member. */
+  /** Omit it where the member cannot be changed. */
   onPress?(): void;
 }
 

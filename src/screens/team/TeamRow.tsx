@@ -1,25 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
-
-import { Icon } from "../../components/Icon";
-import { IconTile } from "../../components/IconTile";
-import { ListRow } from "../../components/ListRow";
 import { useMembersWithStatus } from "../../hooks/useTeam";
 import { formatCount, joinDetails } from "../../utils/formatText";
+import { SettingsRow } from "../settings/SettingsRow";
 
 export function TeamRow() {
-  const navigation = useNavigation();
   const memberCount = useMembersWithStatus("active").length;
   const inviteCount = useMembersWithStatus("invited").length;
   return (
-    <ListRow
-      leading={<IconTile icon="people" />}
+    <SettingsRow
+      page="team"
+      icon="people"
       title="Team"
-      subtitle={joinDetails(
+      value={joinDetails(
         formatCount(memberCount, "member"),
         inviteCount > 0 && `${inviteCount} invited`,
       )}
-      trailing={<Icon name="chevron-forward" size={18} color="muted" />}
-      onPress={() => navigation.navigate("Team")}
     />
   );
 }

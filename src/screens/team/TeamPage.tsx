@@ -1,29 +1,26 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { Banner } from "../../components/Banner";
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { EmptyState } from "../../components/EmptyState";
 import { FooterButton } from "../../components/FooterButton";
 import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
-import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
-import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { SectionCard } from "../../components/SectionCard";
 import { usePaywall } from "../../context/PaywallProvider";
-import { useCurrentMember, useShop } from "../../context/ShopProvider";
-import { hasRole } from "../../domain/permissions";
+import { useShop } from "../../context/ShopProvider";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useMember } from "../../hooks/useMembers";
 import { useSyncStatus } from "../../hooks/useSync";
 import { useMembersWithStatus } from "../../hooks/useTeam";
-import type { ScreenProps } from "../../types/navigation";
+import { SettingsPage } from "../settings/SettingsPage";
 import { InviteMenuSheet } from "./InviteMenuSheet";
 import { InviteRow } from "./InviteRow";
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
 import { NewInviteSheet } from "./NewInviteSheet";
 
-export function TeamScreen({ navigation }: ScreenProps<"Team">) {
+export function TeamPage() {
   const isPro = useShop().plan === "pro";
-  const isAdmin = hasRole(useCurrentMember(), "admin");
+  const isReadOnly = useIsReadOnly();
   const isOffline = useSyncStatus("connection") === "offline";
   const { requirePro } = usePaywall();
   const members = useMembersWithStatus("active");
@@ -33,20 +30,19 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = useMember(selectedId);
 
-  useEffect(() => {
-    if (!isAdmin) navigation.popToTop();
-  }, [isAdmin, navigation]);
+  const inviteButton = (
+    <FooterButton
+      icon={isPro ? "person-add" : "lock-closed"}
+      label="Invite someone"
+      onPress={() => requirePro("team", () => setIsInviting(true))}
+    />
+  );
 
   return (
-    <Screen>
-      <ScreenHeader>
-        <HeaderBar title="Team" onBack={navigation.goBack}>
-          <ConnectionPill />
-        </HeaderBar>
-      </ScreenHeader>
-      <ScreenContent>
+    <>
+      <SettingsPage title="Team" footer={!isReadOnly && inviteButton}>
         <ReadOnlyBanner />
-        {isOffline && (
+        {isOffline && !isReadOnly && (
           <Banner
             tone="warning"
             icon="cloud-offline"
@@ -63,7 +59,9 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">) {
               <InviteRow
                 key={invite.id}
                 invite={invite}
-                onPress={() => setSelectedId(invite.id)}
+                onPress={
+                  isReadOnly ? undefined : () => setSelectedId(invite.id)
+                }
               />
             ))}
           </SectionCard>
@@ -77,7 +75,7 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">) {
             <MemberRow
               key={member.id}
               member={member}
-              onPress={() => setSelectedId(member.id)}
+              onPress={isReadOnly ? undefined : () => setSelectedId(member.id)}
             />
           ))}
         </SectionCard>
@@ -99,14 +97,7 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">) {
             ))}
           </SectionCard>
         )}
-      </ScreenContent>
-      <ScreenFooter>
-        <FooterButton
-          icon={isPro ? "person-add" : "lock-closed"}
-          label="Invite someone"
-          onPress={() => requirePro("team", () => setIsInviting(true))}
-        />
-      </ScreenFooter>
+      </SettingsPage>
       {isInviting && <NewInviteSheet onClose={() => setIsInviting(false)} />}
       {selectedMember?.status === "active" && (
         <MemberSheet
@@ -120,6 +111,6 @@ export function TeamScreen({ navigation }: ScreenProps<"Team">) {
           onClose={() => setSelectedId(null)}
         />
       )}
-    </Screen>
+    </>
   );
 }

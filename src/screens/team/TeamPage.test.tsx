@@ -1,21 +1,29 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildInvite } from "../../../test/builders/invites";
-import { MEMBERS } from "../../../test/builders/members";
-import { renderApp, type RenderAppOptions } from "../../../test/renderApp";
+import { buildMember, MEMBERS } from "../../../test/builders/members";
+import type { RenderAppOptions } from "../../../test/renderApp";
+import { renderSettingsPage } from "../../../test/renderSettings";
 import {
   fillField,
   flushUpdates,
   pressButton,
   pressControl,
-  pressTab,
 } from "../../../test/userActions";
 
-async function renderTeam(options?: RenderAppOptions) {
-  const app = await renderApp(options);
-  await pressTab("Settings");
-  await pressButton(/^Team/);
-  return app;
+const FOUNDER = buildMember({
+  name: "Olive Grant",
+  role: "admin",
+  createdAt: "2020-01-01T00:00:00.000Z",
+});
+
+function renderTeam(options?: RenderAppOptions) {
+  return renderSettingsPage(/^Team/, options);
+}
+
+function renderTeamWithFounderInvite(options?: RenderAppOptions) {
+  const members = [FOUNDER, buildInvite({ createdBy: FOUNDER.id })];
+  return renderTeam({ records: { members }, ...options });
 }
 
 async function sendInvite(email: string): Promise<void> {
@@ -121,4 +129,31 @@ test("the screen closes when its admin is demoted", async () => {
   await flushUpdates();
 
   expect(screen.queryByText("Invite someone")).not.toBeOnTheScreen();
+});
+
+test("a read-only admin sees the team without its actions", async () => {
+  await renderTeamWithFounderInvite({ shop: { plan: "free" } });
+
+  expect(screen.getByText("Mick Taylor")).toBeOnTheScreen();
+  expect(
+    screen.queryAllByRole("button", { name: /Mick Taylor|casey@|Invite/ }),
+  ).toHaveLength(0);
+});
+
+test("removing an admin warns about their invites", async () => {
+  await renderTeamWithFounderInvite();
+
+  await pressButton(/Olive Grant/);
+  await pressButton("Remove");
+
+  expect(screen.getByText(/1 open invite they sent/)).toBeOnTheScreen();
+});
+
+test("an admin is warned before demoting themselves", async () => {
+  await renderTeamWithFounderInvite();
+
+  await pressButton(/Ada Nguyen/);
+  await pressControl("radio", /^Mechanic/);
+
+  expect(screen.getByText(/You won’t be able to manage/)).toBeOnTheScreen();
 });
