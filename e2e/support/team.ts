@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { listSentMail } from "../../dev/backend/listSentMail";
+import { findInviteCode } from "../../dev/backend/findInviteCode";
 import { getButton, getField, getRow, submitSheet } from "./jobCard";
 
 export async function openTeam(page: Page): Promise<void> {
@@ -24,7 +24,6 @@ export async function waitForInviteCode(
   apiBaseUrl: string,
   email: string,
 ): Promise<string> {
-  await expect.poll(() => listSentMail(apiBaseUrl, email)).toHaveLength(1);
-  const [mail] = await listSentMail(apiBaseUrl, email);
-  return mail?.text.match(/[A-Z2-9]{5}-[A-Z2-9]{5}/)?.[0] ?? "";
+  await expect.poll(() => findInviteCode(apiBaseUrl, email)).toBeDefined();
+  return (await findInviteCode(apiBaseUrl, email))!;
 }

@@ -12,7 +12,10 @@ import type { RecordStore } from "../RecordStore";
 /** The code of every invite. */
 export const INVITE_CODE = "7KQ2M-X9D4T";
 
-/** Treats `<userId>@example.com` as the user's verified address. */
+export function getVerifiedEmail(userId: string): string {
+  return `${userId}@example.com`;
+}
+
 export function getAccountTeamFields(
   records: RecordStore,
   userId: string,
@@ -25,7 +28,7 @@ export function getAccountTeamFields(
   const invites = members
     .filter(
       ({ status, email }) =>
-        status === "invited" && email === `${userId}@example.com`,
+        status === "invited" && email === getVerifiedEmail(userId),
     )
     .map(({ id, role }) => ({ id, role, shopName }));
   return { invites, formerShopName: isRemoved ? shopName : null };
@@ -66,16 +69,22 @@ export const teamRoutes: Route[] = [
   {
     method: "POST",
     path: "/invites",
-    handleRequest({ records }, { body }) {
-      const { email, role } = body as Schemas["InviteRequest"];
-      if (
-        records.listRecords("members").some((member) => member.email === email)
-      )
+    handleRequest(server, request) {
+      const { records } = server;
+      const body = request.body as Schemas["InviteRequest"];
+      const email = body.email.toLowerCase();
+      const statuses = records
+        .listRecords("members")
+        .filter((member) => member.email === email)
+        .map(({ status }) => status);
+      if (statuses.includes("active")) throw new ApiError(409, "email_in_use");
+      if (statuses.includes("invited"))
         throw new ApiError(409, "already_invited");
       const invite = buildInvite({
         name: email,
         email,
-        role,
+        role: body.role,
+        createdBy: server.requireMember(request).id,
         mailStatus: "queued",
       });
       records.saveRecord("members", invite);
@@ -138,17 +147,5 @@ export const teamRoutes: Route[] = [
     path: "/members/:id",
     handleRequest: (server, _, [id]) =>
       patchMember(server, id, { status: "removed" }),
-  },
-  {
-    method: "POST",
-    path: "/auth/account/deletion",
-    handleRequest(server, { body, sessionToken }) {
-      const { shopName } = body as Schemas["AccountDeletionRequest"];
-      const [shop] = server.records.listRecords("shops");
-      if (shopName && shopName !== shop?.name)
-        throw new ApiError(409, "shop_name_mismatch");
-      server.userIdsBySessionToken.delete(sessionToken);
-      return { status: 200, body: { needsManualAppleRevocation: true } };
-    },
   },
 ];
