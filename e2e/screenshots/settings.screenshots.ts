@@ -82,6 +82,19 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `catalogue-offline-${colorScheme}`);
   });
 
+  test(`settings warnings, ${colorScheme}`, async ({ openDevice, proShop }) => {
+    const { page } = await openDevice(proShop.admin, { colorScheme });
+    await openSettingsPage(page, "Time zone and units");
+    await page.getByRole("radio", { name: "Miles" }).click();
+    await captureScreenshot(page, `settings-unit-warning-${colorScheme}`);
+
+    await getButton(page, "Back").click();
+    await getRow(page, "Rates and tax").click();
+    await getField(page, "Tax rate (%)").fill("110");
+    await getButton(page, "Save").click();
+    await captureScreenshot(page, `settings-rate-error-${colorScheme}`);
+  });
+
   test(`free plan settings, ${colorScheme}`, async ({
     openDevice,
     freeShop,

@@ -30,7 +30,7 @@ export async function chooseLogo(page: Page): Promise<void> {
   const buffer = Buffer.from(await page.evaluate(drawLogo), "base64");
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    getButton(page, "Choose logo").click(),
+    page.getByRole("button", { name: /^(Choose|Change) logo$/ }).click(),
   ]);
   await fileChooser.setFiles({
     name: "logo.png",

@@ -14,7 +14,7 @@ export const brandingSchema = object({
   logoKey: string().nullable().defined(),
 });
 
-/** The form's branding. The saved colour stands in while the typed code is incomplete. */
+/** The form's branding. An invalid `brandColor` falls back to the saved one. */
 export function useDraftBranding(): Branding {
   const shop = useShop();
   const { brandColor, logoKey } = useFormikContext<Branding>().values;

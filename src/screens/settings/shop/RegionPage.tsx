@@ -1,5 +1,7 @@
+import { useField } from "formik";
 import { object, string } from "yup";
 
+import { Banner } from "../../../components/Banner";
 import { SelectField } from "../../../components/form/SelectField";
 import { SectionCard, SectionContent } from "../../../components/SectionCard";
 import { useShop } from "../../../context/ShopProvider";
@@ -38,6 +40,20 @@ export function RegionPage() {
       schema={regionSchema}
       onSave={updateShop}
     >
+      <SectionCard icon="speedometer" title="Units">
+        <SectionContent>
+          <UnitField
+            name="distanceUnit"
+            label="Odometer"
+            units={DISTANCE_UNITS}
+          />
+          <DistanceUnitWarning />
+          <UnitField name="powerUnit" label="Dyno power" units={POWER_UNITS} />
+        </SectionContent>
+      </SectionCard>
+      <SettingsNote>
+        Dyno runs are converted to the unit you choose.
+      </SettingsNote>
       <SectionCard icon="globe" title="Where you are">
         <SectionContent>
           <SelectField
@@ -52,20 +68,20 @@ export function RegionPage() {
           />
         </SectionContent>
       </SectionCard>
-      <SectionCard icon="speedometer" title="Units">
-        <SectionContent>
-          <UnitField
-            name="distanceUnit"
-            label="Odometer"
-            units={DISTANCE_UNITS}
-          />
-          <UnitField name="powerUnit" label="Dyno power" units={POWER_UNITS} />
-        </SectionContent>
-      </SectionCard>
-      <SettingsNote>
-        Dyno runs are converted to the unit you choose. Odometer readings keep
-        the number that was typed.
-      </SettingsNote>
     </SettingsFormPage>
+  );
+}
+
+function DistanceUnitWarning() {
+  const savedUnit = useShop().distanceUnit;
+  const [{ value: selectedUnit }] = useField<string>("distanceUnit");
+  if (selectedUnit === savedUnit) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="warning"
+      title="Saved readings won’t be converted"
+      message={`A reading of 900 ${savedUnit} will show as 900 ${selectedUnit}. Issued invoices don’t change.`}
+    />
   );
 }

@@ -76,6 +76,14 @@ describe("Time zone and units", () => {
     expect(getServerShop(app)?.timeZone).toBe("America/New_York");
   });
 
+  test("warns that another distance unit converts no reading", async () => {
+    await renderSettingsPage(/Time zone and units/);
+
+    await pressControl("radio", "Miles");
+
+    expect(screen.getByText(/900 km will show as 900 mi/)).toBeOnTheScreen();
+  });
+
   test("saves a unit", async () => {
     const app = await renderSettingsPage(/Time zone and units/);
 
