@@ -1,28 +1,30 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildJobCard } from "../../../test/builders/jobs";
 import { renderApp } from "../../../test/renderApp";
 import { renderJobCard } from "../../../test/renderJobCard";
-import { flushUpdates, pressButton } from "../../../test/userActions";
-
-// The tab's role is "button" on iOS and "tab" on Android.
-async function openProfile(): Promise<void> {
-  fireEvent.press(screen.getByLabelText("Profile"));
-  await flushUpdates();
-}
+import { pressButton, pressTab } from "../../../test/userActions";
 
 test("Profile shows the member's name and role", async () => {
   await renderApp({ role: "mechanic" });
 
-  await openProfile();
+  await pressTab("Profile");
 
   expect(screen.getByText("Mick Taylor")).toBeOnTheScreen();
   expect(screen.getByText("Mechanic")).toBeOnTheScreen();
 });
 
+test("a read-only member is not offered Edit name", async () => {
+  await renderApp({ role: "mechanic", shop: { plan: "free" } });
+
+  await pressTab("Profile");
+
+  expect(screen.queryByText("Edit name")).not.toBeOnTheScreen();
+});
+
 test("Sync now reports an unreachable server", async () => {
   const { network } = await renderApp({ role: "mechanic" });
-  await openProfile();
+  await pressTab("Profile");
 
   network.isOffline = true;
   await pressButton("Sync now");
@@ -35,7 +37,7 @@ test("Sign out warns about pending changes", async () => {
   network.isOffline = true;
   await pressButton("Complete");
   await pressButton("Back");
-  await openProfile();
+  await pressTab("Profile");
 
   await pressButton("Sign out");
 
@@ -44,7 +46,7 @@ test("Sign out warns about pending changes", async () => {
 
 test("confirming Sign out ends the session", async () => {
   const { server } = await renderApp({ role: "mechanic" });
-  await openProfile();
+  await pressTab("Profile");
 
   await pressButton("Sign out");
   await pressButton("Sign out");

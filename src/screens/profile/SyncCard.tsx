@@ -26,7 +26,7 @@ export function SyncCard() {
           subtitle={
             pendingCount > 0
               ? `${formatCount(pendingCount, "change")} waiting to be sent`
-              : "All your changes have been sent"
+              : "All changes sent"
           }
           control={
             <TextButton
