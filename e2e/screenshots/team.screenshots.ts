@@ -75,12 +75,14 @@ for (const colorScheme of ["light", "dark"] as const) {
     demoShop,
   }) => {
     const { http } = await openApi(demoShop.admin);
+    // The front desk member joined first, and so becomes the operator.
     await http.put(`/members/${demoShop.frontDesk.memberId}/role`, {
       role: "admin",
     });
     await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
-    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+    const { page } = await openDevice(demoShop.admin, { colorScheme });
     await openTeam(page);
+    await expect(getButton(page, "Invite someone")).toBeHidden();
     await captureScreenshot(page, `team-read-only-${colorScheme}`);
   });
 
