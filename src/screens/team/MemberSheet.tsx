@@ -37,7 +37,7 @@ export function MemberSheet({ member, onClose }: Props) {
     : "They lose access straight away and their timer stops. Anything their phone hasn’t sent yet is lost. Their name stays on past work.";
   const inviteWarning =
     inviteCount > 0
-      ? `The ${formatCount(inviteCount, "open invite")} ${isSelf ? "you" : "they"} sent will be revoked.`
+      ? `${formatCount(inviteCount, "open invite")} ${isSelf ? "you" : "they"} sent will be revoked.`
       : "";
   const isDemotion =
     member.role === "admin" && form.formik.values.role !== "admin";
