@@ -9,6 +9,7 @@ from hoistbook.schemas import ApiModel
 class ErrorCode(StrEnum):
     INVALID_REQUEST = auto()
     UNAUTHENTICATED = auto()
+    ACCOUNT_DELETED = auto()
     INVALID_IDENTITY_TOKEN = auto()
     FORBIDDEN = auto()
     NOT_A_MEMBER = auto()
@@ -57,6 +58,7 @@ class ErrorCode(StrEnum):
 STATUS_BY_ERROR_CODE = {
     ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.UNAUTHENTICATED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.ACCOUNT_DELETED: HTTPStatus.UNAUTHORIZED,
     ErrorCode.INVALID_IDENTITY_TOKEN: HTTPStatus.UNAUTHORIZED,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_A_MEMBER: HTTPStatus.FORBIDDEN,

@@ -17,7 +17,6 @@ import { NewJobScreen } from "../screens/newJob/NewJobScreen";
 import { RejectedMutationsScreen } from "../screens/rejectedMutations/RejectedMutationsScreen";
 import { SettingsPageScreen } from "../screens/settings/SettingsPageScreen";
 import { SmsThreadScreen } from "../screens/smsThread/SmsThreadScreen";
-import { TeamScreen } from "../screens/team/TeamScreen";
 import { LongTimerPrompt } from "../screens/timer/LongTimerPrompt";
 import { VehicleHistoryScreen } from "../screens/vehicles/VehicleHistoryScreen";
 import type { Theme } from "../theme/createTheme";
@@ -65,7 +64,6 @@ export function StackNavigator() {
         />
         <Stack.Screen name="SettingsPage" component={SettingsPageScreen} />
         <Stack.Screen name="SmsThread" component={SmsThreadScreen} />
-        <Stack.Screen name="Team" component={TeamScreen} />
         <Stack.Screen name="VehicleHistory" component={VehicleHistoryScreen} />
       </Stack.Navigator>
       <LongTimerPrompt />

@@ -22,7 +22,6 @@ export type AppRouteParams = {
   RejectedMutations: undefined;
   SettingsPage: { page: SettingsPageName };
   SmsThread: { customerPhone: string };
-  Team: undefined;
   VehicleHistory: { vehicleId: string };
 };
 

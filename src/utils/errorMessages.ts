@@ -4,6 +4,7 @@ import { InvalidImageError } from "../types/InvalidImageError";
 const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
 const MESSAGES_BY_CODE: Record<FailureCode, string> = {
+  account_deleted: "Your account has been deleted.",
   already_a_member: "You already belong to a shop.",
   already_exists: "This was already saved.",
   already_invited:

@@ -17,6 +17,7 @@ import {
   pushMutations,
   requestBrokerCredentials,
 } from "../../src/services/api/syncApi";
+import type { Schemas } from "../../src/types/api";
 import {
   getMutationTarget,
   replayMutation,
@@ -25,10 +26,10 @@ import type {
   Mutation,
   MutationInput,
   PullResponse,
-  Schemas,
   SyncedRecord,
 } from "../../src/types/api";
 import { buildMutation } from "../builders/mutations";
+import { SHOP_REQUEST } from "../builders/shopRequest";
 import { getTimestamp, MINUTE_MS } from "../clock";
 import {
   type Backend,
@@ -37,18 +38,6 @@ import {
 } from "./backends";
 
 const BACKEND_TIMEOUT_MS = 120_000;
-const SHOP_REQUEST: Schemas["CreateShopRequest"] = {
-  name: "Harbour Motors",
-  adminName: "Ada Nguyen",
-  country: "AU",
-  currency: "AUD",
-  timeZone: "Australia/Perth",
-  distanceUnit: "km",
-  powerUnit: "kw",
-  taxName: "GST",
-  taxRate: "0.1",
-  labourRate: "80",
-};
 
 function buildCreateCustomer(): Mutation {
   const fields = {

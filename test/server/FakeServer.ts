@@ -19,6 +19,7 @@ import { getAccountTeamFields } from "./routes/teamRoutes";
 export class FakeServer {
   /** Newest first. Tests set it; a push does not add to it. */
   readonly activityByJobId = new Map<string, ActivityEntry[]>();
+  readonly deletedUserIds = new Set<string>();
   readonly records = new RecordStore();
   /** The text of each uploaded file, by storage key. */
   readonly objects = new Map<string, string>();
@@ -72,6 +73,8 @@ export class FakeServer {
   requireUserId({ sessionToken }: FakeRequest): string {
     const userId = this.userIdsBySessionToken.get(sessionToken);
     if (!userId) throw new ApiError(401, "unauthenticated");
+    if (this.deletedUserIds.has(userId))
+      throw new ApiError(401, "account_deleted");
     return userId;
   }
 

@@ -8,8 +8,9 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
 
-from hoistbook.auth.models import DeviceSession
+from hoistbook.auth.models import DeletedUser, DeviceSession
 from hoistbook.auth.service import renew_device_session
 from hoistbook.auth.session_tokens import decode_session_token
 from hoistbook.dependencies import Context
@@ -59,12 +60,17 @@ SESSION_QUERY = (
 )
 
 
+def build_ended_session_error(session: Session, *, user_id: UUID) -> ApiError:
+    if session.get(DeletedUser, user_id):
+        return ApiError(ErrorCode.ACCOUNT_DELETED, f"user_id={user_id} is deleted")
+    return ApiError(ErrorCode.UNAUTHENTICATED, "The session is expired or revoked")
+
+
 def authenticate_user(context: Context, bearer: BearerCredentials) -> AuthenticatedUser:
     if bearer is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "Missing bearer token")
-    device_session_id = decode_session_token(
-        bearer.credentials, context.settings.session_secret
-    )
+    claims = decode_session_token(bearer.credentials, context.settings.session_secret)
+    device_session_id = claims.device_session_id
     now = context.adapters.clock()
     with context.session_factory.begin() as session:
         # Autocommit saves two round trips on every request.
@@ -74,8 +80,7 @@ def authenticate_user(context: Context, bearer: BearerCredentials) -> Authentica
         parameters = {"id": device_session_id, "now": now}
         row = connection.execute(SESSION_QUERY, parameters).one_or_none()
         if row is None:
-            message = "The session is expired or revoked"
-            raise ApiError(ErrorCode.UNAUTHENTICATED, message)
+            raise build_ended_session_error(session, user_id=claims.user_id)
         user_id, expires_at, member_id, shop_id, role, last_synced_at = row
         renew_device_session(
             session, device_session_id=device_session_id, expires_at=expires_at, now=now
