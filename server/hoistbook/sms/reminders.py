@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from hoistbook.bookings.occurrences import Occurrence, list_occurrences
 from hoistbook.customers.models import Customer
 from hoistbook.shops.models import Shop
+from hoistbook.sms.claims import find_claim
 from hoistbook.sms.consent import is_opted_out
 from hoistbook.sms.models import BookingReminder, SmsMessage, SmsStatus
 from hoistbook.sms.schemas import SmsMessageFields
@@ -107,11 +108,7 @@ def claim_reminder(transaction: ShopTransaction, reminder: DueReminder) -> SmsMe
         "sms_message_id": message.id,
         "status": message.status,
     }
-    claim = transaction.session.scalar(
-        select(BookingReminder).filter_by(
-            shop_id=transaction.shop_id, occurrence_id=occurrence.id
-        )
-    )
+    claim = find_claim(transaction, occurrence.id)
     if claim:
         transaction.patch_record(claim, fields)
     else:
@@ -124,7 +121,7 @@ def claim_reminder(transaction: ShopTransaction, reminder: DueReminder) -> SmsMe
 def find_identical_message(
     transaction: ShopTransaction, reminder: DueReminder
 ) -> SmsMessage | None:
-    """Changing a recurrence rule gives an already reminded occurrence a new id."""
+    """A booking that is entered twice, or deleted and entered again, has one text."""
     return transaction.session.scalar(
         select(SmsMessage)
         .filter_by(shop_id=transaction.shop_id, **reminder.fields.dump_fields())

@@ -1,6 +1,6 @@
 """Arranges and inspects text messages through the API and the worker's scans."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from fastapi.testclient import TestClient
 from httpx2 import Response
@@ -10,7 +10,7 @@ from hoistbook.shops.models import Plan, Shop
 from hoistbook.sms.schemas import SmsMessageRecord
 from hoistbook.sms.tasks import queue_due_reminders, send_queued_sms
 from tests.support.builders.mutations import build_mutation
-from tests.support.clock import START_TIME
+from tests.support.clock import START_TIME, FakeClock
 from tests.support.shops import MemberClient, set_record_fields
 from tests.support.sync import commit_mutation, pull_page, pull_record
 from tests.support.text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
@@ -61,3 +61,19 @@ def post_inbound_sms(
 def list_inbound_bodies(client: TestClient) -> list[str]:
     messages = pull_page(client).changes.sms_messages
     return [message.body for message in messages if message.direction == "in"]
+
+
+def run_daily_scans(
+    context: ServerContext, clock: FakeClock, *, day_count: int
+) -> None:
+    for _ in range(day_count):
+        run_sms_scans(context)
+        clock.advance_time(timedelta(days=1))
+
+
+def list_reminder_messages(client: TestClient) -> list[SmsMessageRecord]:
+    messages = pull_page(client).changes.sms_messages
+    return sorted(
+        (message for message in messages if message.is_reminder),
+        key=lambda message: message.created_at,
+    )
