@@ -70,7 +70,7 @@ def test_android_request_has_channel_and_no_topic(relay, sender):
                 "priority": "high",
                 "notification": {"channel_id": "shop-updates", "tag": str(message.id)},
             },
-            "data": message.data,
+            "data": message.data | {"tag": str(message.id)},
         }
     ]
 
@@ -89,6 +89,9 @@ def test_request_authenticates_to_push_route(relay, sender):
         ("Requested entity was not found.", InvalidPushTokenError),
         ("max capacity reached", TransientPushError),
         ("ServiceUnavailable", TransientPushError),
+        ('Post "https://apns.example/3/device/1": EOF', TransientPushError),
+        ("failed to establish a connection: dial tcp", TransientPushError),
+        ("The service is currently unavailable.", TransientPushError),
         ("PayloadTooLarge", PermanentPushError),
     ],
 )

@@ -25,15 +25,27 @@ INVALID_TOKEN_ERRORS = {
     "ExpiredToken",
     "NotRegistered",
     "Requested entity was not found.",
+    "The registration token is not a valid FCM registration token",
     "Unregistered",
 }
-TRANSIENT_ERRORS = {
+TRANSIENT_ERROR_PREFIXES = (
+    # Gorush's queue.
+    "max capacity reached",
+    # APNs reasons, and Go's error for a failed request to APNs.
+    "IdleTimeout",
     "InternalServerError",
     "ServiceUnavailable",
     "Shutdown",
     "TooManyRequests",
-    "max capacity reached",
-}
+    'Post "https://',
+    # FCM messages, and the transport errors of firebase-admin-go.
+    "Internal error encountered.",
+    "The service is currently unavailable.",
+    "failed to establish a connection",
+    "timed out while making an http call",
+    "unexpected http response with status: 5",
+    "unknown error while making an http call",
+)
 
 
 class GorushSettings(EnvironmentSettings):
@@ -106,7 +118,8 @@ class GorushPushSender:
                     "tag": str(message.id),
                 },
             },
-            "data": message.data,
+            # In the foreground, expo-notifications reads the tag from `data`.
+            "data": message.data | {"tag": str(message.id)},
         }
 
 
@@ -114,7 +127,7 @@ def classify_failure(error_text: str) -> Exception:
     description = f"Gorush reported error={error_text!r}"
     if error_text in INVALID_TOKEN_ERRORS:
         return InvalidPushTokenError(description)
-    if error_text in TRANSIENT_ERRORS:
+    if error_text.startswith(TRANSIENT_ERROR_PREFIXES):
         return TransientPushError(description)
     return PermanentPushError(description)
 
