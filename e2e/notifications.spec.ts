@@ -18,19 +18,19 @@ async function listJobNotifications(
   return notifications.filter(({ data }) => data.jobId === jobId);
 }
 
-test("assigning a job sends one notification to the mechanic's token, which opens the job", async ({
+test("a mechanic's first assignment sends one notification to their token, which opens the job", async ({
   openDevice,
   openApi,
-  demoShop,
+  proShop,
   serviceUrls,
 }) => {
-  const api = await openApi(demoShop.frontDesk);
-  const { page } = await openDevice(demoShop.mechanic, NEW_DEVICE);
+  const api = await openApi(proShop.frontDesk);
+  const { page } = await openDevice(proShop.mechanic, NEW_DEVICE);
   const token = await enableNotifications(page);
 
   const { jobId } = await api.createJob({
     description: "Replace wiper motor",
-    assignedMemberId: demoShop.mechanic.memberId,
+    assignedMemberId: proShop.mechanic.memberId,
   });
   await getRow(page, "assigned you a job").click();
 

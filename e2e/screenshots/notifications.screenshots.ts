@@ -35,6 +35,18 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await getRow(page, "assigned you a job").waitFor();
     await captureScreenshot(page, `notifications-on-${name}`);
   });
+
+  test(`notifications before the first job, ${name}`, async ({
+    openDevice,
+    proShop,
+  }) => {
+    const { page } = await openDevice(proShop.mechanic, {
+      ...options,
+      pushPermission: "undetermined",
+    });
+    await getButton(page, "Not now").waitFor();
+    await captureScreenshot(page, `notifications-prompt-no-jobs-${name}`);
+  });
 }
 
 test("notifications, tablet", async ({ openDevice, demoShop }) => {

@@ -4,6 +4,7 @@ from sqlalchemy import delete
 from hoistbook.auth.models import User
 from hoistbook.notifications.models import PushToken
 from tests.support.auth import sign_in_client
+from tests.support.billing import downgrade_shop
 from tests.support.notifications import (
     build_assign_job,
     put_push_token,
@@ -92,3 +93,23 @@ def test_assignment_succeeds_during_token_deletion(
         )
 
     assert updated_job.assigned_member_id == mechanic_client.member_id
+
+
+def test_read_only_member_stores_token(context, admin_client, mechanic_client, job):
+    downgrade_shop(admin_client)
+    register_push_token(mechanic_client, "read-only")
+
+    commit_mutation(admin_client, build_assign_job(job, mechanic_client))
+
+    assert run_notification_scan(context) == ["read-only"]
+
+
+def test_sign_out_removes_token_of_read_only_member(
+    context, admin_client, mechanic_client, job
+):
+    downgrade_shop(admin_client)
+    mechanic_client.delete("/auth/session").raise_for_status()
+
+    commit_mutation(admin_client, build_assign_job(job, mechanic_client))
+
+    assert run_notification_scan(context) == []

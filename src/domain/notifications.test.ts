@@ -5,7 +5,6 @@ const NO_ACTIVITY = {
   hasColleagues: false,
   hasSmsAddon: false,
   openJobCount: 0,
-  assignedJobCount: 0,
 };
 
 test("parsing ignores the extra keys that Android adds", () => {
@@ -29,9 +28,9 @@ test.each([
 });
 
 test.each([
-  ["mechanic", { hasSmsAddon: true, openJobCount: 1 }, null],
-  ["mechanic", { assignedJobCount: 1 }, "jobAssigned"],
-  ["admin", { openJobCount: 1, assignedJobCount: 1 }, null],
+  ["mechanic", {}, "jobAssigned"],
+  ["mechanic", { hasSmsAddon: true }, "jobAssigned"],
+  ["admin", { openJobCount: 1 }, null],
   ["admin", { hasSmsAddon: true }, "smsReceived"],
   ["front_desk", { hasColleagues: true }, null],
   ["front_desk", { hasColleagues: true, openJobCount: 1 }, "jobCompleted"],

@@ -31,7 +31,6 @@ interface ShopActivity {
   hasColleagues: boolean;
   hasSmsAddon: boolean;
   openJobCount: number;
-  assignedJobCount: number;
 }
 
 /** Returns why notifications are now useful to `member`, or null if they are not yet. */
@@ -39,8 +38,8 @@ export function findUsefulTopic(
   member: Member,
   activity: ShopActivity,
 ): NotificationTopic | null {
-  if (!hasRole(member, "front_desk"))
-    return activity.assignedJobCount > 0 ? "jobAssigned" : null;
+  // A mechanic needs a token before the first assignment, or it notifies nobody.
+  if (!hasRole(member, "front_desk")) return "jobAssigned";
   if (activity.hasSmsAddon) return "smsReceived";
   return activity.hasColleagues && activity.openJobCount > 0
     ? "jobCompleted"

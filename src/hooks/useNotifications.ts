@@ -16,17 +16,12 @@ export function useUsefulNotificationTopic(): NotificationTopic | null {
   const members = useMembers();
   const { plan, smsAddon } = useShop();
   const jobCounts = useJobCounts().data;
-  const assignedJobCounts = useJobCounts({
-    searchText: "",
-    assignedMemberId: member.id,
-  }).data;
   return findUsefulTopic(member, {
     hasColleagues: members.some(
       ({ id, status }) => id !== member.id && status === "active",
     ),
     hasSmsAddon: plan === "pro" && smsAddon,
     openJobCount: jobCounts?.open ?? 0,
-    assignedJobCount: assignedJobCounts?.open ?? 0,
   });
 }
 

@@ -20,7 +20,7 @@ const TEXT_BY_TOPIC: Record<
 > = {
   jobAssigned: {
     title: "Know when a job is yours",
-    message: "Get a notification when the next one is assigned to you.",
+    message: "Get a notification as soon as one is assigned to you.",
   },
   jobCompleted: {
     title: "Know when a car is ready",

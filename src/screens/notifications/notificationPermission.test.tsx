@@ -1,9 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { buildJobCard } from "../../../test/builders/jobs";
-import { MEMBERS } from "../../../test/builders/members";
 import { renderApp, type TestApp } from "../../../test/renderApp";
-import { flushUpdates, pressButton } from "../../../test/userActions";
+import { flushUpdates, pressButton, pressTab } from "../../../test/userActions";
 import type { PushPermission } from "../../types/push";
 
 const PROMPT_TITLE = "Know when a job is yours";
@@ -17,30 +15,25 @@ async function setSystemPermission(
   await flushUpdates();
 }
 
-async function renderMechanicApp(
-  permission: PushPermission,
-  assignedMemberId: string | null = MEMBERS.mechanic.id,
-): Promise<TestApp> {
-  const { records } = buildJobCard({ job: { assignedMemberId } });
-  const app = await renderApp({ role: "mechanic", records });
+async function renderMechanicApp(permission: PushPermission): Promise<TestApp> {
+  const app = await renderApp({ role: "mechanic" });
   await setSystemPermission(app, permission);
   return app;
 }
 
 async function renderProfile(permission: PushPermission): Promise<TestApp> {
-  const app = await renderMechanicApp(permission, null);
-  fireEvent.press(screen.getByLabelText("Profile"));
-  await flushUpdates();
+  const app = await renderMechanicApp(permission);
+  await pressTab("Profile");
   return app;
 }
 
-test("a mechanic without an assigned job is not prompted", async () => {
-  await renderMechanicApp("undetermined", null);
+test("a mechanic is prompted before the first assignment", async () => {
+  await renderMechanicApp("undetermined");
 
-  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
 });
 
-test("an assigned job shows the app's prompt before the system's", async () => {
+test("the app's prompt precedes the system's", async () => {
   const { adapters } = await renderMechanicApp("undetermined");
 
   expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
