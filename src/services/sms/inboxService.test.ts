@@ -44,3 +44,10 @@ test.each(["zoe", "0491 570", "+61 491 570 156"])(
     ]);
   },
 );
+
+test("the limit counts threads, not messages", async () => {
+  expect(await listSmsThreads(services, "", 2)).toMatchObject([
+    { customerPhone: CUSTOMER_PHONE },
+    { customerPhone: OTHER_PHONE },
+  ]);
+});

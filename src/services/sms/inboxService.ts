@@ -11,19 +11,28 @@ export interface SmsThreadSummary extends SmsMessage {
   unreadCount: number;
 }
 
+const PARTIAL_PHONE_PATTERN = /^\+?\d*$/;
 // A literal, so that SQLite can use the partial index `unreadSmsMessages`.
 const IS_UNREAD = sql<boolean>`read = 0`;
 
-function selectLatestMessages(database: Database, searchText: string) {
-  // SQLite takes `id` from the row that has the maximum.
-  const query = database
-    .selectFrom("smsMessages")
-    .select(({ fn }) => [
-      "id",
-      "customerPhone",
-      fn.max("createdAt").as("latestAt"),
-    ])
-    .groupBy("customerPhone");
+/** Walks the index `smsMessagesByTime`, so that a limit ends the scan early. */
+function selectLatestMessages(database: Database) {
+  return database
+    .selectFrom("smsMessages as message")
+    .where("message.id", "=", ({ selectFrom }) =>
+      selectFrom("smsMessages as latest")
+        .select("latest.id")
+        .whereRef("latest.customerPhone", "=", "message.customerPhone")
+        .orderBy("latest.createdAt", "desc")
+        .orderBy("latest.id", "desc")
+        .limit(1),
+    )
+    .orderBy("message.createdAt", "desc")
+    .orderBy("message.id", "desc");
+}
+
+function selectMatchingMessages(database: Database, searchText: string) {
+  const query = selectLatestMessages(database);
   const name = normaliseSearchText(searchText);
   if (!name) return query;
 
@@ -33,7 +42,9 @@ function selectLatestMessages(database: Database, searchText: string) {
     .where(matchSubstring("searchText", name));
   // E.164 has neither separators nor a trunk prefix.
   const digits = name.replace(/[\s()-]/g, "").replace(/^0+/, "");
-  return query.having((builder) =>
+  if (!PARTIAL_PHONE_PATTERN.test(digits))
+    return query.where("customerPhone", "in", phonesByName);
+  return query.where((builder) =>
     builder.or([
       builder("customerPhone", "in", phonesByName),
       matchSubstring("customerPhone", digits),
@@ -47,26 +58,21 @@ export function listSmsThreads(
   searchText: string,
   limit: number,
 ): Promise<SmsThreadSummary[]> {
-  const latestMessages = selectLatestMessages(database, searchText)
-    .orderBy("latestAt", "desc")
-    .limit(limit);
-  return database
-    .selectFrom(latestMessages.as("latest"))
-    .innerJoin("smsMessages as message", "message.id", "latest.id")
+  return selectMatchingMessages(database, searchText)
     .selectAll("message")
     .select(({ selectFrom }) => [
       selectFrom("customers")
         .select("name")
-        .whereRef("phone", "=", "latest.customerPhone")
+        .whereRef("phone", "=", "message.customerPhone")
         .orderBy("customers.createdAt", "desc")
         .limit(1)
         .as("customerName"),
       sql<number>`(SELECT count(*) FROM smsMessages
-        WHERE customerPhone = latest.customerPhone AND ${IS_UNREAD})`.as(
+        WHERE customerPhone = message.customerPhone AND ${IS_UNREAD})`.as(
         "unreadCount",
       ),
     ])
-    .orderBy("latestAt", "desc")
+    .limit(limit)
     .execute();
 }
 

@@ -8,6 +8,7 @@ export const createSmsTables: Migration = {
       isReminder INTEGER, sentAt TEXT, deliveredAt TEXT, failureReason TEXT,
       consentChange TEXT)`,
     `CREATE INDEX smsMessagesByPhone ON smsMessages (customerPhone, createdAt, id)`,
+    `CREATE INDEX smsMessagesByTime ON smsMessages (createdAt, id, customerPhone)`,
     `CREATE INDEX unreadSmsMessages ON smsMessages (customerPhone) WHERE read = 0`,
     `CREATE TABLE bookingReminders (${SYNCED_COLUMNS},
       occurrenceId TEXT, status TEXT, reminderSentAt TEXT)`,
