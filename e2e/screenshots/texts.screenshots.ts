@@ -1,6 +1,7 @@
 import { captureScreenshot, type DeviceOptions, test } from "../support";
 import { openInbox, openThread, sendReply } from "../support/inbox";
 import { getButton } from "../support/jobCard";
+import { assignTestOverrides } from "../support/TestDevice";
 
 const VIEWPORTS: Record<string, DeviceOptions["viewport"]> = {
   small: "smallPhone",
@@ -44,6 +45,45 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `settings-texts-${colorScheme}`);
     await getButton(page, "Save").click();
     await captureScreenshot(page, `inbox-empty-${colorScheme}`);
+  });
+
+  test(`read-only inbox, ${colorScheme}`, async ({
+    openDevice,
+    demoShop,
+    devApi,
+  }) => {
+    await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+    await openInbox(page);
+    await captureScreenshot(page, `inbox-read-only-${colorScheme}`);
+    await openThread(page, "Dana Whitfield");
+    await captureScreenshot(page, `thread-read-only-${colorScheme}`);
+  });
+
+  test(`failed inbox queries, ${colorScheme}`, async ({
+    openDevice,
+    demoShop,
+  }) => {
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+
+    async function captureFailedQuery(
+      name: string,
+      openScreen: () => Promise<void>,
+    ): Promise<void> {
+      await page.evaluate(assignTestOverrides, {
+        failingSqlText: "customerPhone",
+      });
+      await openScreen();
+      await captureScreenshot(page, `${name}-loading-${colorScheme}`);
+      await getButton(page, "Try again").waitFor();
+      await captureScreenshot(page, `${name}-error-${colorScheme}`);
+      await page.evaluate(assignTestOverrides, { failingSqlText: undefined });
+      await getButton(page, "Try again").click();
+    }
+
+    await page.getByRole("tab", { name: /^Inbox, \d+ unread/ }).waitFor();
+    await captureFailedQuery("inbox", () => openInbox(page));
+    await captureFailedQuery("thread", () => openThread(page, "Ines Moreau"));
   });
 
   test(`free inbox, ${colorScheme}`, async ({ openDevice, freeShop }) => {

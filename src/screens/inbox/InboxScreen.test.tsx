@@ -2,18 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { buildInboundSms } from "../../../test/builders/smsMessages";
 import { renderApp } from "../../../test/renderApp";
-import {
-  fillField,
-  flushUpdates,
-  pressButton,
-} from "../../../test/userActions";
+import { fillField, flushUpdates, pressTab } from "../../../test/userActions";
 
 const shop = { smsAddon: true };
 
 test("a mechanic has no Inbox tab", async () => {
   await renderApp({ role: "mechanic", shop });
 
-  expect(screen.queryByRole("button", { name: /Inbox/ })).toBeNull();
+  expect(screen.queryByLabelText(/Inbox/)).toBeNull();
 });
 
 test("the tab counts a reply as it arrives", async () => {
@@ -28,14 +24,14 @@ test("the tab counts a reply as it arrives", async () => {
 test("an inbox without messages shows its empty state", async () => {
   await renderApp({ shop });
 
-  await pressButton("Inbox");
+  await pressTab("Inbox");
 
   expect(screen.getByText("No texts yet")).toBeOnTheScreen();
 });
 
 test("a search without matches shows the no-result state", async () => {
   await renderApp({ shop, records: { smsMessages: [buildInboundSms()] } });
-  await pressButton(/Inbox/);
+  await pressTab(/Inbox/);
 
   await fillField("Search conversations", "nobody");
 
@@ -45,7 +41,7 @@ test("a search without matches shows the no-result state", async () => {
 test("the front desk is referred to an admin while the add-on is off", async () => {
   await renderApp({ role: "front_desk" });
 
-  await pressButton("Inbox");
+  await pressTab("Inbox");
 
   expect(screen.getByText(/Ask your shop’s admin/)).toBeOnTheScreen();
 });
@@ -53,7 +49,16 @@ test("the front desk is referred to an admin while the add-on is off", async () 
 test("the free plan is offered Pro", async () => {
   await renderApp({ shop: { plan: "free" } });
 
-  await pressButton("Inbox");
+  await pressTab("Inbox");
 
   expect(screen.getByText("Texts come with Pro")).toBeOnTheScreen();
+});
+
+test("a failed query shows the error state", async () => {
+  const { adapters } = await renderApp({ shop });
+  adapters.sqlite.failurePattern = /smsMessages/;
+
+  await pressTab("Inbox");
+
+  expect(screen.getByText("This didn’t load")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, Platform, StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { EmptyState } from "../../components/EmptyState";
@@ -7,6 +7,7 @@ import { ScreenContent } from "../../components/Screen";
 import { TextButton } from "../../components/TextButton";
 import { useFeedback } from "../../context/FeedbackProvider";
 import { useCurrentMember, useFormatters } from "../../context/ShopProvider";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useSmsActions } from "../../hooks/useSms";
 import type { SmsThread } from "../../services/sms/smsThreadService";
 import { spacing } from "../../theme/tokens";
@@ -19,6 +20,7 @@ export function MessageList({ thread }: { thread: SmsThread }) {
   const { formatDay } = useFormatters();
   const { showError } = useFeedback();
   const { markThreadRead } = useSmsActions();
+  const canMarkRead = !useIsReadOnly() && messages.some(({ read }) => !read);
   const listRef = useRef<FlatList>(null);
   const latestOwnMessageId = messages.find(
     ({ createdBy }) => createdBy === member.id,
@@ -61,7 +63,7 @@ export function MessageList({ thread }: { thread: SmsThread }) {
         );
       }}
       ListHeaderComponent={
-        messages.some(({ read }) => !read) ? (
+        canMarkRead ? (
           <TextButton
             icon="checkmark-done"
             label="Mark read"
@@ -69,7 +71,8 @@ export function MessageList({ thread }: { thread: SmsThread }) {
           />
         ) : null
       }
-      keyboardDismissMode="interactive"
+      // Android ignores "interactive".
+      keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "on-drag"}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.messages}
     />

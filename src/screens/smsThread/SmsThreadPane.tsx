@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "../../components/Banner";
 import { LoadErrorState } from "../../components/EmptyState";
+import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { Skeleton } from "../../components/Skeleton";
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import { useShop } from "../../context/ShopProvider";
 import { isSmsEnabled } from "../../domain/sms";
+import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useNextBooking, useSmsThread } from "../../hooks/useSms";
 import type { SmsThread } from "../../services/sms/smsThreadService";
 import { spacing } from "../../theme/tokens";
@@ -60,6 +62,7 @@ export function SmsThreadPane({ customerPhone, onBack }: Props) {
 
 function ThreadFooter({ thread }: { thread: SmsThread }) {
   const shop = useShop();
+  const isReadOnly = useIsReadOnly();
   if (thread.isOptedOut) {
     return (
       <Banner
@@ -70,6 +73,7 @@ function ThreadFooter({ thread }: { thread: SmsThread }) {
       />
     );
   }
+  if (isReadOnly) return <ReadOnlyBanner />;
   return isSmsEnabled(shop) ? (
     <ReplyComposer thread={thread} />
   ) : (

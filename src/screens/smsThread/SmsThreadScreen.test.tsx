@@ -9,10 +9,16 @@ import {
   CUSTOMER_PHONE,
 } from "../../../test/builders/smsMessages";
 import { getTimestamp } from "../../../test/clock";
-import { renderApp, type TestApp } from "../../../test/renderApp";
+import {
+  renderApp,
+  type RenderAppOptions,
+  type TestApp,
+} from "../../../test/renderApp";
 import type { RecordsByTable } from "../../../test/server/RecordStore";
-import { fillField, pressButton } from "../../../test/userActions";
+import { fillField, pressButton, pressTab } from "../../../test/userActions";
 import { deriveOccurrenceId } from "../../domain/bookingIds";
+
+const DOWNGRADED_SHOP = { plan: "free", smsAddon: true } as const;
 
 const customer = buildCustomer({ name: "Ines Moreau", phone: CUSTOMER_PHONE });
 const series = buildBooking({
@@ -20,7 +26,10 @@ const series = buildBooking({
   recurrenceRule: WEEKLY_RULE,
 });
 
-async function renderThread(records: RecordsByTable = {}): Promise<TestApp> {
+async function renderThread(
+  records: RecordsByTable = {},
+  options: RenderAppOptions = {},
+): Promise<TestApp> {
   const app = await renderApp({
     role: "front_desk",
     shop: { smsAddon: true },
@@ -29,8 +38,9 @@ async function renderThread(records: RecordsByTable = {}): Promise<TestApp> {
       smsMessages: [buildInboundSms()],
       ...records,
     },
+    ...options,
   });
-  await pressButton(/Inbox/);
+  await pressTab(/Inbox/);
   await pressButton(/Ines Moreau/);
   return app;
 }
@@ -127,6 +137,40 @@ test("a later opt-in restores the reply field", async () => {
       buildInboundSms({ consentChange: "opt_out" }),
     ],
   });
+
+  expect(screen.getByLabelText("Reply by text")).toBeOnTheScreen();
+});
+
+test("a read-only member gets an explanation instead of the reply field", async () => {
+  await renderThread({}, { shop: DOWNGRADED_SHOP });
+
+  expect(screen.getByText("View only on the free plan")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Reply by text")).toBeNull();
+});
+
+test("a read-only member has no Mark read button", async () => {
+  await renderThread({}, { shop: DOWNGRADED_SHOP });
+
+  expect(screen.queryByText("Mark read")).toBeNull();
+});
+
+test("the operator of a downgraded shop keeps the Mark read button", async () => {
+  await renderThread({}, { shop: DOWNGRADED_SHOP, role: "admin" });
+
+  expect(screen.getByText("Mark read")).toBeOnTheScreen();
+});
+
+test("Try again loads a thread after a failed query", async () => {
+  const { adapters } = await renderApp({
+    shop: { smsAddon: true },
+    records: { customers: [customer], smsMessages: [buildInboundSms()] },
+  });
+  await pressTab(/Inbox/);
+  adapters.sqlite.failurePattern = /smsMessages/;
+  await pressButton(/Ines Moreau/);
+  adapters.sqlite.failurePattern = null;
+
+  await pressButton("Try again");
 
   expect(screen.getByLabelText("Reply by text")).toBeOnTheScreen();
 });

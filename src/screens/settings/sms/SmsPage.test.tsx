@@ -1,13 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderApp, type TestApp } from "../../../../test/renderApp";
-import { fillField, pressButton } from "../../../../test/userActions";
+import { fillField, pressButton, pressTab } from "../../../../test/userActions";
 
 let app: TestApp;
 
 beforeEach(async () => {
   app = await renderApp();
-  await pressButton("Settings");
+  await pressTab("Settings");
   await pressButton(/Text reminders/);
 });
 
