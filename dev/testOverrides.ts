@@ -5,6 +5,8 @@ import type { SentNotification } from "./push/listSentNotifications";
 /** Settings that an end-to-end test assigns at run time, so one bundle serves every run. */
 export interface TestOverrides {
   apiBaseUrl?: string;
+  /** SQL statements that contain this text fail. */
+  failingSqlText?: string;
   isCameraDenied?: boolean;
   pdfServerUrl?: string;
   isPeriodicPullEnabled?: boolean;

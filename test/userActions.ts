@@ -41,7 +41,7 @@ export async function fillField(label: Name, text: string): Promise<void> {
 }
 
 /** Finds the tab by label, because its role is "button" on iOS and "tab" on Android. */
-export async function pressTab(label: string): Promise<void> {
+export async function pressTab(label: Name): Promise<void> {
   fireEvent.press(screen.getByLabelText(label));
   await flushUpdates();
 }

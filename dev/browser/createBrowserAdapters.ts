@@ -5,6 +5,7 @@ import { FakeFileStore } from "./FakeFileStore";
 import { FakePdf } from "./FakePdf";
 import { FakeSecureStore } from "./FakeSecureStore";
 import { getFirstWeekday } from "./getFirstWeekday";
+import { injectQueryFailures } from "./injectQueryFailures";
 import { limitDatabaseCount } from "./limitDatabaseCount";
 
 /** Replaces the adapters that cannot run in the browser preview. */
@@ -21,6 +22,6 @@ export function createBrowserAdapters(adapters: Adapters): Adapters {
     haptics: { playFeedback: () => {} },
     pdf: new FakePdf(),
     secureStore: new FakeSecureStore(),
-    sqlite: limitDatabaseCount(adapters.sqlite),
+    sqlite: injectQueryFailures(limitDatabaseCount(adapters.sqlite)),
   };
 }

@@ -12,8 +12,10 @@ import { IconButton } from "./IconButton";
 /** A header button that rings the customer. Renders nothing without a phone number. */
 export function CallButton({
   customer: { name, phone },
+  isOnBrand = true,
 }: {
   customer: Pick<Customer, "name" | "phone">;
+  isOnBrand?: boolean;
 }) {
   const styles = useStyles();
   const { device } = useAdapters();
@@ -28,12 +30,12 @@ export function CallButton({
     <IconButton
       icon="call"
       size={20}
-      color="onBrand"
+      color={isOnBrand ? "onBrand" : "link"}
       accessibilityLabel={`Call ${name}`}
       onPress={() =>
         device.openUrl(`tel:${phone}`).catch(() => showToast(failureToast))
       }
-      style={styles.button}
+      style={isOnBrand && styles.button}
     />
   );
 }

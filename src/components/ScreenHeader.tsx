@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { ColorName } from "../theme/createTheme";
 import { sizes, spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { BrandGradient } from "./BrandGradient";
@@ -97,12 +98,18 @@ export function HeaderBar({ title, onBack, children }: BarProps) {
   );
 }
 
-export function BackButton({ onPress }: { onPress(): void }) {
+export function BackButton({
+  color = "onBrand",
+  onPress,
+}: {
+  color?: ColorName;
+  onPress(): void;
+}) {
   return (
     <IconButton
       icon="chevron-back"
       size={26}
-      color="onBrand"
+      color={color}
       accessibilityLabel="Back"
       onPress={onPress}
       style={styles.backButton}

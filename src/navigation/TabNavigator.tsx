@@ -78,6 +78,11 @@ export function TabNavigator() {
         component={CalendarScreen}
         options={createTabOptions("Calendar", "calendar", "calendar-outline")}
       />
+      <Tab.Screen
+        name="Vehicles"
+        component={VehiclesNavigator}
+        options={createTabOptions("Vehicles", "car-sport", "car-sport-outline")}
+      />
       {inboxTab.isVisible && (
         <Tab.Screen
           name="Inbox"
@@ -88,11 +93,6 @@ export function TabNavigator() {
           }}
         />
       )}
-      <Tab.Screen
-        name="Vehicles"
-        component={VehiclesNavigator}
-        options={createTabOptions("Vehicles", "car-sport", "car-sport-outline")}
-      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

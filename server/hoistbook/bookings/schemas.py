@@ -70,6 +70,8 @@ class JobLinkFields(ApiModel):
 class CreateBooking(BaseMutation):
     type: Literal["booking.create"]
     fields: BookingFields
+    # The occurrence that becomes the first of this series, and keeps its reminder.
+    replaced_occurrence_id: UUID | None = None
 
 
 class DetachBooking(BaseMutation):

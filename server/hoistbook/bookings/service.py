@@ -23,6 +23,7 @@ from hoistbook.jobs.service import create_job
 from hoistbook.members.models import Member, Role
 from hoistbook.members.permissions import require_role
 from hoistbook.shops.plan_limits import require_pro_plan
+from hoistbook.sms.claims import copy_claim_to_series
 from hoistbook.sync.transaction import ShopTransaction
 from hoistbook.vehicles.models import Vehicle
 
@@ -36,10 +37,16 @@ def apply_booking_mutation(
     match mutation:
         case CreateBooking():
             create_booking(transaction, record_id, mutation.fields)
+            copy_claim_to_series(
+                transaction, record_id, mutation.replaced_occurrence_id
+            )
         case DetachBooking():
             detach_occurrence(transaction, record_id, mutation.fields)
         case UpdateBooking():
             update_booking(transaction, record_id, mutation.fields)
+            copy_claim_to_series(
+                transaction, record_id, replaced_occurrence_id=record_id
+            )
         case DeleteBooking():
             booking = transaction.get_record(Booking, record_id, include_deleted=True)
             transaction.delete_record(booking)

@@ -1,17 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { useState } from "react";
 
 import { EmptyState } from "../../components/EmptyState";
-import { QueryContent } from "../../components/QueryContent";
-import { ScreenContent } from "../../components/Screen";
-import { useManualSync } from "../../hooks/useSync";
+import { PAGE_SIZE, SearchResultList } from "../../components/SearchResultList";
 import { useVehicleSummaries } from "../../hooks/useVehicles";
-import type { VehicleSummary } from "../../services/vehicleListService";
-import { spacing } from "../../theme/tokens";
 import { VehicleRow } from "./VehicleRow";
-
-const PAGE_SIZE = 30;
 
 interface Props {
   searchText: string;
@@ -40,33 +32,15 @@ export function VehicleList({
   selectedVehicleId,
   onOpenVehicle,
 }: Props) {
-  const listRef = useRef<FlashListRef<VehicleSummary>>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useVehicleSummaries(searchText, limit);
-  const { isSyncing, syncNow } = useManualSync();
-  const vehicles = query.data ?? [];
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText]);
-
-  function loadNextPage(): void {
-    if (vehicles.length === limit) setLimit(limit + PAGE_SIZE);
-  }
-
-  if (vehicles.length === 0) {
-    return (
-      <ScreenContent>
-        <QueryContent query={query}>
-          {() => <VehicleListEmptyState searchText={searchText} />}
-        </QueryContent>
-      </ScreenContent>
-    );
-  }
   return (
-    <FlashList
-      ref={listRef}
-      data={vehicles}
+    <SearchResultList
+      query={query}
+      searchText={searchText}
+      limit={limit}
+      onChangeLimit={setLimit}
+      emptyState={<VehicleListEmptyState searchText={searchText} />}
       keyExtractor={({ registration }) => registration}
       renderItem={({ item }) => (
         <VehicleRow
@@ -75,18 +49,6 @@ export function VehicleList({
           onPress={() => onOpenVehicle(item.id)}
         />
       )}
-      onEndReached={loadNextPage}
-      refreshing={isSyncing}
-      onRefresh={syncNow}
-      // Otherwise a broader search would add its matches above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: spacing.lg },
-});

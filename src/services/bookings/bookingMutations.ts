@@ -1,4 +1,5 @@
 /** Builds the mutations behind each calendar action. Each mutation changes one row. */
+import { deriveOccurrenceId } from "../../domain/bookingIds";
 import {
   buildGeneratedOccurrence,
   findSeriesOccurrence,
@@ -114,7 +115,15 @@ export function buildSplitMutations(
     .map((occurrence) => buildGeneratedOccurrence(newSeries, occurrence));
   return [
     ...buildTruncateMutations(tail),
-    { type: "booking.create", recordId: newSeriesId, fields },
+    {
+      type: "booking.create",
+      recordId: newSeriesId,
+      fields,
+      replacedOccurrenceId: deriveOccurrenceId(
+        tail.series.id,
+        tail.originalDate,
+      ),
+    },
     ...duplicateOccurrences.flatMap(buildDeleteMutations),
   ];
 }
