@@ -15,6 +15,8 @@ export function PhotoThumbnail({ photo }: { photo: Photo }) {
     <View style={styles.frame}>
       {uri ? (
         <Image
+          // The enclosing button carries the label.
+          accessibilityLabel=""
           source={{ uri }}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
