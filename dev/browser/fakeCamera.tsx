@@ -34,7 +34,12 @@ function FakeCameraPreview({ ref, isTorchOn, onReady }: CameraPreviewProps) {
   const uri = drawScene(isTorchOn);
   useImperativeHandle(ref, () => ({ takePicture: async () => uri }));
   return (
-    <Image source={{ uri }} onLoad={onReady} style={StyleSheet.absoluteFill} />
+    <Image
+      accessibilityLabel="Camera preview"
+      source={{ uri }}
+      onLoad={onReady}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

@@ -37,12 +37,13 @@ def clone_login(login: Login) -> Login:
     )
 
 
+# In joining order, which determines each member's colour.
 DEMO_TEAM: Team = {
+    "admin": build_login("Alex Romano", Role.ADMIN, DEMO_SHOP_NAME),
+    "frontDesk": build_login("Priya Desai", Role.FRONT_DESK, DEMO_SHOP_NAME),
     "mechanic": build_login("Sam Kowalski", Role.MECHANIC, DEMO_SHOP_NAME),
     "secondMechanic": build_login("Mia Tran", Role.MECHANIC, DEMO_SHOP_NAME),
     "thirdMechanic": build_login("Jo Lindqvist", Role.MECHANIC, DEMO_SHOP_NAME),
-    "frontDesk": build_login("Priya Desai", Role.FRONT_DESK, DEMO_SHOP_NAME),
-    "admin": build_login("Alex Romano", Role.ADMIN, DEMO_SHOP_NAME),
 }
 FREE_TEAM: Team = {"admin": build_login("Robin Kerr", Role.ADMIN, FREE_SHOP_NAME)}
 LOGIN_WITHOUT_SHOP = build_login("Casey Nguyen", role=None, shop_name=None)
