@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { createStylesHook } from "../context/BrandThemeProvider";
 import { radii, spacing } from "../theme/tokens";
@@ -6,6 +6,9 @@ import { AppMark } from "./AppMark";
 import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
+
+const MAX_TITLE_WIDTH = 240;
+const MAX_MESSAGE_WIDTH = 300;
 
 interface Props {
   /** Defaults to the app's mark. */
@@ -17,6 +20,7 @@ interface Props {
 
 export function EmptyState({ icon, title, message, action }: Props) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <View style={styles.circle}>
@@ -26,10 +30,18 @@ export function EmptyState({ icon, title, message, action }: Props) {
           <AppMark size={64} color="link" />
         )}
       </View>
-      <AppText variant="heading" role="heading" style={styles.title}>
+      <AppText
+        variant="heading"
+        role="heading"
+        style={[styles.text, { maxWidth: MAX_TITLE_WIDTH * fontScale }]}
+      >
         {title}
       </AppText>
-      <AppText variant="detail" color="muted" style={styles.message}>
+      <AppText
+        variant="detail"
+        color="muted"
+        style={[styles.text, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+      >
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
@@ -65,8 +77,7 @@ const useStyles = createStylesHook((colors) =>
       borderRadius: radii.pill,
       backgroundColor: colors.tint,
     },
-    title: { maxWidth: 240, textAlign: "center" },
-    message: { maxWidth: 300, textAlign: "center" },
+    text: { textAlign: "center" },
     action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
   }),
 );

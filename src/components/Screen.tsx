@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../context/BrandThemeProvider";
 import { sizes, spacing } from "../theme/tokens";
+import { FooterRow } from "./FooterButton";
 
 // Keeps a focused field and the error or button under it clear of the footer.
 const FOCUSED_FIELD_OFFSET = 164;
@@ -58,9 +59,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
       offset={{ opened: tabBarHeight + paddingBottom - spacing.md }}
     >
       <View style={[styles.footer, { paddingBottom }]}>
-        <View style={[styles.column, styles.actions, { maxWidth }]}>
-          {children}
-        </View>
+        <FooterRow style={[styles.column, { maxWidth }]}>{children}</FooterRow>
       </View>
     </KeyboardStickyView>
   );
@@ -81,6 +80,5 @@ const useStyles = createStylesHook((colors) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    actions: { flexDirection: "row", gap: spacing.sm },
   }),
 );

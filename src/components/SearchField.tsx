@@ -22,6 +22,7 @@ export function SearchField(inputProps: Props) {
         role="searchbox"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={2}
         returnKeyType="search"
         placeholderTextColor={colors.muted}
         style={styles.input}

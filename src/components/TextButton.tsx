@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.xs,
   },
-  label: { fontSize: 15 },
+  label: { flexShrink: 1, fontSize: 15 },
 });

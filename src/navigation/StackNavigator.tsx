@@ -7,10 +7,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 
 import { useBrandTheme } from "../context/BrandThemeProvider";
+import { useInvoiceLogoCache } from "../hooks/useInvoices";
 import { BookingScreen } from "../screens/booking/BookingScreen";
 import { EditBookingScreen } from "../screens/bookingEditor/EditBookingScreen";
 import { NewBookingScreen } from "../screens/bookingEditor/NewBookingScreen";
-import { useInvoiceLogoCache } from "../hooks/useInvoices";
 import { InvoiceScreen } from "../screens/invoice/InvoiceScreen";
 import { JobCardScreen } from "../screens/jobCard/JobCardScreen";
 import { NewJobScreen } from "../screens/newJob/NewJobScreen";

@@ -60,8 +60,12 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      // HorizontalSafeArea has already applied these insets.
+      safeAreaInsets={{ left: 0, right: 0 }}
       screenOptions={{
         headerShown: false,
+        // Five scaled labels fit neither the width nor the height of the bar.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: styles.label,

@@ -1,8 +1,10 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../theme/tokens";
 import { AppText } from "../AppText";
+
+const MIN_COLUMN_WIDTH = 140;
 
 interface Props {
   label: string;
@@ -39,10 +41,11 @@ export function FieldError({ message }: { message: string }) {
 
 /** Sets fields side by side, or stacks them where they would be too narrow. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (
-        <View style={styles.column}>{child}</View>
+        <View style={[styles.column, { flexBasis }]}>{child}</View>
       ))}
     </View>
   );
@@ -51,5 +54,5 @@ export function FieldRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });
