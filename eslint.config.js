@@ -27,7 +27,9 @@ const releaseZone = {
 const HERMES_MESSAGE = "Hermes does not implement this on every platform.";
 const UNSUPPORTED_INTL_PROPERTIES = [
   "DisplayNames",
+  "DurationFormat",
   "ListFormat",
+  "Locale",
   "PluralRules",
   "RelativeTimeFormat",
   "Segmenter",
@@ -69,6 +71,10 @@ module.exports = defineConfig([
         "error",
         { zones: [releaseZone, ...layerZones] },
       ],
+      "no-restricted-globals": [
+        "error",
+        { name: "crypto", message: HERMES_MESSAGE },
+      ],
       "no-restricted-properties": [
         "error",
         ...UNSUPPORTED_INTL_PROPERTIES.map((property) => ({
@@ -84,6 +90,20 @@ module.exports = defineConfig([
         {
           selector: "Property[key.name=/^(notation|signDisplay)$/]",
           message: HERMES_MESSAGE,
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["**/*.test.*", "src/components/AppModal.tsx"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react-native",
+          importNames: ["Modal"],
+          message: "Use AppModal, which registers in the modal stack.",
         },
       ],
     },

@@ -1,9 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../context/BrandThemeProvider";
-import { useCurrentToast, useFeedback } from "../context/FeedbackProvider";
+import {
+  type Toast,
+  useCurrentToast,
+  useFeedback,
+} from "../context/FeedbackProvider";
+import { useTopModalId } from "../context/ModalStackProvider";
+import { useWindowInsets } from "../context/WindowInsetsProvider";
 import { radii, shadows, sizes, spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { TextButton } from "./TextButton";
@@ -11,37 +17,58 @@ import { TextButton } from "./TextButton";
 // Clears a screen's footer or the tab bar.
 const BOTTOM_OFFSET = 88;
 
-export function ToastOutlet() {
+/** The app's root and each modal have an outlet. Only the topmost shows the toast. */
+export function ToastOutlet({ modalId }: { modalId?: string }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const toast = useCurrentToast();
+  const isTopmost = useTopModalId() === modalId;
+  if (!toast || !isTopmost) return null;
+
+  const toastView = <ToastView key={toast.message} toast={toast} />;
+  // A modal's fields and buttons are at the bottom, so its toast is at the top.
+  return modalId ? (
+    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+      {toastView}
+    </View>
+  ) : (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      {toastView}
+    </KeyboardStickyView>
+  );
+}
+
+function ToastView({ toast }: { toast: Toast }) {
+  const styles = useStyles();
   const { hideToast } = useFeedback();
-  if (!toast) return null;
 
   function handleActionPress(): void {
     hideToast();
-    toast?.action?.onPress();
+    toast.action?.onPress();
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View
-        key={toast.message}
-        entering={FadeInDown.duration(180)}
-        style={styles.toast}
+    <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
+      <Pressable
+        accessibilityHint="Dismisses this message"
+        onPress={hideToast}
+        style={styles.message}
       >
-        <AppText variant="detail" color="white" style={styles.message}>
+        <AppText variant="detail" color="white">
           {toast.message}
         </AppText>
-        {toast.action && (
-          <TextButton
-            color="white"
-            label={toast.action.label}
-            onPress={handleActionPress}
-          />
-        )}
-      </Animated.View>
-    </View>
+      </Pressable>
+      {toast.action && (
+        <TextButton
+          color="white"
+          label={toast.action.label}
+          onPress={handleActionPress}
+        />
+      )}
+    </Animated.View>
   );
 }
 

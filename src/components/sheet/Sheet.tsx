@@ -1,17 +1,6 @@
 import { type ReactNode, useEffect } from "react";
-import {
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from "react-native-gesture-handler";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   Easing,
@@ -19,14 +8,17 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import { PaywallOutlet } from "../../context/PaywallProvider";
+import { useWindowInsets } from "../../context/WindowInsetsProvider";
 import { radii, sizes, spacing } from "../../theme/tokens";
+import { AppModal } from "../AppModal";
 import { AppText } from "../AppText";
+import { FooterRow } from "../FooterButton";
 import { IconButton } from "../IconButton";
+import { SheetContent } from "./SheetContent";
 
 const OPEN_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_ANIMATION = { duration: 180 };
@@ -58,7 +50,7 @@ export function Sheet({
   children,
 }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const windowHeight = useWindowDimensions().height;
   const offset = useSharedValue(windowHeight);
   const panelStyle = useAnimatedStyle(() => ({
@@ -68,6 +60,11 @@ export function Sheet({
     opacity: 1 - offset.get() / windowHeight,
   }));
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const containerPadding = {
+    paddingTop: insets.top + spacing.lg,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   useEffect(() => {
     offset.set(withTiming(0, OPEN_ANIMATION));
@@ -76,7 +73,10 @@ export function Sheet({
   function dismissSheet(): void {
     if (!onClose) return;
     offset.set(
-      withTiming(windowHeight, CLOSE_ANIMATION, () => scheduleOnRN(onClose)),
+      withTiming(windowHeight, CLOSE_ANIMATION, (isFinished) => {
+        // A second tap cancels the first animation, which also runs this callback.
+        if (isFinished) scheduleOnRN(onClose);
+      }),
     );
   }
 
@@ -90,66 +90,53 @@ export function Sheet({
     });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismissSheet}
-    >
-      <GestureHandlerRootView>
-        <Animated.View style={[styles.backdrop, backdropStyle]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={dismissSheet}
-            style={styles.fill}
-          />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={spacing.md - paddingBottom}
-          style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+    <AppModal title={title} onRequestClose={dismissSheet}>
+      <Animated.View style={[styles.backdrop, backdropStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={dismissSheet}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - paddingBottom}
+        style={[styles.container, containerPadding]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            isFullHeight && styles.fill,
+            { paddingBottom },
+            panelStyle,
+          ]}
         >
-          <Animated.View
-            style={[
-              styles.panel,
-              isFullHeight && styles.fill,
-              { paddingBottom },
-              panelStyle,
-            ]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false}>
-                <View style={styles.handle} />
-                <View style={styles.header}>
-                  <AppText variant="heading" role="heading" style={styles.fill}>
-                    {title}
-                  </AppText>
-                  {headerAction}
-                  {onClose && (
-                    <IconButton
-                      icon="close"
-                      size={26}
-                      accessibilityLabel="Close"
-                      onPress={dismissSheet}
-                    />
-                  )}
-                </View>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <View style={styles.header}>
+                <AppText variant="heading" role="heading" style={styles.fill}>
+                  {title}
+                </AppText>
+                {headerAction}
+                {onClose && (
+                  <IconButton
+                    icon="close"
+                    size={26}
+                    accessibilityLabel="Close"
+                    onPress={dismissSheet}
+                  />
+                )}
               </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={isPadded && styles.paddedContent}
-            >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+            </View>
+          </GestureDetector>
+          <SheetContent isPadded={isPadded}>{children}</SheetContent>
+          {footer && <FooterRow style={styles.footer}>{footer}</FooterRow>}
+        </Animated.View>
+      </KeyboardAvoidingView>
       <PaywallOutlet />
-    </Modal>
+    </AppModal>
   );
 }
 
@@ -190,16 +177,6 @@ const useStyles = createStylesHook((colors) =>
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
     },
-    paddedContent: {
-      paddingHorizontal: spacing.lg,
-      paddingBottom: spacing.xs,
-      gap: spacing.md,
-    },
-    footer: {
-      flexDirection: "row",
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingTop: spacing.md,
-    },
+    footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   }),
 );
