@@ -2,6 +2,7 @@ import { useSyncExternalStore } from "react";
 
 import { useFeedback } from "../context/FeedbackProvider";
 import { useServices } from "../context/ServicesProvider";
+import { LONG_TIMER_THRESHOLD_MS } from "../domain/labour";
 import {
   findRunningTimer,
   type RunningTimer,
@@ -40,9 +41,20 @@ export function useElapsedMs(timer: Timer): number {
   });
 }
 
+/** Renders its component again only when the timer passes 12 hours. */
+export function useIsLongTimer(timer: Timer): boolean {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToTicks, () => {
+    const elapsedMs = clock.getTimerTimeMs(timer) - Date.parse(timer.startedAt);
+    return elapsedMs > LONG_TIMER_THRESHOLD_MS;
+  });
+}
+
 interface TimerActions {
   startTimer(jobId: string): Promise<void>;
-  stopTimer(timer: LabourEntry, endTimeMs?: number): Promise<void>;
+  stopTimer(timer: LabourEntry): Promise<void>;
+  /** Stops a timer of over 12 hours at `endTimeMs`, or now. */
+  confirmTimer(timer: LabourEntry, endTimeMs?: number): Promise<void>;
 }
 
 /** The actions give haptic feedback and report their own failures. */
@@ -55,7 +67,11 @@ export function useTimerActions(): TimerActions {
       haptics.playFeedback("impact");
       return startTimer(services, jobId).catch(showError);
     },
-    stopTimer(timer, endTimeMs) {
+    stopTimer(timer) {
+      haptics.playFeedback("success");
+      return stopTimer(services, timer).catch(showError);
+    },
+    confirmTimer(timer, endTimeMs = services.clock.getTimerTimeMs(timer)) {
       haptics.playFeedback("success");
       return stopTimer(services, timer, endTimeMs).catch(showError);
     },

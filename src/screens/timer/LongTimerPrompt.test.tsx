@@ -2,9 +2,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildRunningTimer } from "../../../test/builders/jobLines";
 import { buildJobCard } from "../../../test/builders/jobs";
+import { MEMBERS } from "../../../test/builders/members";
 import { advanceClock, getTimestamp, HOUR_MS } from "../../../test/clock";
 import { renderApp } from "../../../test/renderApp";
-import { flushUpdates, pressButton } from "../../../test/userActions";
+import {
+  advanceTimers,
+  flushUpdates,
+  pressButton,
+} from "../../../test/userActions";
 
 const { job, records } = buildJobCard();
 
@@ -59,4 +64,49 @@ test("a future end time cannot be saved", async () => {
   await flushUpdates();
 
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+describe("when the timer passes 12 hours behind another sheet", () => {
+  async function renderWithOpenSheet() {
+    const labourEntries = [
+      buildRunningTimer(job, { startedAt: getTimestamp(-11 * HOUR_MS) }),
+      buildRunningTimer(job, { memberId: MEMBERS.admin.id }),
+    ];
+    const app = await renderApp({
+      role: "mechanic",
+      records: { ...records, labourEntries },
+    });
+    await pressButton("Timer running on AB12CD");
+    await pressButton("Complete");
+    advanceClock(2 * HOUR_MS);
+    await flushUpdates();
+    return app;
+  }
+
+  test("the prompt does not open as a second modal", async () => {
+    await renderWithOpenSheet();
+
+    expect(screen.queryByText("Was your timer left on?")).not.toBeOnTheScreen();
+  });
+
+  test("the prompt opens after the sheet closes", async () => {
+    await renderWithOpenSheet();
+
+    await pressButton("Cancel");
+    await advanceTimers(1000);
+
+    expect(screen.getByText("Was your timer left on?")).toBeOnTheScreen();
+  });
+
+  test("the sheet cannot stop the unconfirmed timer", async () => {
+    const { server } = await renderWithOpenSheet();
+
+    await pressButton("Stop and complete");
+
+    expect(screen.getByText(/check its time first/)).toBeOnTheScreen();
+    expect(server.records.listRecords("labourEntries")).toMatchObject([
+      { endedAt: null },
+      { endedAt: null },
+    ]);
+  });
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { AppText } from "../../components/AppText";
+import { DeferredModal } from "../../components/DeferredModal";
 import { FooterButton } from "../../components/FooterButton";
 import {
   FieldError,
@@ -10,13 +11,10 @@ import {
 import { Sheet } from "../../components/sheet/Sheet";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useFormatters, useShop } from "../../context/ShopProvider";
-import {
-  addMinutes,
-  calculateLabourMinutes,
-  LONG_TIMER_THRESHOLD_MS,
-} from "../../domain/labour";
+import { addMinutes, calculateLabourMinutes } from "../../domain/labour";
 import {
   useElapsedMs,
+  useIsLongTimer,
   useRunningTimer,
   useTimerActions,
 } from "../../hooks/useTimer";
@@ -28,19 +26,28 @@ const SUGGESTED_DURATION_MINUTES = 60;
 /** Interrupts any screen once the member's timer has run for more than 12 hours. */
 export function LongTimerPrompt() {
   const timer = useRunningTimer();
-  return timer && <LongTimerSheet key={timer.id} timer={timer} />;
+  return timer && <LongTimerGate key={timer.id} timer={timer} />;
+}
+
+function LongTimerGate({ timer }: { timer: RunningTimer }) {
+  const isLongTimer = useIsLongTimer(timer);
+  if (!isLongTimer) return null;
+  return (
+    <DeferredModal>
+      <LongTimerSheet timer={timer} />
+    </DeferredModal>
+  );
 }
 
 function LongTimerSheet({ timer }: { timer: RunningTimer }) {
   const { DateTimePicker } = useAdapters();
   const { timeZone } = useShop();
   const { formatDayAndTime } = useFormatters();
-  const { stopTimer } = useTimerActions();
+  const { confirmTimer } = useTimerActions();
   const elapsedMs = useElapsedMs(timer);
   const [endDate, setEndDate] = useState(
     () => new Date(addMinutes(timer.startedAt, SUGGESTED_DURATION_MINUTES)),
   );
-  if (elapsedMs <= LONG_TIMER_THRESHOLD_MS) return null;
 
   const now = new Date(Date.parse(timer.startedAt) + elapsedMs);
   const elapsedMinutes = calculateLabourMinutes(
@@ -62,14 +69,14 @@ function LongTimerSheet({ timer }: { timer: RunningTimer }) {
           <FooterButton
             variant="secondary"
             label={`Keep ${formatDuration(elapsedMinutes)}`}
-            onPress={() => stopTimer(timer)}
+            onPress={() => confirmTimer(timer)}
           />
           <FooterButton
             label={
               isEndValid ? `Save ${formatDuration(enteredMinutes)}` : "Save"
             }
             disabled={!isEndValid}
-            onPress={() => stopTimer(timer, endDate.getTime())}
+            onPress={() => confirmTimer(timer, endDate.getTime())}
           />
         </>
       }
