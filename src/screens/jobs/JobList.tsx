@@ -1,12 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
 import { QueryContent } from "../../components/QueryContent";
 import { useJobSummaries } from "../../hooks/useJobs";
 import { useManualSync } from "../../hooks/useSync";
-import type { JobFilter } from "../../services/jobListService";
+import type { JobFilter, JobSummary } from "../../services/jobListService";
 import { spacing } from "../../theme/tokens";
 import type { JobStatus } from "../../types/api";
 import { JobListNotices } from "./JobListNotices";
@@ -29,12 +29,20 @@ export function JobList({
   selectedJobId,
   onOpenJob,
 }: Props) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const listRef = useRef<FlashListRef<JobSummary>>(null);
+  const [paging, setPaging] = useState({ filter, limit: PAGE_SIZE });
+  const limit = paging.filter === filter ? paging.limit : PAGE_SIZE;
   const query = useJobSummaries(status, filter, limit);
   const { isSyncing, syncNow } = useManualSync();
 
+  // A new filter starts at its first match.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
   function loadNextPage(): void {
-    if (query.data?.length === limit) setLimit(limit + PAGE_SIZE);
+    if (query.data?.length === limit)
+      setPaging({ filter, limit: limit + PAGE_SIZE });
   }
 
   if (!query.data?.length) {
