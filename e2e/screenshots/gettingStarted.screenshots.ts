@@ -4,6 +4,7 @@ import {
   getButton,
   getField,
   getRow,
+  openJob,
 } from "../support/jobCard";
 
 for (const colorScheme of ["light", "dark"] as const) {
@@ -49,6 +50,35 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `new-job-errors-${colorScheme}`);
   });
 }
+
+for (const [name, viewport] of Object.entries({
+  narrow: { width: 320, height: 640 },
+  tablet: { width: 1180, height: 820 },
+})) {
+  test(`new job, ${name}`, async ({ openDevice, demoShop }) => {
+    const { page } = await openDevice(demoShop.frontDesk);
+    await page.setViewportSize(viewport);
+    await getButton(page, "New job").click();
+    await getField(page, "Registration").fill("1");
+    await captureScreenshot(page, `new-job-${name}`);
+  });
+}
+
+test("toast above a sheet", async ({ openDevice, demoShop }) => {
+  const { page } = await openDevice(demoShop.mechanic);
+  await openJob(page, "KTR482");
+  await getButton(page, "Note").click();
+  await page.getByRole("dialog").getByRole("textbox").fill("Wrong car");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Add note" })
+    .click();
+  await getRow(page, "Wrong car").click();
+  await getButton(page, "Delete note").click();
+  await captureScreenshot(page, "toast");
+  await getButton(page, "Note").click();
+  await captureScreenshot(page, "toast-above-sheet");
+});
 
 test("first sync", async ({ openDevice, demoShop }) => {
   const { page, signIn, goOffline, restartApp } = await openDevice(null);

@@ -2,16 +2,17 @@ import dayjs from "dayjs";
 import { FormikProvider } from "formik";
 
 import { ConnectionPill } from "../../components/ConnectionPill";
+import { LoadErrorState } from "../../components/EmptyState";
 import { FooterButton } from "../../components/FooterButton";
 import { DraftNotice } from "../../components/form/DraftNotice";
 import { JobFields } from "../../components/form/JobFields";
 import { SubmitError } from "../../components/form/SubmitError";
 import { VehicleSection } from "../../components/form/VehicleSection";
 import { CustomerSection } from "../../components/form/CustomerSection";
-import { QueryContent } from "../../components/QueryContent";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { SectionCard, SectionContent } from "../../components/SectionCard";
+import { Skeleton } from "../../components/Skeleton";
 import { useShop } from "../../context/ShopProvider";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useJobActions } from "../../hooks/useJobs";
@@ -41,12 +42,29 @@ function PrefilledNewJobForm({
   vehicleId,
 }: NavigationProps & { vehicleId: string }) {
   const query = useVehicleHistory(vehicleId);
+  if (query.data !== undefined)
+    return <NewJobForm navigation={navigation} vehicle={query.data?.vehicle} />;
   return (
-    <QueryContent query={query}>
-      {(history) => (
-        <NewJobForm navigation={navigation} vehicle={history?.vehicle} />
-      )}
-    </QueryContent>
+    <Screen>
+      <NewJobHeader navigation={navigation} />
+      <ScreenContent>
+        {query.isError ? (
+          <LoadErrorState onRetry={query.refetch} />
+        ) : (
+          <Skeleton />
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+function NewJobHeader({ navigation }: NavigationProps) {
+  return (
+    <ScreenHeader>
+      <HeaderBar title="New job" onBack={navigation.goBack}>
+        <ConnectionPill />
+      </HeaderBar>
+    </ScreenHeader>
   );
 }
 
@@ -68,11 +86,7 @@ function NewJobForm({
 
   return (
     <Screen>
-      <ScreenHeader>
-        <HeaderBar title="New job" onBack={navigation.goBack}>
-          <ConnectionPill />
-        </HeaderBar>
-      </ScreenHeader>
+      <NewJobHeader navigation={navigation} />
       <FormikProvider value={form.formik}>
         <ScreenContent>
           {form.hasRestoredDraft && (
