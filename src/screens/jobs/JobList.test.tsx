@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { buildJob, buildJobCard } from "../../../test/builders/jobs";
 import { renderApp } from "../../../test/renderApp";
@@ -52,4 +53,13 @@ test("a search starts again at the first page", async () => {
   await fillField("Search jobs", "AB");
 
   expect(countLoadedJobs()).toBe(30);
+});
+
+test("a search scrolls to its first match", async () => {
+  await renderJobs(65);
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await fillField("Search jobs", "AB");
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

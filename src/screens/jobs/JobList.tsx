@@ -58,6 +58,7 @@ export function JobList({
   }
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
