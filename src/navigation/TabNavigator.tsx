@@ -82,6 +82,11 @@ export function TabNavigator() {
         component={CalendarScreen}
         options={createTabOptions("Calendar", "calendar", "calendar-outline")}
       />
+      <Tab.Screen
+        name="Vehicles"
+        component={VehiclesNavigator}
+        options={createTabOptions("Vehicles", "car-sport", "car-sport-outline")}
+      />
       {inboxTab.isVisible && (
         <Tab.Screen
           name="Inbox"
@@ -92,11 +97,6 @@ export function TabNavigator() {
           }}
         />
       )}
-      <Tab.Screen
-        name="Vehicles"
-        component={VehiclesNavigator}
-        options={createTabOptions("Vehicles", "car-sport", "car-sport-outline")}
-      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
