@@ -43,7 +43,10 @@ export function VehicleSection() {
       {values.isVehicleSelected ? (
         <ListRow
           leading={<RegistrationPlate registration={values.registration} />}
-          title={formatVehicleName({ make: values.make, model: values.model })}
+          title={
+            formatVehicleName({ make: values.make, model: values.model }) ||
+            "Vehicle"
+          }
           subtitle={values.year}
           control={
             <TextButton

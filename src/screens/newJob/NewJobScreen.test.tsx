@@ -39,6 +39,18 @@ test("choosing a suggested vehicle reuses it and its owner", async () => {
   });
 });
 
+test("a chosen vehicle without a make or model has a generic title", async () => {
+  const jobCard = buildJobCard({ vehicle: { make: null, model: null } });
+  await renderApp({ role: "front_desk", records: jobCard.records });
+  await pressButton("New job");
+
+  await fillField("Registration", "ab1");
+  await pressButton(/AB12CD/);
+
+  // The section's heading and the row's title.
+  expect(screen.getAllByText("Vehicle")).toHaveLength(2);
+});
+
 test("field errors keep what was typed", async () => {
   await openNewJob();
 
