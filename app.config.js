@@ -15,10 +15,21 @@ const baseConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    // For iPhones only; iPads keep every orientation.
+    infoPlist: {
+      UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"],
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    // Added by Expo's template and libraries, for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon-foreground.png",
       monochromeImage: "./assets/adaptive-icon-foreground.png",
@@ -31,6 +42,7 @@ const baseConfig = {
     [
       "expo-camera",
       {
+        barcodeScannerEnabled: false,
         cameraPermission:
           "Hoistbook uses the camera to add photos to job cards.",
         microphonePermission: false,
@@ -46,7 +58,7 @@ const baseConfig = {
         microphonePermission: false,
       },
     ],
-    "expo-localization",
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-notifications",
       { icon: "./assets/notification-icon.png", color: BRAND_COLOR },

@@ -1,5 +1,6 @@
 import type { LabourEntry, MutationInput } from "../types/api";
 import type { ShopServices } from "./shopServices";
+import { getDefaultEndTimeMs } from "./timerEndTime";
 
 export interface RunningTimer extends LabourEntry {
   registration: string;
@@ -25,9 +26,9 @@ export async function findRunningTimer({
 }
 
 export function buildStopMutation(
-  { clock }: ShopServices,
+  services: ShopServices,
   timer: LabourEntry,
-  endTimeMs: number = clock.getTimerTimeMs(timer),
+  endTimeMs: number = getDefaultEndTimeMs(services, timer),
 ): MutationInput {
   const endedAt = new Date(endTimeMs).toISOString();
   return { type: "labourEntry.stop", recordId: timer.id, fields: { endedAt } };
@@ -62,7 +63,7 @@ async function switchTimer(
 }
 
 /** Stops `timer` at `endTimeMs`, or now. */
-export function stopTimer(
+export async function stopTimer(
   services: ShopServices,
   timer: LabourEntry,
   endTimeMs?: number,

@@ -1,5 +1,6 @@
 import { type FailureCode, HttpRequestError } from "../types/HttpRequestError";
 import { InvalidImageError } from "../types/InvalidImageError";
+import { UnconfirmedTimerError } from "../types/UnconfirmedTimerError";
 
 const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
@@ -80,6 +81,8 @@ export function getFailureMessage(code: FailureCode): string {
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof UnconfirmedTimerError)
+    return "Your timer has run for more than 12 hours. Close this to check its time first.";
   return error instanceof HttpRequestError || error instanceof InvalidImageError
     ? getFailureMessage(error.code)
     : UNEXPECTED_ERROR_MESSAGE;

@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 import {
-  Modal,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppMark } from "../../components/AppMark";
+import { AppModal } from "../../components/AppModal";
 import { AppText } from "../../components/AppText";
 import { BrandGradient } from "../../components/BrandGradient";
 import { IconButton } from "../../components/IconButton";
 import { createStylesHook } from "../../context/BrandThemeProvider";
+import { useWindowInsets } from "../../context/WindowInsetsProvider";
 import { radii, sizes, spacing } from "../../theme/tokens";
 
 // Below this height, divided by the font scale, the header scrolls with the content.
@@ -38,7 +38,7 @@ export function PaywallLayout({
 }: Props) {
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
-  const safeAreaInsets = useSafeAreaInsets();
+  const safeAreaInsets = useWindowInsets();
   const isDialog = width > sizes.maxContentWidth;
   const isHeaderFixed = height / fontScale >= MIN_FIXED_HEADER_HEIGHT;
   const insets = isDialog ? { top: 0, bottom: 0 } : safeAreaInsets;
@@ -72,13 +72,7 @@ export function PaywallLayout({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal title={title} onRequestClose={onClose}>
       <Animated.View entering={FadeIn.duration(180)} style={styles.backdrop}>
         <View style={isDialog ? styles.dialog : styles.fullScreen}>
           {isHeaderFixed && header}
@@ -96,7 +90,7 @@ export function PaywallLayout({
           </View>
         </View>
       </Animated.View>
-    </Modal>
+    </AppModal>
   );
 }
 

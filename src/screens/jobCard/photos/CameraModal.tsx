@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
 import { useAdapters } from "../../../context/AdaptersContext";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
@@ -61,14 +60,6 @@ export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
           />
         )}
         <View style={styles.overlay}>
-          {capture.errorMessage && (
-            <Banner
-              tone="danger"
-              icon="alert-circle"
-              title="Photo not added"
-              message={capture.errorMessage}
-            />
-          )}
           {addedCount > 0 && (
             <View style={styles.summary}>
               <View style={styles.lastPhoto}>

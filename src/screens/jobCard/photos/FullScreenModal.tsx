@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 
+import { AppModal } from "../../../components/AppModal";
 import { AppText } from "../../../components/AppText";
 import { IconButton } from "../../../components/IconButton";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { useWindowInsets } from "../../../context/WindowInsetsProvider";
 import { sizes, spacing } from "../../../theme/tokens";
 
 interface Props {
@@ -24,7 +24,7 @@ export function FullScreenModal({
   children,
 }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -32,17 +32,9 @@ export function FullScreenModal({
     paddingRight: insets.right,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal title={title} animationType="fade" onRequestClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={[styles.container, safeAreaPadding]}>
+      <View style={[styles.container, safeAreaPadding]}>
         <View style={styles.header}>
           <IconButton
             icon="close"
@@ -64,8 +56,8 @@ export function FullScreenModal({
           <View style={styles.action}>{headerAction}</View>
         </View>
         {children}
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </AppModal>
   );
 }
 

@@ -5,12 +5,10 @@ import { useFeedback } from "../../../context/FeedbackProvider";
 import { MAX_LIBRARY_SELECTION_COUNT } from "../../../domain/photos";
 import { usePhotoActions } from "../../../hooks/usePhotos";
 import type { CameraHandle } from "../../../types/camera";
-import { getErrorMessage } from "../../../utils/errorMessages";
 
 interface PhotoCapture {
   addedPhotoIds: string[];
   isCapturing: boolean;
-  errorMessage: string | null;
   capturePhoto(): void;
   openLibrary(): void;
 }
@@ -26,49 +24,39 @@ export function usePhotoCapture(
   const { addPhoto, addLibraryPhoto } = usePhotoActions();
   const [addedPhotoIds, setAddedPhotoIds] = useState<string[]>([]);
   const [isCapturing, setIsCapturing] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function handleAdded(photoId: string): void {
     setAddedPhotoIds((photoIds) => [...photoIds, photoId]);
     onSinglePhoto?.(photoId);
   }
 
-  function handleError(error: unknown): void {
-    setErrorMessage(getErrorMessage(error));
-    // The toast reports a save that fails after the camera has closed.
-    showError(error);
-  }
-
   async function capturePhoto(): Promise<void> {
     if (!cameraRef.current) return;
     haptics.playFeedback("impact");
-    setErrorMessage(null);
     setIsCapturing(true);
     try {
       const uri = await cameraRef.current.takePicture();
-      const savePromise = addPhoto(jobId, uri).then(handleAdded, handleError);
+      const savePromise = addPhoto(jobId, uri).then(handleAdded, showError);
       // In a series, the next capture does not wait for this photo to be resized.
       if (onSinglePhoto) await savePromise;
     } catch (error) {
-      handleError(error);
+      showError(error);
     }
     setIsCapturing(false);
   }
 
   function openLibrary(): void {
-    setErrorMessage(null);
     const maxCount = onSinglePhoto ? 1 : MAX_LIBRARY_SELECTION_COUNT;
     images.pickImages(maxCount).then((selection) => {
       for (const image of selection) {
-        addLibraryPhoto(jobId, image).then(handleAdded, handleError);
+        addLibraryPhoto(jobId, image).then(handleAdded, showError);
       }
-    }, handleError);
+    }, showError);
   }
 
   return {
     addedPhotoIds,
     isCapturing,
-    errorMessage,
     capturePhoto,
     openLibrary,
   };
