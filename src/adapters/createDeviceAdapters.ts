@@ -13,6 +13,7 @@ import { images } from "./images";
 import { mqttLiveUpdates } from "./mqttLiveUpdates";
 import { pdf } from "./pdf";
 import { push } from "./push";
+import { scopeToInstallation } from "./scopeToInstallation";
 import { secureStore } from "./secureStore";
 import { sqlite } from "./sqlite";
 
@@ -37,7 +38,7 @@ export function createDeviceAdapters(
     liveUpdates: mqttLiveUpdates,
     pdf,
     push,
-    secureStore,
+    secureStore: scopeToInstallation(secureStore, AsyncStorage),
     sqlite,
   };
 }
