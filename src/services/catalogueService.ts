@@ -1,6 +1,6 @@
 /** The server calls the catalogue for the app, so each of these needs a connection. */
 import type { Schemas } from "../types/api";
-import { logUnexpectedError } from "./logUnexpectedError";
+import { pullAfterRequest } from "./pullAfterRequest";
 import type { ShopServices } from "./shopServices";
 
 export type CatalogueMatch = Schemas["CatalogueMatch"];
@@ -9,19 +9,16 @@ export type CatalogueStatus = Schemas["CatalogueStatus"];
 
 /** The server saves the address and key only if the catalogue accepts them. */
 export async function connectCatalogue(
-  { http, syncEngine }: ShopServices,
+  services: ShopServices,
   request: Schemas["ConnectCatalogueRequest"],
 ): Promise<void> {
-  await http.put("/catalogue", request);
-  await syncEngine.syncNow().catch(logUnexpectedError);
+  await pullAfterRequest(services, services.http.put("/catalogue", request));
 }
 
-export async function disconnectCatalogue({
-  http,
-  syncEngine,
-}: ShopServices): Promise<void> {
-  await http.delete("/catalogue");
-  await syncEngine.syncNow().catch(logUnexpectedError);
+export async function disconnectCatalogue(
+  services: ShopServices,
+): Promise<void> {
+  await pullAfterRequest(services, services.http.delete("/catalogue"));
 }
 
 export async function fetchCatalogueStatus({

@@ -1,13 +1,12 @@
 /** Invoices are read from the local database, but only the server issues or supersedes one. */
 import { isSyncStale } from "../domain/invoices";
 import type { Invoice, InvoiceEmail, LabourEntry, Schemas } from "../types/api";
-import { hasFailureCode } from "../types/HttpRequestError";
 import {
   fetchMemberSyncStatus,
   requestInvoice,
   requestReopen,
 } from "./api/invoiceApi";
-import { logUnexpectedError } from "./logUnexpectedError";
+import { pullAfterRequest } from "./pullAfterRequest";
 import type { ShopServices } from "./shopServices";
 import { buildStopMutation } from "./timerService";
 
@@ -47,22 +46,6 @@ export function listInvoiceEmails(
     .where("invoiceId", "=", invoiceId)
     .orderBy("createdAt", "desc")
     .execute();
-}
-
-/** Awaits `request`, then pulls its effect or the change that caused its refusal. */
-export async function pullAfterRequest(
-  { syncEngine }: ShopServices,
-  request: Promise<unknown>,
-): Promise<void> {
-  // A failed pull retries by itself, and must not hide the request's outcome.
-  const pullChanges = () => syncEngine.syncNow().catch(logUnexpectedError);
-  try {
-    await request;
-  } catch (error) {
-    if (!hasFailureCode(error, "unreachable")) await pullChanges();
-    throw error;
-  }
-  await pullChanges();
 }
 
 /** Syncs, then resolves to the assigned member's sync status if it is stale. */
