@@ -35,13 +35,17 @@ export class FakeFileStore implements FileStore {
     return this.writeBlob(path, new Blob([bytes]));
   }
 
-  async copyFile(sourceUri: string, path: FilePath): Promise<void> {
-    await this.writeBlob(path, await this.createFormPart(sourceUri));
+  async copyFile(sourceUri: string, path: FilePath): Promise<string> {
+    return this.writeBlob(path, await this.createFormPart(sourceUri));
   }
 
   async deleteFile(path: FilePath): Promise<void> {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(`/${path}`);
+  }
+
+  async deleteTemporaryFile(uri: string): Promise<void> {
+    URL.revokeObjectURL(uri);
   }
 
   async deleteDirectory(directoryPath: FilePath): Promise<void> {

@@ -44,12 +44,19 @@ export const fileStore: FileStore = {
       file.create();
       file.write(bytes);
     }),
-  async copyFile(sourceUri, path) {
-    await writeAtomically(path, (file) => new File(sourceUri).copy(file));
-  },
+  copyFile: (sourceUri, path) =>
+    writeAtomically(path, (file) => new File(sourceUri).copy(file)),
   async deleteFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
+  },
+  async deleteTemporaryFile(uri) {
+    try {
+      new File(uri).delete();
+    } catch (error) {
+      // A failed cleanup must not report a saved photo or PDF as a failure.
+      console.warn(`Deleting uri=${uri} failed: ${error}`);
+    }
   },
   async deleteDirectory(directoryPath) {
     const directory = getDirectory(directoryPath);

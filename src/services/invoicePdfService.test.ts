@@ -11,6 +11,7 @@ import {
   shareInvoice,
 } from "./invoicePdfService";
 import { findJobDetails } from "./jobService";
+import { deleteMemberMedia } from "./media/mediaPaths";
 
 const logoKey = `${SHOP_ID}/logos/${randomUUID()}.png`;
 const { customer, invoice, records } = buildInvoicedJobCard({
@@ -22,7 +23,7 @@ async function createFrontDeskDevice(customerEmail: string | null = null) {
   const customers = [{ ...customer, email: customerEmail }];
   const server = createShopServer({ records: { ...records, customers } });
   server.objects.set(logoKey, "logo");
-  return { server, ...(await createTestDevice(server, "front_desk")) };
+  return createTestDevice(server, "front_desk");
 }
 
 test("the shared file is named after the invoice", async () => {
@@ -34,6 +35,15 @@ test("the shared file is named after the invoice", async () => {
     expect.stringMatching(/\/INV-1\.pdf$/),
     "INV-1.pdf",
   );
+});
+
+test("no copy of a PDF survives the deletion of the member's media", async () => {
+  const { adapters, services } = await createFrontDeskDevice();
+  await shareInvoice(services, invoice);
+
+  await deleteMemberMedia(adapters.fileStore, services.memberId);
+
+  expect([...adapters.fileStore.files.keys()]).toEqual([]);
 });
 
 test("a cached logo prints offline", async () => {

@@ -7,10 +7,10 @@ import {
   requestInvoiceEmail,
 } from "./api/invoiceApi";
 import { sql } from "./database/kysely";
-import { pullAfterRequest } from "./invoiceService";
 import { findJobDetails } from "./jobService";
 import { getMediaPath } from "./media/mediaPaths";
 import { resolveMediaDataUri, resolveMediaUri } from "./media/mediaService";
+import { pullAfterRequest } from "./pullAfterRequest";
 import type { ShopServices } from "./shopServices";
 
 /** Downloads every logo that an invoice uses, so that any invoice prints offline. */
@@ -50,12 +50,15 @@ async function renderInvoicePdf(
     invoice,
     await findLogoDataUri(services, logoKey),
   );
-  const temporaryUri = await pdf.renderHtml(html, getPageLayout(country));
   // The share sheet names an attachment after its file.
   const fileName = getInvoiceFileName(invoice.invoiceNo);
   const path = getMediaPath(services.memberId, `invoices/${fileName}`);
-  await fileStore.copyFile(temporaryUri, path);
-  return { uri: (await fileStore.findUri(path)) ?? temporaryUri, fileName };
+  const temporaryUri = await pdf.renderHtml(html, getPageLayout(country));
+  try {
+    return { uri: await fileStore.copyFile(temporaryUri, path), fileName };
+  } finally {
+    await fileStore.deleteTemporaryFile(temporaryUri);
+  }
 }
 
 export async function shareInvoice(

@@ -10,9 +10,14 @@ export interface FileStore {
   readBase64(path: FilePath): Promise<string>;
   /** Writes atomically, and resolves to the file's URI. */
   writeBytes(path: FilePath, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
-  /** Copies atomically from any local URI. */
-  copyFile(sourceUri: string, path: FilePath): Promise<void>;
+  /** Copies atomically from any local URI, and resolves to the copy's URI. */
+  copyFile(sourceUri: string, path: FilePath): Promise<string>;
   deleteFile(path: FilePath): Promise<void>;
+  /**
+   * Deletes a file from the camera, the picker, the resizer or the PDF renderer. Erasing a
+   * shop's data does not reach those files, so their consumer must call this. It never rejects.
+   */
+  deleteTemporaryFile(uri: string): Promise<void>;
   deleteDirectory(directoryPath: FilePath): Promise<void>;
   /** Resolves to the value that sends the file at `uri` in a `FormData`. */
   createFormPart(uri: string): Promise<Blob>;
@@ -32,7 +37,7 @@ export interface ResizeOptions {
 }
 
 export interface Images {
-  /** Opens the system's photo picker. Resolves to no images if the user cancels. */
+  /** Opens the system's photo picker. Resolves to temporary copies, or to none if the user cancels. */
   pickImages(maxCount: number): Promise<LocalImage[]>;
   /** Resolves to the URI of a temporary, upright copy without EXIF data. */
   resizeImage(uri: string, options: ResizeOptions): Promise<string>;

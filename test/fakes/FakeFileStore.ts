@@ -27,12 +27,16 @@ export class FakeFileStore implements FileStore {
     return URI_PREFIX + path;
   }
 
-  async copyFile(sourceUri: string, path: FilePath): Promise<void> {
-    this.files.set(path, this.readBytes(sourceUri));
+  async copyFile(sourceUri: string, path: FilePath): Promise<string> {
+    return this.writeBytes(path, this.readBytes(sourceUri));
   }
 
   async deleteFile(path: FilePath): Promise<void> {
     this.files.delete(path);
+  }
+
+  async deleteTemporaryFile(uri: string): Promise<void> {
+    this.files.delete(uri.slice(URI_PREFIX.length));
   }
 
   async deleteDirectory(directoryPath: FilePath): Promise<void> {

@@ -1,5 +1,10 @@
 import { buildJobCard } from "../../../test/builders/jobs";
-import { flushPromises, HOUR_MS } from "../../../test/clock";
+import {
+  advanceClock,
+  flushPromises,
+  HOUR_MS,
+  MINUTE_MS,
+} from "../../../test/clock";
 import {
   createTestDevice,
   type TestDevice,
@@ -15,8 +20,6 @@ import {
 } from "../rejectedMutationService";
 import { getUploadDirectory } from "./mediaPaths";
 import { addPhoto } from "./photoService";
-
-const MINUTE_MS = 60_000;
 
 const { job, records } = buildJobCard();
 
@@ -157,7 +160,7 @@ test("a restored photo uploads", async () => {
 test("the file of a deleted photo is removed after a day", async () => {
   await captureDeletedPhoto();
 
-  jest.setSystemTime(Date.now() + 25 * HOUR_MS);
+  advanceClock(25 * HOUR_MS);
   await device.restartApp();
 
   expect(await listQueuedFiles()).toEqual([]);

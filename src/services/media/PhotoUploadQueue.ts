@@ -76,15 +76,10 @@ export class PhotoUploadQueue {
     sourceUri: string,
     fields: Schemas["PhotoFields"],
   ): Promise<string> {
-    const { adapters, replica, memberId, shopId } = this.dependencies;
-    const { device, fileStore, images } = adapters;
+    const { adapters, replica } = this.dependencies;
     return this.saveMutex.runExclusive(async () => {
-      const recordId = device.generateUuid();
-      const uri = await images.resizeImage(sourceUri, PHOTO_RESIZE_OPTIONS);
-      await fileStore.copyFile(uri, getUploadPath(memberId, recordId));
-      // The cached copy saves downloading the photo again after its upload.
-      const cachePath = getMediaPath(memberId, getPhotoKey(shopId, recordId));
-      await fileStore.copyFile(uri, cachePath);
+      const recordId = adapters.device.generateUuid();
+      await this.saveResizedFile(sourceUri, recordId);
       await replica.enqueueMutations({
         type: "photo.create",
         recordId,
@@ -103,6 +98,23 @@ export class PhotoUploadQueue {
     if (!uri) throw new Error(`photoId=${photoId} has no file on this device`);
     const file = await adapters.fileStore.createFormPart(uri);
     await uploadImage(http, { kind: "photo", photoId }, file);
+  }
+
+  private async saveResizedFile(
+    sourceUri: string,
+    photoId: string,
+  ): Promise<void> {
+    const { adapters, memberId, shopId } = this.dependencies;
+    const { fileStore, images } = adapters;
+    const uri = await images.resizeImage(sourceUri, PHOTO_RESIZE_OPTIONS);
+    try {
+      await fileStore.copyFile(uri, getUploadPath(memberId, photoId));
+      // The cached copy saves downloading the photo again after its upload.
+      const cachePath = getMediaPath(memberId, getPhotoKey(shopId, photoId));
+      await fileStore.copyFile(uri, cachePath);
+    } finally {
+      await fileStore.deleteTemporaryFile(uri);
+    }
   }
 
   /** Attempts every file before it rejects, so that one cannot block the others. */

@@ -69,3 +69,14 @@ test("a former member's files are deleted", async () => {
 
   expect(device.adapters.fileStore.files.size).toBe(0);
 });
+
+test("a failed logo upload leaves no temporary file", async () => {
+  const { fileStore, images } = device.adapters;
+  const uri = await fileStore.writeBytes("cache/picked.png", new Uint8Array());
+  images.selection = [buildLocalImage({ uri })];
+  device.network.isOffline = true;
+
+  await expect(pickAndUploadLogo(device.services)).rejects.toThrow();
+
+  expect([...fileStore.files.keys()]).toEqual([]);
+});

@@ -4,6 +4,7 @@ import {
   validateImageSize,
 } from "../../domain/imageLimits";
 import { getContentType } from "../../domain/storageKeys";
+import type { LocalImage } from "../../types/media";
 import { downloadImage, uploadImage } from "../api/mediaApi";
 import type { ShopServices } from "../shopServices";
 import { getMediaPath } from "./mediaPaths";
@@ -33,18 +34,32 @@ export async function resolveMediaDataUri(
   return `data:${getContentType(storageKey)};base64,${base64}`;
 }
 
-/** Resolves to the key to save as the shop's `logoKey`, or null if the user cancels. */
-export async function pickAndUploadLogo({
-  adapters: { fileStore, images },
-  http,
-  memberId,
-}: ShopServices): Promise<string | null> {
-  const [image] = await images.pickImages(1);
-  if (!image) return null;
+async function uploadLogo(
+  { adapters: { fileStore, images }, http, memberId }: ShopServices,
+  image: LocalImage,
+): Promise<string> {
   validateImageSize(image);
   const uri = await images.resizeImage(image.uri, LOGO_RESIZE_OPTIONS);
-  const file = await fileStore.createFormPart(uri);
-  const storageKey = await uploadImage(http, { kind: "logo" }, file);
-  await fileStore.copyFile(uri, getMediaPath(memberId, storageKey));
-  return storageKey;
+  try {
+    const file = await fileStore.createFormPart(uri);
+    const storageKey = await uploadImage(http, { kind: "logo" }, file);
+    await fileStore.copyFile(uri, getMediaPath(memberId, storageKey));
+    return storageKey;
+  } finally {
+    await fileStore.deleteTemporaryFile(uri);
+  }
+}
+
+/** Resolves to the key to save as the shop's `logoKey`, or null if the user cancels. */
+export async function pickAndUploadLogo(
+  services: ShopServices,
+): Promise<string | null> {
+  const { fileStore, images } = services.adapters;
+  const [image] = await images.pickImages(1);
+  if (!image) return null;
+  try {
+    return await uploadLogo(services, image);
+  } finally {
+    await fileStore.deleteTemporaryFile(image.uri);
+  }
 }

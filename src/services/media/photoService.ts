@@ -22,14 +22,18 @@ export function listPhotos(
     .execute();
 }
 
-/** Resolves to the new photo's id. It needs no connection. */
-export function addPhoto(
-  { clock, photoUploads }: ShopServices,
+/** Deletes the file at `temporaryUri`, and resolves to the new photo's id. It needs no connection. */
+export async function addPhoto(
+  { adapters, clock, photoUploads }: ShopServices,
   jobId: string,
-  sourceUri: string,
+  temporaryUri: string,
 ): Promise<string> {
   const takenAt = new Date(clock.getTimeMs()).toISOString();
-  return photoUploads.enqueuePhoto(sourceUri, { jobId, takenAt });
+  try {
+    return await photoUploads.enqueuePhoto(temporaryUri, { jobId, takenAt });
+  } finally {
+    await adapters.fileStore.deleteTemporaryFile(temporaryUri);
+  }
 }
 
 export async function addLibraryPhoto(
@@ -37,7 +41,12 @@ export async function addLibraryPhoto(
   jobId: string,
   image: LocalImage,
 ): Promise<string> {
-  validateImageSize(image);
+  try {
+    validateImageSize(image);
+  } catch (error) {
+    await services.adapters.fileStore.deleteTemporaryFile(image.uri);
+    throw error;
+  }
   return addPhoto(services, jobId, image.uri);
 }
 
