@@ -3,15 +3,19 @@ import { deriveOccurrenceId } from "../src/domain/bookingIds";
 import { parseDecimalInput } from "../src/domain/decimalInput";
 import { calculateLabourMinutes, sumMinutes } from "../src/domain/labour";
 import { normalisePhoneNumber } from "../src/domain/phoneNumber";
+import { findOperator } from "../src/domain/planLimits";
 import { expandRecurrence, type Recurrence } from "../src/domain/recurrence";
 import { normaliseRegistration } from "../src/domain/registration";
 import { formatReminder } from "../src/domain/sms";
 import { convertToLocalTime, convertToTimeMs } from "../src/domain/timeZone";
 import { getPhotoKey, getThumbnailKey } from "../src/domain/storageKeys";
 import { calculateTotals } from "../src/domain/totals";
+import type { Member } from "../src/types/api";
+import { buildMember } from "./builders/members";
 import decimalInputVectors from "./vectors/decimal-input.json";
 import labourMinuteVectors from "./vectors/labour-minutes.json";
 import occurrenceIdVectors from "./vectors/occurrence-id.json";
+import operatorVectors from "./vectors/operator.json";
 import phoneNumberVectors from "./vectors/phone-number.json";
 import recurrenceVectors from "./vectors/recurrence.json";
 import registrationVectors from "./vectors/registration.json";
@@ -100,3 +104,9 @@ test.each(occurrenceIdVectors)(
     );
   },
 );
+
+test.each(operatorVectors)("operator: $name", ({ input, expected }) => {
+  const members = input.map((fields) => buildMember(fields as Partial<Member>));
+
+  expect(findOperator(members)?.id ?? null).toBe(expected);
+});
