@@ -3,7 +3,6 @@ import { randomUUID } from "expo-crypto";
 
 import type {
   Billing,
-  LegalUrls,
   PlanOffer,
   PurchaseResult,
   Store,
@@ -17,10 +16,6 @@ import type { DevApiClient, SubscriptionUpdate } from "./DevApiClient";
 export const PRO_OFFER: PlanOffer = {
   displayPrice: "$49.00",
   billingPeriod: "P1M",
-};
-export const LEGAL_URLS: LegalUrls = {
-  termsUrl: "https://hoistbook.example/terms",
-  privacyUrl: "https://hoistbook.example/privacy",
 };
 
 const TOKEN_STORAGE_KEY = "fakeBilling/token";

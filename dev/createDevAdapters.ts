@@ -2,15 +2,21 @@ import { Platform } from "react-native";
 
 import { createDeviceAdapters } from "../src/adapters/createDeviceAdapters";
 import type { Adapters } from "../src/types/adapters";
+import type { LegalUrls } from "../src/types/billing";
 import type { StorePromptController } from "./billing/StorePromptController";
 import { createBrowserAdapters } from "./browser/createBrowserAdapters";
 import { DevApiClient } from "./DevApiClient";
-import { FakeBilling, LEGAL_URLS } from "./FakeBilling";
+import { FakeBilling } from "./FakeBilling";
 import { FakePush } from "./FakePush";
 import type { PushOverlayEvents } from "./push/PushOverlayEvents";
 import { FakeAppleSignIn } from "./signIn/FakeAppleSignIn";
 import type { LoginPromptStore } from "./signIn/LoginPromptStore";
 import { getTestOverrides } from "./testOverrides";
+
+const LEGAL_URLS: LegalUrls = {
+  termsUrl: "https://hoistbook.example/terms",
+  privacyUrl: "https://hoistbook.example/privacy",
+};
 
 /** Returns the real device adapters, with stand-ins for those that cannot run in development. */
 export function createDevAdapters(

@@ -11,7 +11,9 @@ const LIGHT_COLORS = {
   link: "#006AA3",
 };
 
-const DARK_COLORS: typeof LIGHT_COLORS = {
+type SystemColors = typeof LIGHT_COLORS;
+
+const DARK_COLORS: SystemColors = {
   background: "#0B1220",
   surface: "#162032",
   inset: "#212D42",
@@ -23,6 +25,6 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
 };
 
 /** Stand-ins replace system UI, so they follow the system's scheme and not the shop's brand. */
-export function useSystemColors() {
+export function useSystemColors(): SystemColors {
   return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
 }

@@ -14,6 +14,14 @@ export interface JobOptions {
   assignedMemberId?: string | null;
 }
 
+type PushResult = Schemas["PushResponse"] & { status: number };
+
+interface JobCardIds {
+  jobId: string;
+  vehicleId: string;
+  customerId: string;
+}
+
 /** Calls the API directly as a signed-in user, to arrange and inspect test data. */
 export class MemberApiClient {
   /** Sends the bearer token; use it for any route without a method here. */
@@ -30,7 +38,7 @@ export class MemberApiClient {
   }
 
   /** Resolves to the status and results, whether or not the mutations were accepted. */
-  async tryPushMutations(inputs: MutationInput[]) {
+  async tryPushMutations(inputs: MutationInput[]): Promise<PushResult> {
     const updatedAt = new Date().toISOString();
     const mutations = inputs.map((input) => ({
       id: randomUUID(),
@@ -70,7 +78,7 @@ export class MemberApiClient {
     customerName = "Dana Whitfield",
     description = "Front brakes grinding",
     assignedMemberId = null,
-  }: JobOptions = {}) {
+  }: JobOptions = {}): Promise<JobCardIds> {
     const customerId = randomUUID();
     const vehicleId = randomUUID();
     const jobId = randomUUID();

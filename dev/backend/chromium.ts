@@ -1,6 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
+import type { LaunchOptions } from "@playwright/test";
+
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromiumPath(): string {
@@ -18,7 +20,7 @@ function findChromiumPath(): string {
   return chromiumPath;
 }
 
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromiumPath(),
     args: [

@@ -28,7 +28,7 @@ export async function startTestBackend(): Promise<TestBackend> {
   const mailDirectory = await mkdtemp(path.join(tmpdir(), "hoistbook-mail-"));
   const processes = new ProcessGroup();
 
-  async function stopBackend() {
+  async function stopBackend(): Promise<void> {
     await processes.stopProcesses();
     await runDatabaseSteps(databaseUrl, ["drop"]);
     await rm(mailDirectory, { recursive: true });

@@ -27,7 +27,7 @@ export function FakeDateTimePicker({
       .slice(11, 16),
   };
 
-  function handleChange(input: HTMLInputElement) {
+  function handleChange(input: HTMLInputElement): void {
     if (!input.validity.valid) return;
     const change =
       mode === "date"

@@ -26,7 +26,7 @@ runCommand(async () => {
   await runDatabaseSteps(databaseUrl, ["create", "migrate", "seed"]);
 
   const processes = new ProcessGroup();
-  async function stopAndExit(exitCode: number) {
+  async function stopAndExit(exitCode: number): Promise<void> {
     await processes.stopProcesses();
     process.exit(exitCode);
   }

@@ -9,7 +9,10 @@ import { LoginRow } from "./LoginRow";
 
 export function LoginPicker({ store }: { store: LoginPromptStore }) {
   const colors = useSystemColors();
-  const prompt = useSyncExternalStore(store.addListener, store.getPrompt);
+  const prompt = useSyncExternalStore(
+    store.changes.addListener,
+    store.getPrompt,
+  );
   if (!prompt) return null;
 
   const shopNames = [...new Set(prompt.logins.map((login) => login.shopName))];

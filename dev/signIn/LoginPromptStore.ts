@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "../../src/types/adapters";
+import { EventChannel } from "../../src/utils/EventChannel";
 import type { TestLogin } from "../DevApiClient";
 
 export interface LoginPrompt {
@@ -9,15 +9,10 @@ export interface LoginPrompt {
 
 /** Connects the sign-in stand-in, which is outside React, to the login picker. */
 export class LoginPromptStore {
+  readonly changes = new EventChannel();
   private prompt: LoginPrompt | null = null;
-  private readonly listeners = new Set<() => void>();
 
   readonly getPrompt = (): LoginPrompt | null => this.prompt;
-
-  readonly addListener = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   requestLogin(logins: TestLogin[]): Promise<TestLogin | null> {
     return new Promise((resolve) => {
@@ -33,6 +28,6 @@ export class LoginPromptStore {
 
   private setPrompt(prompt: LoginPrompt | null): void {
     this.prompt = prompt;
-    this.listeners.forEach((listener) => listener());
+    this.changes.emitEvent();
   }
 }
