@@ -3,126 +3,33 @@ import { randomUUID } from "node:crypto";
 
 import {
   createShop,
-  exchangeIdentityToken,
   fetchAccount,
-  requestNonce,
   revokeSession,
 } from "../../src/services/api/accountApi";
-import {
-  createHttpClient,
-  type HttpClient,
-} from "../../src/services/api/httpClient";
+import type { HttpClient } from "../../src/services/api/httpClient";
 import {
   fetchChangePage,
   pushMutations,
   requestBrokerCredentials,
 } from "../../src/services/api/syncApi";
-import type { Schemas } from "../../src/types/api";
 import {
   getMutationTarget,
   replayMutation,
 } from "../../src/services/sync/replay";
-import type {
-  Mutation,
-  MutationInput,
-  PullResponse,
-  SyncedRecord,
-} from "../../src/types/api";
-import { buildMutation } from "../builders/mutations";
+import type { PullResponse, Schemas, SyncedRecord } from "../../src/types/api";
 import { SHOP_REQUEST } from "../builders/shopRequest";
-import { getTimestamp, MINUTE_MS } from "../clock";
 import {
   type Backend,
+  BACKEND_TIMEOUT_MS,
   startInMemoryBackend,
   startRealBackend,
 } from "./backends";
-
-const BACKEND_TIMEOUT_MS = 120_000;
-
-function buildCreateCustomer(): Mutation {
-  const fields = {
-    name: "Priya Shah",
-    phone: null,
-    email: null,
-    address: null,
-  };
-  return buildMutation({
-    type: "customer.create",
-    recordId: randomUUID(),
-    fields,
-  });
-}
-
-function buildRenameCustomer(recordId: string, name: string): Mutation {
-  return buildMutation({ type: "customer.update", recordId, fields: { name } });
-}
-
-/** Builds mutations that create and then change each kind of record on a job card. */
-function buildJobCardMutations(): Mutation[] {
-  const createCustomer = buildCreateCustomer();
-  const customerId = createCustomer.recordId;
-  const vehicleId = randomUUID();
-  const jobId = randomUUID();
-  const lineId = randomUUID();
-  const timerId = randomUUID();
-  const noteId = randomUUID();
-  const startedAt = getTimestamp(-10 * MINUTE_MS);
-  const inputs: MutationInput[] = [
-    {
-      type: "vehicle.create",
-      recordId: vehicleId,
-      fields: {
-        customerId,
-        registration: "AB12CD",
-        make: null,
-        model: null,
-        year: null,
-        odometer: null,
-      },
-    },
-    {
-      type: "job.create",
-      recordId: jobId,
-      fields: {
-        customerId,
-        vehicleId,
-        description: "Service",
-        assignedMemberId: null,
-        odometer: null,
-      },
-    },
-    {
-      type: "partLine.create",
-      recordId: lineId,
-      fields: {
-        jobId,
-        description: "Oil",
-        partNo: null,
-        qty: "4.5",
-        unitPrice: null,
-      },
-    },
-    {
-      type: "partLine.update",
-      recordId: lineId,
-      fields: { unitPrice: "12.25" },
-    },
-    {
-      type: "labourEntry.start",
-      recordId: timerId,
-      fields: { jobId, startedAt },
-    },
-    {
-      type: "labourEntry.stop",
-      recordId: timerId,
-      fields: { endedAt: getTimestamp() },
-    },
-    { type: "note.create", recordId: noteId, fields: { jobId, body: "Leaks" } },
-    { type: "note.delete", recordId: noteId },
-    { type: "job.complete", recordId: jobId },
-  ];
-  return [createCustomer, ...inputs.map(buildMutation)];
-}
+import {
+  buildCreateCustomer,
+  buildJobCardMutations,
+  buildRenameCustomer,
+} from "./mutationBuilders";
+import { signInNewUser } from "./signInNewUser";
 
 describe.each([
   { name: "in-memory", startBackend: startInMemoryBackend },
@@ -139,15 +46,7 @@ describe.each([
   afterAll(() => backend?.stop(), BACKEND_TIMEOUT_MS);
 
   beforeEach(async () => {
-    const config = backend.createApiConfig();
-    const anonymousHttp = createHttpClient(config);
-    const identityToken = await backend.createIdentityToken(
-      await requestNonce(anonymousHttp),
-    );
-    const { sessionToken } = await exchangeIdentityToken(anonymousHttp, {
-      identityToken,
-    });
-    http = createHttpClient(config, { sessionToken, onError() {} });
+    ({ http } = await signInNewUser(backend, backend.createApiConfig()));
   });
 
   test("gives a new user no membership", async () => {

@@ -7,6 +7,8 @@ import type { ApiConfig } from "../../src/types/adapters";
 import { FakeNetwork } from "../fakes/FakeNetwork";
 import { FakeServer } from "../server/FakeServer";
 
+export const BACKEND_TIMEOUT_MS = 120_000;
+
 export interface Backend {
   /** Called once per test. */
   createApiConfig(): ApiConfig;

@@ -8,26 +8,22 @@ import {
   acceptInviteCode,
   createShop,
   deleteAccount,
-  exchangeIdentityToken,
   fetchAccount,
-  requestNonce,
 } from "../../src/services/api/accountApi";
-import {
-  createHttpClient,
-  type HttpClient,
-} from "../../src/services/api/httpClient";
+import type { HttpClient } from "../../src/services/api/httpClient";
 import { fetchChangePage } from "../../src/services/api/syncApi";
 import type { ApiConfig } from "../../src/types/adapters";
 import type { Member } from "../../src/types/api";
 import { SHOP_REQUEST } from "../builders/shopRequest";
-import { getVerifiedEmail, INVITE_CODE } from "../server/routes/teamRoutes";
+import { INVITE_CODE } from "../server/routes/teamRoutes";
 import {
   type Backend,
+  BACKEND_TIMEOUT_MS,
   startInMemoryBackend,
   startRealBackend,
 } from "./backends";
+import { type SignedInUser, signInNewUser } from "./signInNewUser";
 
-const BACKEND_TIMEOUT_MS = 120_000;
 const MAIL_POLL_COUNT = 100;
 const MAIL_POLL_INTERVAL_MS = 250;
 
@@ -59,23 +55,8 @@ describe.each([
   let config: ApiConfig;
   let adminHttp: HttpClient;
   let adminId: string;
-  let invitee: { http: HttpClient; email: string };
+  let invitee: SignedInUser;
   let inviteId: string;
-
-  async function signInNewUser() {
-    const anonymousHttp = createHttpClient(config);
-    const identityToken = await backend.createIdentityToken(
-      await requestNonce(anonymousHttp),
-    );
-    const { account, sessionToken } = await exchangeIdentityToken(
-      anonymousHttp,
-      { identityToken },
-    );
-    return {
-      http: createHttpClient(config, { sessionToken, onError() {} }),
-      email: account.email ?? getVerifiedEmail(account.userId),
-    };
-  }
 
   function postInvite(email: string) {
     return adminHttp.post<Member>("/invites", { email, role: "front_desk" });
@@ -95,13 +76,13 @@ describe.each([
 
   beforeEach(async () => {
     config = backend.createApiConfig();
-    adminHttp = (await signInNewUser()).http;
+    adminHttp = (await signInNewUser(backend, config)).http;
     adminId = (await createShop(adminHttp, SHOP_REQUEST)).membership!.memberId;
     await adminHttp.post("/billing/purchases", {
       store: "app_store",
       token: `fake-purchase-${randomUUID()}`,
     });
-    invitee = await signInNewUser();
+    invitee = await signInNewUser(backend, config);
     inviteId = (await postInvite(invitee.email)).data.id;
   });
 
