@@ -7,7 +7,7 @@ import { DevApiClient, type TestLogin } from "../DevApiClient";
 
 const PUSH_RESULT_STATUSES = [200, 403, 409];
 
-export interface JobOptions {
+interface JobOptions {
   registration?: string;
   customerName?: string;
   description?: string;

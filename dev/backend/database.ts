@@ -3,7 +3,7 @@ import { existsSync } from "node:fs";
 
 import { PYTHON_PATH, SERVER_DIRECTORY } from "./paths";
 
-export type DatabaseStep = "drop" | "create" | "migrate" | "seed";
+type DatabaseStep = "drop" | "create" | "migrate" | "seed";
 
 const INSTALL_REMEDY = "Run `npm run install:server`.";
 

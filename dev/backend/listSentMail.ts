@@ -1,6 +1,6 @@
 import axios from "axios";
 
-export interface SentMail {
+interface SentMail {
   sender: string;
   to: string;
   replyTo: string | null;

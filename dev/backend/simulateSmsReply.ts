@@ -1,6 +1,6 @@
 import axios from "axios";
 
-export interface SmsReply {
+interface SmsReply {
   customerPhone: string;
   body: string;
   /** Defaults to the last shop to start texting `customerPhone`. */

@@ -2,7 +2,7 @@ import { DEV_DIRECTORY, PYTHON_PATH, SERVER_DIRECTORY } from "./paths";
 import { LOOPBACK_HOST } from "./ports";
 import type { ProcessGroup } from "./ProcessGroup";
 
-export interface BackendConfig {
+interface BackendConfig {
   databaseUrl: string;
   /** The address on which devices reach the API and the broker. */
   host: string;

@@ -1,6 +1,6 @@
 import { EventChannel } from "../../src/utils/EventChannel";
 
-export interface StorePrompt {
+interface StorePrompt {
   title: string;
   /** The first label is the main action. */
   labels: string[];

@@ -1,7 +1,7 @@
 import { EventChannel } from "../../src/utils/EventChannel";
 import type { TestLogin } from "../DevApiClient";
 
-export interface LoginPrompt {
+interface LoginPrompt {
   logins: TestLogin[];
   /** Closes the prompt. `login` is null if the user cancelled. */
   submitSelection(login: TestLogin | null): void;

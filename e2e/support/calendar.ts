@@ -16,12 +16,12 @@ const MOVE_STEP_COUNT = 8;
 const SHOP_TIME_ZONE = "Australia/Melbourne";
 const ADDED_MECHANIC_NAMES = ["Tariq Bell", "Wei Chen", "Zoe Park"];
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
-export interface Touch {
+interface Touch {
   moveTo(point: Point): Promise<void>;
   endTouch(): Promise<void>;
 }
@@ -57,7 +57,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 /** Starts a real touch, which Playwright's own API offers only as a tap. */
-export async function startTouch(page: Page, start: Point): Promise<Touch> {
+async function startTouch(page: Page, start: Point): Promise<Touch> {
   const session = await page.context().newCDPSession(page);
   let current = start;
   await session.send("Input.dispatchTouchEvent", {

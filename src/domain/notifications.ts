@@ -3,7 +3,7 @@ import { object, string } from "yup";
 import type { Member } from "../types/api";
 import { hasRole } from "./permissions";
 
-export type NotificationTarget =
+type NotificationTarget =
   { type: "job"; jobId: string } | { type: "smsThread"; customerPhone: string };
 
 export type NotificationTopic = "jobAssigned" | "jobCompleted" | "smsReceived";

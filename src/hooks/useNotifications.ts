@@ -3,6 +3,7 @@ import {
   findUsefulTopic,
   type NotificationTopic,
 } from "../domain/notifications";
+import { isSmsEnabled } from "../domain/sms";
 import {
   isPromptDismissed,
   savePromptDismissal,
@@ -14,13 +15,13 @@ import { useServiceFunction } from "./useServiceFunction";
 export function useUsefulNotificationTopic(): NotificationTopic | null {
   const member = useCurrentMember();
   const members = useMembers();
-  const { plan, smsAddon } = useShop();
+  const shop = useShop();
   const jobCounts = useJobCounts().data;
   return findUsefulTopic(member, {
     hasColleagues: members.some(
       ({ id, status }) => id !== member.id && status === "active",
     ),
-    hasSmsAddon: plan === "pro" && smsAddon,
+    hasSmsAddon: isSmsEnabled(shop),
     openJobCount: jobCounts?.open ?? 0,
   });
 }

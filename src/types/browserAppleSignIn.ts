@@ -1,6 +1,6 @@
 import type { ComponentType } from "react";
 
-export interface ProofKey {
+interface ProofKey {
   codeVerifier: string;
   /** The hexadecimal SHA-256 of `codeVerifier`. */
   codeChallenge: string;

@@ -24,7 +24,7 @@ export interface Formatters {
   formatDayAndTime(timestamp: string): string;
 }
 
-export interface FormatterOptions extends Pick<
+interface FormatterOptions extends Pick<
   Shop,
   "currency" | "currencyDigits" | "distanceUnit" | "powerUnit" | "timeZone"
 > {

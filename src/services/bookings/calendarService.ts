@@ -15,7 +15,7 @@ import { convertToLocalTime } from "../../domain/timeZone";
 import type { Database } from "../database/schema";
 import type { ShopServices } from "../shopServices";
 
-export interface CalendarFilter {
+interface CalendarFilter {
   timeZone: string;
   /** Null includes every booking. */
   memberId: string | null;

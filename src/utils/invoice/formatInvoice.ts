@@ -24,7 +24,7 @@ export interface FormattedTable {
   lines: FormattedLine[];
 }
 
-export interface FormattedAmount {
+interface FormattedAmount {
   label: string;
   amount: string;
 }
