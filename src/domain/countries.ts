@@ -2,7 +2,7 @@ import { getCountryDataList } from "countries-list";
 
 import type { Shop } from "../types/api";
 
-export interface CountryDefaults extends Pick<
+interface CountryDefaults extends Pick<
   Shop,
   "currency" | "taxName" | "distanceUnit" | "powerUnit"
 > {

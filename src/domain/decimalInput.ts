@@ -5,7 +5,7 @@ const GROUP_SEPARATORS = /[.,' ]/g;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(\d{2,3}\1)*\d{3}$/;
 const LONE_SEPARATOR = /^\d+([.,])\d+$/;
 
-export function getDecimalSeparator(locale: string): "." | "," {
+function getDecimalSeparator(locale: string): "." | "," {
   return (0.5).toLocaleString(locale).includes(",") ? "," : ".";
 }
 

@@ -3,7 +3,7 @@
  * `.required()` refuses it. The limits are those of the server's schemas.
  */
 import Big from "big.js";
-import { number, string } from "yup";
+import { number, type NumberSchema, string, type StringSchema } from "yup";
 
 import { parseDecimalInput } from "./decimalInput";
 import { normalisePhoneNumber } from "./phoneNumber";
@@ -12,7 +12,9 @@ import { MAX_REGISTRATION_LENGTH, normaliseRegistration } from "./registration";
 const PLAIN_DECIMAL = /^\d+(\.\d+)?$/;
 const FIRST_MODEL_YEAR = 1886;
 
-function createTextSchema(maxLength: number) {
+type TextSchema = StringSchema<string | null>;
+
+function createTextSchema(maxLength: number): TextSchema {
   return string()
     .transform(
       (text: string | null) => text?.replaceAll("\0", "").trim() || null,
@@ -38,7 +40,7 @@ export const registrationSchema = string()
     `A registration has at most ${MAX_REGISTRATION_LENGTH} characters.`,
   );
 
-export function createPhoneSchema(country: string) {
+export function createPhoneSchema(country: string): TextSchema {
   return shortTextSchema
     .transform(
       (text: string | null) =>
@@ -69,7 +71,10 @@ function findDecimalError(text: string, limits: DecimalLimits): string | null {
     : `Use at most ${limits.maxDecimalPlaces} decimal places.`;
 }
 
-export function createDecimalSchema(locale: string, limits: DecimalLimits) {
+export function createDecimalSchema(
+  locale: string,
+  limits: DecimalLimits,
+): TextSchema {
   return shortTextSchema
     .transform(
       (text: string | null) =>
@@ -81,7 +86,7 @@ export function createDecimalSchema(locale: string, limits: DecimalLimits) {
     });
 }
 
-export function createMoneySchema(locale: string) {
+export function createMoneySchema(locale: string): TextSchema {
   return createDecimalSchema(locale, {
     max: "999999999",
     maxDecimalPlaces: 3,
@@ -89,7 +94,7 @@ export function createMoneySchema(locale: string) {
   });
 }
 
-export function createQuantitySchema(locale: string) {
+export function createQuantitySchema(locale: string): TextSchema {
   return createDecimalSchema(locale, {
     max: "99999",
     maxDecimalPlaces: 3,
@@ -97,7 +102,7 @@ export function createQuantitySchema(locale: string) {
   });
 }
 
-export function createPercentSchema(locale: string) {
+export function createPercentSchema(locale: string): TextSchema {
   return createDecimalSchema(locale, {
     max: "100",
     maxDecimalPlaces: 3,
@@ -128,7 +133,9 @@ export const odometerSchema = wholeNumberSchema.max(
   "That reading is too high. Check the odometer.",
 );
 
-export function createModelYearSchema(currentYear: number) {
+export function createModelYearSchema(
+  currentYear: number,
+): NumberSchema<number | null> {
   const maxYear = currentYear + 2;
   const message = `Enter a year from ${FIRST_MODEL_YEAR} to ${maxYear}.`;
   return wholeNumberSchema.min(FIRST_MODEL_YEAR, message).max(maxYear, message);

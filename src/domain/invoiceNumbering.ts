@@ -1,5 +1,6 @@
-import { object, string } from "yup";
+import { object, type ObjectSchema, string } from "yup";
 
+import type { Shop } from "../types/api";
 import { wholeNumberSchema } from "./fieldSchemas";
 
 const MAX_PREFIX_LENGTH = 12;
@@ -24,7 +25,7 @@ export function findRepeatedInvoiceNo(
 export function createNumberingSchema(
   minInvoiceNo: number,
   issuedInvoiceNos: readonly string[],
-) {
+): ObjectSchema<Pick<Shop, "invoicePrefix" | "nextInvoiceNo">> {
   return object({
     invoicePrefix: string()
       .defined()

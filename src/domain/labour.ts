@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./localDate";
 
 /** A timer that runs for longer than this needs its user's confirmation. */
 export const LONG_TIMER_THRESHOLD_MS = 12 * 60 * MINUTE_MS;

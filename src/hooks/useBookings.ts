@@ -31,7 +31,7 @@ import {
 } from "../services/bookings/calendarService";
 import type { Booking } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const SUMMARY_TABLE_NAMES = ["bookings", "vehicles", "customers"] as const;
 
@@ -91,7 +91,17 @@ export function useJobBooking(jobId: string): Booking | null | undefined {
   }).data;
 }
 
-export function useBookingActions() {
+interface BookingActions {
+  createBooking: Bound<typeof createBooking>;
+  updateBooking: Bound<typeof updateBooking>;
+  moveOccurrence: Bound<typeof moveOccurrence>;
+  deleteOccurrence: Bound<typeof deleteOccurrence>;
+  deleteFollowingOccurrences: Bound<typeof deleteFollowingOccurrences>;
+  convertToJob: Bound<typeof convertToJob>;
+  convertToJobWithVehicle: Bound<typeof convertToJobWithVehicle>;
+}
+
+export function useBookingActions(): BookingActions {
   return {
     createBooking: useServiceFunction(createBooking),
     updateBooking: useServiceFunction(updateBooking),

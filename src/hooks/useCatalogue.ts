@@ -15,7 +15,7 @@ import {
   searchCatalogue,
 } from "../services/catalogueService";
 import { useDebouncedValue } from "./useDebouncedValue";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const SEARCH_DELAY_MS = 300;
 const MIN_QUERY_LENGTH = 2;
@@ -60,7 +60,12 @@ export function useCatalogueStatus(): UseQueryResult<CatalogueStatus> {
   });
 }
 
-export function useCatalogueActions() {
+interface CatalogueActions {
+  connectCatalogue: Bound<typeof connectCatalogue>;
+  disconnectCatalogue: Bound<typeof disconnectCatalogue>;
+}
+
+export function useCatalogueActions(): CatalogueActions {
   return {
     connectCatalogue: useServiceFunction(connectCatalogue),
     disconnectCatalogue: useServiceFunction(disconnectCatalogue),

@@ -4,7 +4,7 @@ import {
 } from "../services/customerService";
 import type { Customer } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const SUGGESTION_LIMIT = 4;
 
@@ -19,6 +19,10 @@ export function useCustomerSuggestions(nameText: string): Customer[] {
   return data;
 }
 
-export function useCustomerActions() {
+interface CustomerActions {
+  updateCustomer: Bound<typeof updateCustomer>;
+}
+
+export function useCustomerActions(): CustomerActions {
   return { updateCustomer: useServiceFunction(updateCustomer) };
 }

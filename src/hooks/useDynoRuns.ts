@@ -10,7 +10,7 @@ import {
 } from "../services/dynoRunService";
 import type { DynoRun } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function useDynoRuns(
   jobId: string,
@@ -26,7 +26,12 @@ export function useDynoUnits(): DynoUnits {
   return DYNO_UNITS[useShop().powerUnit];
 }
 
-export function useDynoRunActions() {
+interface DynoRunActions {
+  addDynoRun: Bound<typeof addDynoRun>;
+  updateDynoRun: Bound<typeof updateDynoRun>;
+}
+
+export function useDynoRunActions(): DynoRunActions {
   return {
     addDynoRun: useServiceFunction(addDynoRun),
     updateDynoRun: useServiceFunction(updateDynoRun),

@@ -19,7 +19,7 @@ import {
 } from "../services/invoiceService";
 import type { Invoice, InvoiceEmail, Job, Schemas } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const PREPARATION_INTERVAL_MS = 5000;
 const LOGO_RETRY_INTERVAL_MS = 30_000;
@@ -83,7 +83,15 @@ export function useInvoiceLogoCache(): void {
   });
 }
 
-export function useInvoiceActions() {
+interface InvoiceActions {
+  issueInvoice: Bound<typeof issueInvoice>;
+  reopenInvoicedJob: Bound<typeof reopenInvoicedJob>;
+  sendInvoice: Bound<typeof sendInvoice>;
+  shareInvoice: Bound<typeof shareInvoice>;
+  stopTimersAndSync: Bound<typeof stopTimersAndSync>;
+}
+
+export function useInvoiceActions(): InvoiceActions {
   return {
     issueInvoice: useServiceFunction(issueInvoice),
     reopenInvoicedJob: useServiceFunction(reopenInvoicedJob),

@@ -26,7 +26,7 @@ import type { Job, JobStatus, Totals } from "../types/api";
 import { useLabourEntries } from "./useLabourEntries";
 import { useLocalQuery } from "./useLocalQuery";
 import { usePartLines } from "./usePartLines";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const NO_FILTER: JobFilter = { searchText: "", assignedMemberId: null };
 
@@ -98,7 +98,15 @@ export function useJobTotals(job: Job): Totals | undefined {
   );
 }
 
-export function useJobActions() {
+interface JobActions {
+  createJob: Bound<typeof createJob>;
+  updateJob: Bound<typeof updateJob>;
+  completeJob: Bound<typeof completeJob>;
+  reopenJob: Bound<typeof reopenJob>;
+  deleteJob: Bound<typeof deleteJob>;
+}
+
+export function useJobActions(): JobActions {
   return {
     createJob: useServiceFunction(createJob),
     updateJob: useServiceFunction(updateJob),

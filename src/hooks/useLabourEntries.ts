@@ -8,7 +8,7 @@ import {
 } from "../services/labourService";
 import type { LabourEntry } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function useLabourEntries(
   jobId: string,
@@ -20,7 +20,12 @@ export function useLabourEntries(
   });
 }
 
-export function useLabourActions() {
+interface LabourActions {
+  addManualLabour: Bound<typeof addManualLabour>;
+  updateLabourEntry: Bound<typeof updateLabourEntry>;
+}
+
+export function useLabourActions(): LabourActions {
   return {
     addManualLabour: useServiceFunction(addManualLabour),
     updateLabourEntry: useServiceFunction(updateLabourEntry),

@@ -9,7 +9,7 @@ import {
   pickAndUploadLogo,
   resolveMediaUri,
 } from "../services/media/mediaService";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const DOWNLOAD_RETRY_INTERVAL_MS = 5000;
 
@@ -32,6 +32,10 @@ export function useMediaUri(storageKey: string | null): UseQueryResult<string> {
   });
 }
 
-export function useLogoActions() {
+interface LogoActions {
+  pickAndUploadLogo: Bound<typeof pickAndUploadLogo>;
+}
+
+export function useLogoActions(): LogoActions {
   return { pickAndUploadLogo: useServiceFunction(pickAndUploadLogo) };
 }

@@ -4,7 +4,7 @@ import type { WithPendingState } from "../services/database/expressions";
 import { addNote, listNotes, updateNote } from "../services/noteService";
 import type { Note } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function useNotes(
   jobId: string,
@@ -16,7 +16,12 @@ export function useNotes(
   });
 }
 
-export function useNoteActions() {
+interface NoteActions {
+  addNote: Bound<typeof addNote>;
+  updateNote: Bound<typeof updateNote>;
+}
+
+export function useNoteActions(): NoteActions {
   return {
     addNote: useServiceFunction(addNote),
     updateNote: useServiceFunction(updateNote),

@@ -8,7 +8,7 @@ import {
 } from "../services/partLineService";
 import type { PartLine } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function usePartLines(
   jobId: string,
@@ -20,7 +20,12 @@ export function usePartLines(
   });
 }
 
-export function usePartLineActions() {
+interface PartLineActions {
+  addPartLine: Bound<typeof addPartLine>;
+  updatePartLine: Bound<typeof updatePartLine>;
+}
+
+export function usePartLineActions(): PartLineActions {
   return {
     addPartLine: useServiceFunction(addPartLine),
     updatePartLine: useServiceFunction(updatePartLine),

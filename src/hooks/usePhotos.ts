@@ -12,7 +12,7 @@ import {
 import type { Photo } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
 import { getDownloadRetryInterval } from "./useMedia";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function usePhotos(jobId: string): UseQueryResult<Photo[]> {
   return useLocalQuery({
@@ -46,7 +46,13 @@ export function usePhotoUri(
   });
 }
 
-export function usePhotoActions() {
+interface PhotoActions {
+  addPhoto: Bound<typeof addPhoto>;
+  addLibraryPhoto: Bound<typeof addLibraryPhoto>;
+  retryPhotoUpload: Bound<typeof retryPhotoUpload>;
+}
+
+export function usePhotoActions(): PhotoActions {
   return {
     addPhoto: useServiceFunction(addPhoto),
     addLibraryPhoto: useServiceFunction(addLibraryPhoto),

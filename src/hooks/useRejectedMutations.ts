@@ -7,7 +7,7 @@ import {
   retryRejectedMutations,
 } from "../services/rejectedMutationService";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function useRejectedMutations(): UseQueryResult<
   RejectedMutationDetails[]
@@ -19,7 +19,12 @@ export function useRejectedMutations(): UseQueryResult<
   });
 }
 
-export function useRejectedMutationActions() {
+interface RejectedMutationActions {
+  dismissRejectedMutations: Bound<typeof dismissRejectedMutations>;
+  retryRejectedMutations: Bound<typeof retryRejectedMutations>;
+}
+
+export function useRejectedMutationActions(): RejectedMutationActions {
   return {
     dismissRejectedMutations: useServiceFunction(dismissRejectedMutations),
     retryRejectedMutations: useServiceFunction(retryRejectedMutations),

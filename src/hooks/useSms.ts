@@ -21,7 +21,7 @@ import {
 } from "../services/sms/smsThreadService";
 import type { Customer } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 export function useSmsThreads(
   searchText: string,
@@ -76,7 +76,13 @@ export function useReminderState(
   }).data;
 }
 
-export function useSmsActions() {
+interface SmsActions {
+  markThreadRead: Bound<typeof markThreadRead>;
+  retryMessage: Bound<typeof retryMessage>;
+  sendReply: Bound<typeof sendReply>;
+}
+
+export function useSmsActions(): SmsActions {
   return {
     markThreadRead: useServiceFunction(markThreadRead),
     retryMessage: useServiceFunction(retryMessage),

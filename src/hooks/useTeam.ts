@@ -9,7 +9,7 @@ import {
   setOwnName,
 } from "../services/teamService";
 import type { Member } from "../types/api";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 /** Omits revoked invites, which are tombstones. */
 export function useMembersWithStatus(status: Member["status"]): Member[] {
@@ -25,7 +25,16 @@ export function useIsInviteExpired({ inviteExpiresAt }: Member): boolean {
   );
 }
 
-export function useTeamActions() {
+interface TeamActions {
+  createInvite: Bound<typeof createInvite>;
+  removeMember: Bound<typeof removeMember>;
+  resendInvite: Bound<typeof resendInvite>;
+  revokeInvite: Bound<typeof revokeInvite>;
+  setMemberRole: Bound<typeof setMemberRole>;
+  setOwnName: Bound<typeof setOwnName>;
+}
+
+export function useTeamActions(): TeamActions {
   return {
     createInvite: useServiceFunction(createInvite),
     removeMember: useServiceFunction(removeMember),

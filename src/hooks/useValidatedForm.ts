@@ -14,7 +14,7 @@ export interface FormSchema<Output> {
   validateSync(values: unknown, options?: { abortEarly: boolean }): Output;
 }
 
-export interface FormOptions<Values, Output> {
+interface FormOptions<Values, Output> {
   initialValues: Values;
   schema: FormSchema<Output>;
   onSubmit(output: Output): Promise<void>;

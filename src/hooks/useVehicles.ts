@@ -15,7 +15,7 @@ import {
   type VehicleWithOwner,
 } from "../services/vehicleService";
 import { useLocalQuery } from "./useLocalQuery";
-import { useServiceFunction } from "./useServiceFunction";
+import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const SUGGESTION_LIMIT = 3;
 
@@ -65,7 +65,12 @@ export function useVehicleHistory(
   });
 }
 
-export function useVehicleActions() {
+interface VehicleActions {
+  updateVehicle: Bound<typeof updateVehicle>;
+  changeVehicleOwner: Bound<typeof changeVehicleOwner>;
+}
+
+export function useVehicleActions(): VehicleActions {
   return {
     updateVehicle: useServiceFunction(updateVehicle),
     changeVehicleOwner: useServiceFunction(changeVehicleOwner),

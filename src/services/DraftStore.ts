@@ -1,7 +1,7 @@
 import type { ScopedStore } from "./ScopedStore";
 
 /** The fields of an unsent form that differ from its initial values. */
-export type Draft = Record<string, unknown>;
+type Draft = Record<string, unknown>;
 
 /** Keeps drafts in memory too, so that a form can start from one without waiting. */
 export class DraftStore {
