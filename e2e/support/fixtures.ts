@@ -59,7 +59,9 @@ export const test = base.extend<Fixtures>({
   appErrors: async ({}, provide) => {
     const errors: string[] = [];
     await provide(errors);
-    expect(errors, "uncaught exceptions and console errors").toEqual([]);
+    expect(errors, "uncaught exceptions, console errors and warnings").toEqual(
+      [],
+    );
   },
 
   openDevice: async ({ browser, serviceUrls, appErrors }, provide) => {

@@ -1,10 +1,14 @@
 import type { BrowserContext } from "@playwright/test";
 
-// Chromium itself logs these for failed requests, including those that the app handles.
-const BROWSER_NETWORK_LOG_PATTERN =
-  /^(Failed to load resource|WebSocket connection to|WebSocket is already in)/;
+const RECORDED_MESSAGE_TYPES = ["error", "warning"];
+const IGNORED_MESSAGE_PATTERNS = [
+  // Chromium itself logs these for failed requests, including those that the app handles.
+  /^(Failed to load resource|WebSocket connection to|WebSocket is already in)/,
+  // expo-notifications logs this when a browser imports it.
+  /^\[expo-notifications\] Listening to push token changes/,
+];
 
-/** Appends the uncaught exceptions and console errors in `context` to `errors`. */
+/** Appends the uncaught exceptions, console errors and warnings in `context` to `errors`. */
 export function recordAppErrors(
   context: BrowserContext,
   errors: string[],
@@ -14,11 +18,12 @@ export function recordAppErrors(
     errors.push(error.stack || error.message);
   });
   context.on("console", (message) => {
+    const text = message.text();
     if (
-      message.type() === "error" &&
-      !BROWSER_NETWORK_LOG_PATTERN.test(message.text())
+      RECORDED_MESSAGE_TYPES.includes(message.type()) &&
+      !IGNORED_MESSAGE_PATTERNS.some((pattern) => pattern.test(text))
     ) {
-      errors.push(message.text());
+      errors.push(text);
     }
   });
 }
