@@ -10,6 +10,7 @@ import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import type { JobDetails } from "../../services/jobService";
 import { JobBookingLink } from "../booking/JobBookingLink";
 import { ActivityCard } from "./activity/ActivityCard";
+import { CompletedBanner } from "./CompletedBanner";
 import { DynoSection } from "./dyno/DynoSection";
 import { InvoiceHistorySection } from "./invoicing/InvoiceHistorySection";
 import { LockBanner } from "./invoicing/LockBanner";
@@ -85,6 +86,7 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}
         />
         <LockBanner job={job} />
+        {!isReadOnly && <CompletedBanner job={job} />}
         <AppText selectable>{frozenDetails.job.description}</AppText>
         {timerPosition === "beforeParts" && timer}
         {totalsPosition === "beforeParts" && totals}

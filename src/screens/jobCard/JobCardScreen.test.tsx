@@ -138,3 +138,11 @@ test("the call button dials the customer", async () => {
 
   expect(adapters.device.openUrl).toHaveBeenCalledWith("tel:+61491570156");
 });
+
+test("a complete job tells a mechanic who can reopen it", async () => {
+  await renderJobCard(jobCard, { role: "mechanic" });
+
+  await pressButton("Complete");
+
+  expect(screen.getByText(/ask them to reopen it/)).toBeOnTheScreen();
+});
