@@ -8,7 +8,11 @@ import {
 import { MEMBERS } from "../../../../test/builders/members";
 import { renderJobCard } from "../../../../test/renderJobCard";
 import type { RecordsByTable } from "../../../../test/server/RecordStore";
-import { flushUpdates, pressButton } from "../../../../test/userActions";
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+} from "../../../../test/userActions";
 
 const jobCard = buildPricedJobCard();
 const { job } = jobCard;
@@ -107,4 +111,24 @@ test("a failed request can be retried", async () => {
   await pressButton("Issue invoice");
 
   expect(server.records.listRecords("invoices")).toHaveLength(1);
+});
+
+test("the front desk is told that the shop has no address", async () => {
+  await openConfirmation();
+
+  expect(
+    screen.getByText("An admin can add it in Settings."),
+  ).toBeOnTheScreen();
+});
+
+test("an admin adds a missing address and returns to the job", async () => {
+  await renderJobCard(jobCard, { role: "admin" });
+  await pressButton("Invoice");
+
+  await pressButton("Add address");
+  await fillField("Address", "12 Kerr Street");
+  await pressButton("Save");
+  await pressButton("Invoice");
+
+  expect(screen.queryByText(/your shop’s address/)).not.toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import type { Job } from "../../../types/api";
 import type { SheetRequest } from "../sectionProps";
 import { TotalsBreakdown } from "../TotalsCard";
 import { ConfirmationNotices } from "./ConfirmationNotices";
+import { MissingAddressNotice } from "./MissingAddressNotice";
 import { useInvoiceConfirmation } from "./useInvoiceConfirmation";
 
 interface Props {
@@ -69,6 +70,7 @@ export function InvoiceConfirmationSheet({ job, onOpenSheet, onClose }: Props) {
       footer={<FooterButton {...getMainAction()} />}
     >
       <ConfirmationNotices job={job} confirmation={confirmation} />
+      {step.kind === "ready" && <MissingAddressNotice onCloseSheet={onClose} />}
       <TotalsBreakdown
         job={job}
         isFinal={step.kind !== "unpriced" && step.kind !== "timersRunning"}
