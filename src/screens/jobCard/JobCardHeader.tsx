@@ -32,6 +32,10 @@ export const JobCardHeader = memo(function JobCardHeader({
 }: Props) {
   const { formatDistance } = useFormatters();
   const vehicleName = formatVehicleName(vehicle);
+  const subtitle = joinDetails(
+    vehicleName !== "" && customer.name,
+    odometer !== null && formatDistance(odometer),
+  );
   return (
     <>
       <View style={styles.row}>
@@ -41,17 +45,14 @@ export const JobCardHeader = memo(function JobCardHeader({
       </View>
       <View style={styles.row}>
         <View style={styles.titles}>
-          {vehicleName !== "" && (
-            <AppText variant="heading" color="onBrand" numberOfLines={1}>
-              {vehicleName}
+          <AppText variant="heading" color="onBrand" numberOfLines={1}>
+            {vehicleName || customer.name}
+          </AppText>
+          {subtitle !== "" && (
+            <AppText variant="detail" color="onBrand" numberOfLines={2}>
+              {subtitle}
             </AppText>
           )}
-          <AppText variant="detail" color="onBrand" numberOfLines={2}>
-            {joinDetails(
-              customer.name,
-              odometer !== null && formatDistance(odometer),
-            )}
-          </AppText>
         </View>
         <CallButton customer={customer} />
       </View>

@@ -90,14 +90,14 @@ export function VehicleHeader({ history, onBack, onEdit }: Props) {
         <CallButton customer={owner} />
       </View>
       <View style={styles.titles}>
+        <AppText variant="heading" color="onBrand" numberOfLines={1}>
+          {vehicleName || owner.name}
+        </AppText>
         {vehicleName !== "" && (
-          <AppText variant="heading" color="onBrand" numberOfLines={1}>
-            {vehicleName}
+          <AppText variant="detail" color="onBrand" numberOfLines={1}>
+            {owner.name}
           </AppText>
         )}
-        <AppText variant="detail" color="onBrand" numberOfLines={1}>
-          {owner.name}
-        </AppText>
       </View>
       <VehicleStatistics history={history} />
     </ScreenHeader>
