@@ -7,7 +7,7 @@ import { useFeedback } from "../../context/FeedbackProvider";
 import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import { canInvoice, isPdfIncluded } from "../../domain/invoices";
-import { useInvoiceActions } from "../../hooks/useInvoices";
+import { useInvoiceActions, useInvoiceEmails } from "../../hooks/useInvoices";
 import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useJobDetails } from "../../hooks/useJobs";
 import type { Invoice } from "../../types/api";
@@ -18,6 +18,7 @@ export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
   const member = useCurrentMember();
   const isReadOnly = useIsReadOnly();
   const customer = useJobDetails(invoice.jobId).data?.customer;
+  const { data: emails = [] } = useInvoiceEmails(invoice.id);
   const { requirePro } = usePaywall();
   const { showError } = useFeedback();
   const { shareInvoice } = useInvoiceActions();
@@ -46,7 +47,7 @@ export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
         {!invoice.supersededAt && !isReadOnly && (
           <FooterButton
             icon="mail"
-            label="Send"
+            label={emails.length > 0 ? "Send again" : "Send"}
             onPress={() => requirePdfAccess(() => setIsSendSheetOpen(true))}
           />
         )}

@@ -7,9 +7,19 @@ import { getTimestamp } from "../../../test/clock";
 import type { RenderAppOptions } from "../../../test/renderApp";
 import { renderJobCard } from "../../../test/renderJobCard";
 import { flushUpdates, pressButton } from "../../../test/userActions";
+import type { InvoiceEmail } from "../../types/api";
 
 const proJobCard = buildInvoicedJobCard();
 const { invoice } = proJobCard;
+
+function buildEmail(mailStatus: InvoiceEmail["mailStatus"]): InvoiceEmail {
+  return {
+    ...buildCommonFields(),
+    invoiceId: invoice.id,
+    recipient: "priya@example.com",
+    mailStatus,
+  };
+}
 
 async function openInvoice(
   options: RenderAppOptions = {},
@@ -77,14 +87,13 @@ test.each([
   ["sent", "Sent"],
   ["failed", "Failed"],
 ] as const)("a %s e-mail shows its status", async (mailStatus, label) => {
-  const email = {
-    ...buildCommonFields(),
-    invoiceId: invoice.id,
-    recipient: "priya@example.com",
-    mailStatus,
-  };
-
-  await openInvoice({ records: { invoiceEmails: [email] } });
+  await openInvoice({ records: { invoiceEmails: [buildEmail(mailStatus)] } });
 
   expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+test("an e-mailed invoice offers Send again", async () => {
+  await openInvoice({ records: { invoiceEmails: [buildEmail("sent")] } });
+
+  expect(screen.getByRole("button", { name: "Send again" })).toBeOnTheScreen();
 });
