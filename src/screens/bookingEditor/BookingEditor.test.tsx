@@ -57,7 +57,7 @@ test("a vehicle needs a customer", async () => {
 test("a zero duration is a field error", async () => {
   await openNewBooking();
 
-  await fillField("Hours", "0");
+  await fillField("Duration (hours)", "0");
   await pressButton("Save booking");
 
   expect(screen.getByRole("alert")).toHaveTextContent(
@@ -123,3 +123,18 @@ test("changing the recurrence returns to the booking in its new series", async (
   expect(screen.getByRole("heading", { name: "Booking" })).toBeOnTheScreen();
   expect(screen.getByText("Every month on day 10")).toBeOnTheScreen();
 });
+
+test.each(["Doesn’t repeat", "Every week"])(
+  "a booking saved with %s opens from its toast",
+  async (recurrenceLabel) => {
+    await openNewBooking();
+    await selectOption(/^Repeats:/, recurrenceLabel);
+    await pressButton("Save booking");
+
+    await pressButton("Open");
+
+    expect(
+      screen.getByRole("button", { name: "Create job" }),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,8 +1,11 @@
 import { useFeedback } from "../../context/FeedbackProvider";
-import { useFormatters } from "../../context/ShopProvider";
+import { useShop } from "../../context/ShopProvider";
+import { convertToLocalTime } from "../../domain/timeZone";
 import { useBookingActions } from "../../hooks/useBookings";
+import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingInput } from "../../services/bookings/bookingService";
 import type { ScreenProps } from "../../types/navigation";
+import { formatLocalTime } from "../../utils/formatBooking";
 import { BookingEditor } from "./BookingEditor";
 
 export function NewBookingScreen({
@@ -11,12 +14,23 @@ export function NewBookingScreen({
 }: ScreenProps<"NewBooking">) {
   const { createBooking } = useBookingActions();
   const { showToast } = useFeedback();
-  const { formatDayAndTime } = useFormatters();
+  const { timeZone } = useShop();
+  const formatters = useCalendarFormatters();
 
   async function saveBooking(input: BookingInput): Promise<void> {
-    await createBooking(input);
+    const bookingId = await createBooking(input);
+    const localStart = convertToLocalTime(Date.parse(input.start), timeZone);
+    const originalDate = input.recurrence ? localStart.date : null;
     navigation.goBack();
-    showToast({ message: `Booked for ${formatDayAndTime(input.start)}` });
+    showToast({
+      message: `Booked for ${formatLocalTime(localStart, formatters)}`,
+      // The booking may be outside the period that the calendar shows.
+      action: {
+        label: "Open",
+        onPress: () =>
+          navigation.navigate("Booking", { bookingId, originalDate }),
+      },
+    });
   }
 
   return (

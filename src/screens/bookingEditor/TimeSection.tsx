@@ -48,7 +48,7 @@ export function TimeSection() {
         <FieldRow>
           <TextField
             name="hours"
-            label="Hours"
+            label="Duration (hours)"
             inputMode="numeric"
             selectTextOnFocus
           />
