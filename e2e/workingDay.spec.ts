@@ -123,6 +123,7 @@ test("a new shop takes a job from booking to invoice", async ({
   await test.step("the front desk converts the booking to a job", async () => {
     await getRow(frontDesk, "Front brakes grinding").click();
     await getButton(frontDesk, "Create job").click();
+    await expect(getButton(frontDesk, "Add part")).toBeVisible();
     await expect(getRow(mechanic, REGISTRATION)).toContainText("Sam K.");
     await captureScreenshot(frontDesk, "day-convert");
   });

@@ -18,18 +18,14 @@ export function NewBookingScreen({
   const formatters = useCalendarFormatters();
 
   async function saveBooking(input: BookingInput): Promise<void> {
-    const bookingId = await createBooking(input);
+    await createBooking(input);
     const localStart = convertToLocalTime(Date.parse(input.start), timeZone);
-    const originalDate = input.recurrence ? localStart.date : null;
-    navigation.goBack();
+    navigation.popTo("Tabs", {
+      screen: "Calendar",
+      params: { date: localStart.date },
+    });
     showToast({
       message: `Booked for ${formatLocalTime(localStart, formatters)}`,
-      // The booking may be outside the period that the calendar shows.
-      action: {
-        label: "Open",
-        onPress: () =>
-          navigation.navigate("Booking", { bookingId, originalDate }),
-      },
     });
   }
 

@@ -26,6 +26,7 @@ import { CalendarNotices } from "./CalendarNotices";
 import { MonthGrid } from "./month/MonthGrid";
 import { TimeGrid } from "./timeGrid/TimeGrid";
 import { usePeriodPager } from "./usePeriodPager";
+import { useRevealRouteDate } from "./useRevealRouteDate";
 
 interface Props {
   initialView: CalendarView;
@@ -42,6 +43,7 @@ export function Calendar({ initialView, onViewChange }: Props) {
   const [view, setView] = useState(initialView);
   const [memberId, setMemberId] = useState<string | null>(null);
   const pager = usePeriodPager(view, useToday());
+  useRevealRouteDate(view, pager);
 
   function selectView(selectedView: CalendarView): void {
     pager.showDate(pager.anchorDate);
