@@ -18,6 +18,17 @@ async function openNewBooking(bookings: Booking[] = []) {
   return app;
 }
 
+async function saveBookingOnDate(date: string): Promise<void> {
+  await openNewBooking();
+  fireEvent(
+    screen.getByLabelText("Date"),
+    "change",
+    new Date(`${date}T04:00:00Z`),
+  );
+  await flushUpdates();
+  await pressButton("Save booking");
+}
+
 async function selectOption(field: RegExp, option: string): Promise<void> {
   await pressButton(field);
   await pressButton(option);
@@ -57,7 +68,7 @@ test("a vehicle needs a customer", async () => {
 test("a zero duration is a field error", async () => {
   await openNewBooking();
 
-  await fillField("Hours", "0");
+  await fillField("Duration (hours)", "0");
   await pressButton("Save booking");
 
   expect(screen.getByRole("alert")).toHaveTextContent(
@@ -122,4 +133,16 @@ test("changing the recurrence returns to the booking in its new series", async (
 
   expect(screen.getByRole("heading", { name: "Booking" })).toBeOnTheScreen();
   expect(screen.getByText("Every month on day 10")).toBeOnTheScreen();
+});
+
+test("the calendar moves to a new booking outside its period", async () => {
+  await saveBookingOnDate("2026-05-20");
+
+  expect(screen.getByRole("heading", { name: "May" })).toBeOnTheScreen();
+});
+
+test("the calendar keeps a period that contains the new booking", async () => {
+  await saveBookingOnDate("2026-03-11");
+
+  expect(screen.getByRole("heading", { name: /Tuesday/ })).toBeOnTheScreen();
 });

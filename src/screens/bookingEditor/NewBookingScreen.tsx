@@ -1,8 +1,11 @@
 import { useFeedback } from "../../context/FeedbackProvider";
-import { useFormatters } from "../../context/ShopProvider";
+import { useShop } from "../../context/ShopProvider";
+import { convertToLocalTime } from "../../domain/timeZone";
 import { useBookingActions } from "../../hooks/useBookings";
+import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingInput } from "../../services/bookings/bookingService";
 import type { ScreenProps } from "../../types/navigation";
+import { formatLocalTime } from "../../utils/formatBooking";
 import { BookingEditor } from "./BookingEditor";
 
 export function NewBookingScreen({
@@ -11,12 +14,19 @@ export function NewBookingScreen({
 }: ScreenProps<"NewBooking">) {
   const { createBooking } = useBookingActions();
   const { showToast } = useFeedback();
-  const { formatDayAndTime } = useFormatters();
+  const { timeZone } = useShop();
+  const formatters = useCalendarFormatters();
 
   async function saveBooking(input: BookingInput): Promise<void> {
     await createBooking(input);
-    navigation.goBack();
-    showToast({ message: `Booked for ${formatDayAndTime(input.start)}` });
+    const localStart = convertToLocalTime(Date.parse(input.start), timeZone);
+    navigation.popTo("Tabs", {
+      screen: "Calendar",
+      params: { date: localStart.date },
+    });
+    showToast({
+      message: `Booked for ${formatLocalTime(localStart, formatters)}`,
+    });
   }
 
   return (
