@@ -80,7 +80,7 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await getButton(page, "Close").click();
     await getButton(page, "Edit").click();
     await captureScreenshot(page, `booking-editor-${name}`);
-    await getField(page, "Hours").fill("5");
+    await getField(page, "Duration (hours)").fill("5");
     await page
       .getByText("Saving changes this booking only.")
       .scrollIntoViewIfNeeded();

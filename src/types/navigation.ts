@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SettingsPageName } from "./settings";
 
 export type TabRouteParams = {
-  Calendar: undefined;
+  Calendar: { date: string } | undefined;
   Inbox: undefined;
   Jobs: undefined;
   Settings: undefined;

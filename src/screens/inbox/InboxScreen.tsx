@@ -1,20 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { ConnectionPill } from "../../components/ConnectionPill";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
-import { HeaderTitle, ScreenHeader } from "../../components/ScreenHeader";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
+import { ShopHeaderTitle } from "../../components/ShopHeaderTitle";
 import { SplitView } from "../../components/SplitView";
-import { useShop } from "../../context/ShopProvider";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { SmsThreadPane } from "../smsThread/SmsThreadPane";
 import { ThreadList } from "./ThreadList";
 
 export function InboxScreen() {
   const navigation = useNavigation();
-  const shop = useShop();
   const isWide = useIsWideLayout();
   const [searchText, setSearchText] = useState("");
   const [selectedPhone, setSelectedPhone] = useState<string | null>(null);
@@ -29,9 +27,7 @@ export function InboxScreen() {
       list={
         <Screen>
           <ScreenHeader>
-            <HeaderTitle overline={shop.name} title="Inbox">
-              <ConnectionPill />
-            </HeaderTitle>
+            <ShopHeaderTitle title="Inbox" />
             <SearchField
               accessibilityLabel="Search conversations"
               placeholder="Customer or phone number"
