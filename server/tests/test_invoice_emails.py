@@ -61,21 +61,30 @@ def test_replies_go_to_shop(admin_client, invoice, context, smtp_listener):
     assert smtp_listener.messages[0]["Reply-To"] == SHOP_EMAIL
 
 
-def test_mail_waits_for_smtp_server(
-    admin_client, invoice, context, smtp_listener, clock
-):
+@pytest.fixture
+def deferred_mail(admin_client, invoice, context, smtp_listener):
     smtp_listener.stop()
     request_send(admin_client, invoice)
     send_queued_mail(context)
+
+
+@pytest.mark.usefixtures("deferred_mail")
+def test_mail_stays_queued_during_smtp_outage(admin_client):
     assert list_mail_statuses(admin_client) == ["queued"]
+
+
+@pytest.mark.usefixtures("deferred_mail")
+def test_pdf_is_delivered_after_smtp_outage(
+    admin_client, context, smtp_listener, clock
+):
     smtp_listener.start()
     clock.advance_time(timedelta(minutes=1))
 
     send_queued_mail(context)
 
-    assert list_mail_statuses(admin_client) == ["sent"]
     [attachment] = smtp_listener.messages[0].iter_attachments()
     assert attachment.get_content() == PDF_CONTENT
+    assert list_mail_statuses(admin_client) == ["sent"]
 
 
 def test_refused_recipient_fails(admin_client, invoice, context, smtp_listener):
