@@ -12,12 +12,12 @@ from tests.support.auth import (
     sign_in_client,
 )
 from tests.support.errors import get_error
-from tests.support.http_server import serve_json
+from tests.support.http_server import JsonServer
 
 
 @pytest.fixture
 def key_server(apple_issuer):
-    with serve_json({"keys": [apple_issuer.public_jwk]}) as server:
+    with JsonServer({"keys": [apple_issuer.public_jwk]}) as server:
         yield server
 
 

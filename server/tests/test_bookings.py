@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from hoistbook.bookings.occurrences import list_occurrences
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from tests.support.builders.bookings import (
     WEEKLY_RULE,
     build_create_booking,
@@ -13,7 +13,10 @@ from tests.support.builders.bookings import (
 from tests.support.builders.jobs import build_create_job
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME
-from tests.support.shops import open_server_transaction, set_record_fields
+from tests.support.shops import (
+    open_server_transaction,
+    set_shop_fields,
+)
 from tests.support.sync import (
     commit_mutation,
     commit_mutations,
@@ -26,7 +29,7 @@ SECOND_OCCURRENCE_DATE = date(2027, 1, 19)
 
 
 def upgrade_shop(client):
-    set_record_fields(client, Shop, client.shop_id, plan=Plan.PRO)
+    set_shop_fields(client, plan=Plan.PRO)
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ from dev.seed.catalogue import seed_catalogue
 from hoistbook.catalogue.models import CatalogueKey
 from hoistbook.shops.models import Plan
 from tests.support.errors import get_error
-from tests.support.photos import set_plan
+from tests.support.shops import set_shop_fields
 from tests.support.sync import pull_record
 
 BASE_URL = "https://parts.invalid"
@@ -15,7 +15,7 @@ API_KEY = "inv-valid-key"
 
 @pytest.fixture(autouse=True)
 def pro_plan(admin_client):
-    set_plan(admin_client, Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
 
 
 @pytest.fixture
@@ -114,7 +114,7 @@ def test_only_admin_manages_catalogue(front_desk_client, connection):
 
 
 def test_free_shop_cannot_use_catalogue(admin_client, connection):
-    set_plan(admin_client, Plan.FREE)
+    set_shop_fields(admin_client, plan=Plan.FREE)
 
     responses = [
         connect_catalogue(admin_client),
@@ -129,7 +129,7 @@ def test_free_shop_cannot_use_catalogue(admin_client, connection):
 
 @pytest.mark.parametrize("plan", Plan)
 def test_removal_deletes_address_and_key(admin_client, connection, plan):
-    set_plan(admin_client, plan)
+    set_shop_fields(admin_client, plan=plan)
 
     admin_client.delete("/catalogue")
 
@@ -150,7 +150,7 @@ def test_search_returns_at_most_five_parts(admin_client, connection):
 
 
 def test_another_shop_cannot_use_connection(other_shop_client, connection):
-    set_plan(other_shop_client, Plan.PRO)
+    set_shop_fields(other_shop_client, plan=Plan.PRO)
 
     response = search_catalogue(other_shop_client)
 
@@ -168,7 +168,7 @@ def test_undecryptable_key_is_reported_as_invalid(
 
 
 def test_seeded_connection_is_searchable(admin_client, context):
-    set_plan(admin_client, Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
 
     seed_catalogue(context, shop_id=admin_client.shop_id)
 

@@ -17,8 +17,8 @@ from tests.support.inventree import (
     API_KEY,
     API_KEY_WITHOUT_ROLE,
     HOST,
+    InvenTreeServer,
     build_part,
-    serve_inventree,
     write_certificate,
 )
 
@@ -32,7 +32,7 @@ def certificate_path(tmp_path):
 
 @pytest.fixture
 def inventree(certificate_path):
-    with serve_inventree(certificate_path) as server:
+    with InvenTreeServer(certificate_path) as server:
         yield server
 
 

@@ -2,10 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from tests.support.auth import sign_in_client
 from tests.support.errors import get_error
-from tests.support.shops import set_record_fields
+from tests.support.shops import set_shop_fields
 from tests.support.sync import pull_record
 from tests.support.team import (
     generate_email,
@@ -117,7 +117,7 @@ def test_five_wrong_codes_block_correct_code(user_client, invite_code):
 
 
 def test_downgrade_blocks_acceptance(admin_client, invitee_client, invite):
-    set_record_fields(admin_client, Shop, admin_client.shop_id, plan=Plan.FREE)
+    set_shop_fields(admin_client, plan=Plan.FREE)
 
     response = post_acceptance(invitee_client, invite)
 

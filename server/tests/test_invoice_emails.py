@@ -8,7 +8,8 @@ from hoistbook.invoices.emails import MAX_PDF_BYTE_COUNT
 from hoistbook.mail.tasks import send_queued_mail
 from hoistbook.shops.models import Plan
 from tests.support.errors import get_error
-from tests.support.invoices import commit_invoice, request_reopen, set_shop_fields
+from tests.support.invoices import commit_invoice, request_reopen
+from tests.support.shops import set_shop_fields
 from tests.support.sync import pull_page
 
 PDF_CONTENT = b"%PDF-1.7\n\xff\x00\n%%EOF"

@@ -7,7 +7,8 @@ from tests.support.builders.mutations import build_mutation
 from tests.support.builders.notes import build_create_note
 from tests.support.clock import START_TIME, get_time
 from tests.support.errors import get_error
-from tests.support.invoices import commit_invoice, request_reopen, set_shop_fields
+from tests.support.invoices import commit_invoice, request_reopen
+from tests.support.shops import set_shop_fields
 from tests.support.sync import (
     commit_mutation,
     commit_mutations,

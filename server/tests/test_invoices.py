@@ -10,8 +10,8 @@ from tests.support.builders.notes import build_create_note
 from tests.support.builders.parts import build_create_part_line
 from tests.support.clock import START_TIME
 from tests.support.errors import get_error
-from tests.support.invoices import commit_invoice, request_invoice, set_shop_fields
-from tests.support.shops import set_record_fields
+from tests.support.invoices import commit_invoice, request_invoice
+from tests.support.shops import set_record_fields, set_shop_fields
 from tests.support.sync import (
     commit_mutation,
     commit_mutations,

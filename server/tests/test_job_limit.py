@@ -4,10 +4,10 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from hoistbook.jobs.models import Job, JobStatus
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from tests.support.builders.jobs import build_create_job
 from tests.support.builders.mutations import build_mutation
-from tests.support.shops import set_record_fields
+from tests.support.shops import set_record_fields, set_shop_fields
 from tests.support.sync import (
     commit_mutation,
     commit_mutations,
@@ -52,7 +52,7 @@ def test_deleted_job_does_not_count(admin_client, vehicle, fifth_job):
 
 @pytest.mark.usefixtures("fifth_job")
 def test_pro_plan_has_no_job_limit(admin_client, vehicle):
-    set_record_fields(admin_client, Shop, admin_client.shop_id, plan=Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
 
     assert get_error_codes(push_new_job(admin_client, vehicle)) == [None]
 

@@ -4,7 +4,8 @@ from hoistbook.shops.models import Plan
 from tests.support.builders.mutations import build_mutation
 from tests.support.builders.photos import build_image
 from tests.support.errors import get_error
-from tests.support.photos import download_image, get_storage_key, post_logo, set_plan
+from tests.support.photos import download_image, get_storage_key, post_logo
+from tests.support.shops import set_shop_fields
 from tests.support.sync import get_error_codes, push_mutations
 
 TRANSLUCENT_BLUE = (0, 0, 255, 64)
@@ -13,7 +14,7 @@ LOGO = build_image("PNG", mode="RGBA", color=TRANSLUCENT_BLUE)
 
 @pytest.fixture
 def logo_key(admin_client):
-    set_plan(admin_client, Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
     return get_storage_key(post_logo(admin_client, LOGO))
 
 
@@ -39,7 +40,7 @@ def test_new_logo_leaves_earlier_key_unchanged(admin_client, logo_key):
 
 
 def test_logo_upload_requires_admin(front_desk_client):
-    set_plan(front_desk_client, Plan.PRO)
+    set_shop_fields(front_desk_client, plan=Plan.PRO)
 
     assert get_error(post_logo(front_desk_client, LOGO)) == (403, "forbidden")
 
@@ -53,7 +54,7 @@ def test_shop_accepts_its_uploaded_logo(admin_client, logo_key):
 
 
 def test_shop_refuses_another_shops_logo(other_shop_client, logo_key):
-    set_plan(other_shop_client, Plan.PRO)
+    set_shop_fields(other_shop_client, plan=Plan.PRO)
 
     assert get_error_codes(push_logo_key(other_shop_client, logo_key)) == ["not_found"]
 

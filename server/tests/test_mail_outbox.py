@@ -11,8 +11,10 @@ from hoistbook.mail.message import Mail, MailAttachment
 from hoistbook.mail.outbox import queue_mail
 from hoistbook.mail.tasks import CLAIM_DURATION, claim_next_mail, send_queued_mail
 from hoistbook.members.models import Member
-from hoistbook.shops.models import Shop
-from tests.support.shops import open_server_transaction, set_record_fields
+from tests.support.shops import (
+    open_server_transaction,
+    set_shop_fields,
+)
 from tests.support.sync import pull_record
 
 
@@ -64,7 +66,7 @@ def test_message_has_reply_to(admin_client, context, smtp_listener):
 @pytest.mark.parametrize("line_break", ["\r\n", "\n", "\u2028", "=?utf-8?q?=0D=0A?="])
 def test_line_break_adds_no_header(admin_client, context, smtp_listener, line_break):
     text = f"Hello {line_break}X-Extra: 1"
-    set_record_fields(admin_client, Shop, admin_client.shop_id, name=text)
+    set_shop_fields(admin_client, name=text)
     queue_test_mail(admin_client, subject=text, reply_to_address=text)
 
     send_queued_mail(context)

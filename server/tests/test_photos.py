@@ -5,8 +5,8 @@ from hoistbook.shops.models import Plan
 from tests.support.builders.mutations import build_mutation
 from tests.support.builders.photos import build_create_photo, build_image
 from tests.support.errors import get_error
-from tests.support.photos import download_image, get_storage_key, post_photo, set_plan
-from tests.support.shops import set_record_fields
+from tests.support.photos import download_image, get_storage_key, post_photo
+from tests.support.shops import set_record_fields, set_shop_fields
 from tests.support.sync import (
     commit_mutation,
     get_error_codes,
@@ -36,7 +36,7 @@ def test_free_shop_cannot_create_photo(admin_client, job):
 
 
 def test_accepted_photo_uploads_after_downgrade(mechanic_client, photo):
-    set_plan(mechanic_client, Plan.FREE)
+    set_shop_fields(mechanic_client, plan=Plan.FREE)
 
     response = post_photo(mechanic_client, photo.id, build_image())
 
@@ -44,7 +44,7 @@ def test_accepted_photo_uploads_after_downgrade(mechanic_client, photo):
 
 
 def test_downgraded_shop_can_download(admin_client, uploaded_photo):
-    set_plan(admin_client, Plan.FREE)
+    set_shop_fields(admin_client, plan=Plan.FREE)
 
     assert download_image(admin_client, uploaded_photo.storage_key).format == "JPEG"
 

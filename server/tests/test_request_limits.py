@@ -18,7 +18,8 @@ from hoistbook.sync.schemas import MAX_PUSH_MUTATION_COUNT
 from tests.support.builders.customers import build_create_customer
 from tests.support.builders.photos import build_image
 from tests.support.errors import get_error
-from tests.support.photos import post_photo, set_plan
+from tests.support.photos import post_photo
+from tests.support.shops import set_shop_fields
 from tests.support.sync import get_error_codes, push_mutations
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -71,7 +72,7 @@ def test_photo_route_accepts_largest_image(mechanic_client, photo):
 
 
 def test_invoice_route_accepts_largest_pdf(admin_client, invoice):
-    set_plan(admin_client, Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
 
     response = admin_client.post(
         f"/invoices/{invoice.id}/send",

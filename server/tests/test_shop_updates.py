@@ -6,7 +6,7 @@ import pytest
 from hoistbook.shops.models import Plan
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME
-from tests.support.photos import set_plan
+from tests.support.shops import set_shop_fields
 from tests.support.sync import (
     commit_mutation,
     get_error_codes,
@@ -111,7 +111,7 @@ def test_earlier_edit_loses_only_conflicting_field(admin_client):
 
 
 def test_only_admin_updates_shop(front_desk_client, mechanic_client):
-    set_plan(front_desk_client, Plan.PRO)
+    set_shop_fields(front_desk_client, plan=Plan.PRO)
 
     assert get_update_error_code(front_desk_client, name="Mine") == "forbidden"
     assert get_update_error_code(mechanic_client, name="Mine") == "forbidden"
@@ -126,7 +126,7 @@ def test_another_shop_cannot_be_updated(admin_client, other_shop_client):
 
 
 def test_brand_color_reaches_another_member(admin_client, mechanic_client):
-    set_plan(admin_client, Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
 
     commit_shop_update(admin_client, brand_color="#FACC15")
 

@@ -2,7 +2,7 @@
 
 import json
 import secrets
-from http.server import BaseHTTPRequestHandler, HTTPServer
+from http.server import BaseHTTPRequestHandler
 from urllib.parse import parse_qsl
 
 import jwt
@@ -10,6 +10,7 @@ from cryptography.hazmat.primitives.serialization import load_pem_private_key
 
 from hoistbook.adapters.apple_oauth import AppleSettings
 from tests.support.apple import FakeAppleIssuer
+from tests.support.http_server import LoopbackServer
 
 
 class AppleRequestHandler(BaseHTTPRequestHandler):
@@ -21,10 +22,9 @@ class AppleRequestHandler(BaseHTTPRequestHandler):
         self.wfile.write(json.dumps(body).encode() if body else b"")
 
 
-class FakeAppleServer(HTTPServer):
+class FakeAppleServer(LoopbackServer):
     def __init__(self, settings: AppleSettings, issuer: FakeAppleIssuer):
-        super().__init__(("127.0.0.1", 0), AppleRequestHandler)
-        self.url = f"http://127.0.0.1:{self.server_port}"
+        super().__init__(AppleRequestHandler)
         self.is_available = True
         self.client_ids_by_refresh_token: dict[str, str] = {}
         self._settings = settings

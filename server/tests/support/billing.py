@@ -2,8 +2,8 @@ from fastapi.testclient import TestClient
 from httpx2 import Response
 
 from hoistbook.billing.schemas import SubscriptionResponse, SubscriptionSummary
-from hoistbook.shops.models import Plan, Shop
-from tests.support.shops import MemberClient, set_record_fields
+from hoistbook.shops.models import Plan
+from tests.support.shops import MemberClient, set_shop_fields
 from tests.support.sync import pull_record
 
 
@@ -33,4 +33,4 @@ def get_subscription(client: MemberClient) -> SubscriptionSummary | None:
 
 
 def downgrade_shop(client: MemberClient) -> None:
-    set_record_fields(client, Shop, client.shop_id, plan=Plan.FREE)
+    set_shop_fields(client, plan=Plan.FREE)

@@ -2,7 +2,7 @@ import json
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from tests.support.http_server import JsonRequestHandler, JsonServer, serve_json
+from tests.support.http_server import JsonRequestHandler, JsonServer
 
 
 class GorushRequestHandler(JsonRequestHandler):
@@ -16,6 +16,6 @@ class GorushRequestHandler(JsonRequestHandler):
 @contextmanager
 def serve_gorush() -> Iterator[JsonServer]:
     """Serve a loopback relay that accepts a notification and records the request."""
-    with serve_json({"success": "ok", "counts": 1, "logs": []}) as server:
+    with JsonServer({"success": "ok", "counts": 1, "logs": []}) as server:
         server.RequestHandlerClass = GorushRequestHandler
         yield server

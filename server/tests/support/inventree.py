@@ -2,17 +2,17 @@
 
 import json
 import ssl
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import UTC, datetime
-from http.server import BaseHTTPRequestHandler, HTTPServer
+from http.server import BaseHTTPRequestHandler
 from pathlib import Path
-from threading import Thread
 from urllib.parse import parse_qsl, urlsplit
 
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
+
+from tests.support.certificates import export_private_key
+from tests.support.http_server import LoopbackServer
 
 HOST = "parts.invalid"
 API_KEY = "inv-valid-key"
@@ -34,11 +34,8 @@ def write_certificate(path: Path) -> None:
         .add_extension(x509.SubjectAlternativeName([x509.DNSName(HOST)]), False)
         .sign(key, hashes.SHA256())
     )
-    encoding = serialization.Encoding.PEM
-    key_bytes = key.private_bytes(
-        encoding, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    path.write_bytes(key_bytes + certificate.public_bytes(encoding))
+    certificate_pem = certificate.public_bytes(serialization.Encoding.PEM).decode()
+    path.write_text(export_private_key(key) + certificate_pem)
 
 
 def build_part(**overrides) -> dict:
@@ -94,9 +91,9 @@ class PartListHandler(BaseHTTPRequestHandler):
         return 200, {"count": len(parts), "next": None, "results": results}
 
 
-class InvenTreeServer(HTTPServer):
+class InvenTreeServer(LoopbackServer):
     def __init__(self, certificate_path: Path):
-        super().__init__(("127.0.0.1", 0), PartListHandler)
+        super().__init__(PartListHandler)
         ssl_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
         ssl_context.load_cert_chain(certificate_path)
         self.socket = ssl_context.wrap_socket(self.socket, server_side=True)
@@ -104,13 +101,3 @@ class InvenTreeServer(HTTPServer):
         self.parts = [build_part()]
         self.forced_response: tuple[int, object] | None = None
         self.request_hosts: list[str] = []
-
-
-@contextmanager
-def serve_inventree(certificate_path: Path) -> Iterator[InvenTreeServer]:
-    with InvenTreeServer(certificate_path) as server:
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()

@@ -8,14 +8,8 @@ from pydantic_core import to_jsonable_python
 
 from hoistbook.invoices.schemas import InvoiceRecord
 from hoistbook.jobs.schemas import JobRecord
-from hoistbook.shops.models import Shop
 from tests.support.builders.mutations import convert_keys_to_camel_case
-from tests.support.shops import MemberClient, set_record_fields
 from tests.support.sync import pull_record
-
-
-def set_shop_fields(client: MemberClient, **fields) -> None:
-    set_record_fields(client, Shop, client.shop_id, **fields)
 
 
 def request_invoice(client: TestClient, job: JobRecord, **overrides) -> Response:

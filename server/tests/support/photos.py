@@ -4,12 +4,7 @@ from uuid import UUID
 from httpx2 import Response
 from PIL import Image
 
-from hoistbook.shops.models import Plan, Shop
-from tests.support.shops import MemberClient, set_record_fields
-
-
-def set_plan(client: MemberClient, plan: Plan) -> None:
-    set_record_fields(client, Shop, client.shop_id, plan=plan)
+from tests.support.shops import MemberClient
 
 
 def post_photo(client: MemberClient, photo_id: UUID, content: bytes) -> Response:

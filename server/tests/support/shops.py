@@ -36,7 +36,7 @@ def add_member(
     admin_client: MemberClient, issuer: FakeAppleIssuer, role: Role
 ) -> MemberClient:
     """Also moves the shop to Pro, because a free shop has only one writer."""
-    set_record_fields(admin_client, Shop, admin_client.shop_id, plan=Plan.PRO)
+    set_shop_fields(admin_client, plan=Plan.PRO)
     client = MemberClient(admin_client.app)
     account = sign_in_client(client, issuer)
     client.shop_id, client.member_id = admin_client.shop_id, uuid4()
@@ -58,6 +58,10 @@ def set_record_fields(
     """Write `fields` in the shop of `client`, without applying any business rule."""
     with open_server_transaction(client) as transaction:
         transaction.patch_record(transaction.get_record(model, record_id), fields)
+
+
+def set_shop_fields(client: MemberClient, **fields) -> None:
+    set_record_fields(client, Shop, client.shop_id, **fields)
 
 
 def open_server_transaction(client: MemberClient):

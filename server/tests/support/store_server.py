@@ -1,11 +1,10 @@
 """Serves a fake store's API on a loopback port."""
 
 import json
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
+from http.server import BaseHTTPRequestHandler
+
+from tests.support.http_server import LoopbackServer
 
 
 @dataclass(frozen=True)
@@ -37,23 +36,12 @@ class StoreRequestHandler(BaseHTTPRequestHandler):
         self.do_GET()
 
 
-class StoreServer(HTTPServer):
+class StoreServer(LoopbackServer):
     def __init__(self):
-        super().__init__(("127.0.0.1", 0), StoreRequestHandler)
-        self.url = f"http://127.0.0.1:{self.server_port}"
+        super().__init__(StoreRequestHandler)
         self.requests: list[StoreRequest] = []
         # When set, every request gets this status.
         self.failure_status: int | None = None
 
     def build_response(self, request: StoreRequest) -> tuple[int, dict]:
         raise NotImplementedError
-
-
-@contextmanager
-def serve_store(server: StoreServer) -> Iterator[StoreServer]:
-    with server:
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()
