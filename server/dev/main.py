@@ -7,12 +7,8 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
 from dev.benchmark.router import router as benchmark_router
-from dev.billing_router import router as billing_router
-from dev.mail_router import router as mail_router
-from dev.notification_router import router as notification_router
-from dev.router import router
+from dev.routers import dev_router
 from dev.settings import DevSettings
-from dev.sms_router import router as sms_router
 from hoistbook.adapters.mqtt_publisher import MqttEventPublisher
 from hoistbook.app import create_app
 
@@ -25,12 +21,8 @@ def create_dev_app() -> FastAPI:
     settings = DevSettings()
     adapters = create_dev_adapters(settings, MqttEventPublisher(settings))
     app = create_app(settings, adapters)
-    app.include_router(router)
+    app.include_router(dev_router)
     app.include_router(benchmark_router)
-    app.include_router(billing_router)
-    app.include_router(mail_router)
-    app.include_router(notification_router)
-    app.include_router(sms_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=BROWSER_PREVIEW_ORIGIN_PATTERN,

@@ -9,7 +9,7 @@ from fastapi import APIRouter
 from dev.settings import DevSettings
 from hoistbook.schemas import ApiModel
 
-router = APIRouter(prefix="/dev", include_in_schema=False)
+router = APIRouter()
 
 
 class SentAttachment(ApiModel):

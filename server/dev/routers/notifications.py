@@ -6,7 +6,7 @@ from dev.adapters.file_push_sender import FilePushSender
 from dev.settings import DevSettings
 from hoistbook.adapters.push_sender import PushMessage
 
-router = APIRouter(prefix="/dev", include_in_schema=False)
+router = APIRouter()
 
 
 @router.get("/notifications")

@@ -13,7 +13,7 @@ from hoistbook.dependencies import Context
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.schemas import ApiModel
 
-router = APIRouter(prefix="/dev", include_in_schema=False)
+router = APIRouter()
 
 
 class SubscriptionUpdate(ApiModel):

@@ -11,7 +11,7 @@ from hoistbook.schemas import ApiModel, LongText, PhoneNumber
 from hoistbook.sms.inbound import InboundSms, store_inbound_message
 from hoistbook.sms.models import SenderAssignment
 
-router = APIRouter(prefix="/dev", include_in_schema=False)
+router = APIRouter()
 
 
 class SmsReplyRequest(ApiModel):

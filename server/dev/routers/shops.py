@@ -1,11 +1,10 @@
-"""Unauthenticated routes for the sign-in stand-in and for arranging tests."""
+"""Seeds a shop for each end-to-end test."""
 
 from uuid import UUID
 
 from fastapi import APIRouter
 
-from dev.adapters.fake_apple import sign_identity_token
-from dev.logins import DEMO_TEAM, FREE_TEAM, LOGIN_WITHOUT_SHOP, Login, clone_login
+from dev.logins import Login, clone_login
 from dev.seed import ShopKind, get_team, seed_shop
 from dev.seed.jobs import JOBS
 from dev.seed.records import derive_record_id
@@ -14,17 +13,7 @@ from hoistbook.jobs.models import Job
 from hoistbook.members.models import Member
 from hoistbook.schemas import ApiModel
 
-router = APIRouter(prefix="/dev", include_in_schema=False)
-
-
-class IdentityTokenRequest(ApiModel):
-    subject: str
-    email: str
-    nonce: str
-
-
-class IdentityTokenResponse(ApiModel):
-    identity_token: str
+router = APIRouter()
 
 
 class SeedShopRequest(ApiModel):
@@ -39,24 +28,6 @@ class SeedShopResponse(ApiModel):
     shop_id: UUID
     logins: dict[str, MemberLogin]
     job_ids: dict[str, UUID]
-
-
-@router.get("/logins")
-def list_logins() -> list[Login]:
-    return [*DEMO_TEAM.values(), *FREE_TEAM.values(), LOGIN_WITHOUT_SHOP]
-
-
-@router.post("/identity-tokens")
-def create_identity_token(
-    context: Context, body: IdentityTokenRequest
-) -> IdentityTokenResponse:
-    identity_token = sign_identity_token(
-        subject=body.subject,
-        email=body.email,
-        nonce=body.nonce,
-        now=context.adapters.clock(),
-    )
-    return IdentityTokenResponse(identity_token=identity_token)
 
 
 @router.post("/shops")
