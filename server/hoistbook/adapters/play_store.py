@@ -23,6 +23,7 @@ from hoistbook.adapters.purchase_verifier import (
 )
 from hoistbook.clock import Clock
 from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.logs import describe_exception
 from hoistbook.settings import EnvironmentSettings
 
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -126,10 +127,7 @@ class PlayStoreVerifier:
 
 def build_unavailable_error(error: Exception) -> ApiError:
     """Omit the text of `error`, whose URL contains the purchase token."""
-    cause = type(error).__name__
-    if isinstance(error, httpx2.HTTPStatusError):
-        cause = f"status={error.response.status_code}"
-    message = f"The Google Play request failed with {cause}"
+    message = f"The Google Play request failed: {describe_exception(error)}"
     return ApiError(ErrorCode.SERVICE_UNAVAILABLE, message)
 
 

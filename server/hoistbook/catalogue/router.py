@@ -16,13 +16,13 @@ from hoistbook.catalogue.schemas import (
 from hoistbook.catalogue.service import (
     delete_connection,
     load_connection,
-    require_pro_shop,
     save_connection,
 )
 from hoistbook.dependencies import Context
 from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role
 from hoistbook.schemas import ShortText
+from hoistbook.shops.plan_limits import require_pro_shop
 
 MAX_MATCH_COUNT = 5
 

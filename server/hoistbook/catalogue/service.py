@@ -16,11 +16,6 @@ from hoistbook.shops.plan_limits import require_pro_plan
 from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
 
 
-def require_pro_shop(context: ServerContext, *, shop_id: UUID) -> None:
-    with context.session_factory() as session:
-        require_pro_plan(session.get_one(Shop, (shop_id, shop_id)))
-
-
 def load_connection(context: ServerContext, *, shop_id: UUID) -> CatalogueConnection:
     # One query, so that a key is never paired with an address saved at another time.
     query = (

@@ -1,7 +1,6 @@
 """Issues and supersedes invoices. The shop's lock keeps their numbers consecutive."""
 
 from collections.abc import Mapping, Sequence
-from typing import TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,15 +12,13 @@ from hoistbook.invoices.models import Invoice
 from hoistbook.invoices.schemas import InvoiceSnapshot, IssueInvoiceRequest
 from hoistbook.invoices.snapshots import build_invoice_snapshot
 from hoistbook.jobs.guards import get_editable_job
-from hoistbook.jobs.models import Job, JobLine, JobStatus
+from hoistbook.jobs.models import Job, JobStatus, LineT
 from hoistbook.labour.models import LabourEntry
 from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role
 from hoistbook.parts.models import PartLine
 from hoistbook.shops.plan_limits import require_job_capacity
 from hoistbook.sync.transaction import ShopTransaction
-
-LineT = TypeVar("LineT", bound=JobLine)
 
 
 def issue_invoice(

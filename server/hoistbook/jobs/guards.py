@@ -1,16 +1,13 @@
 """The checks that precede every write to a job card."""
 
-from typing import TypeVar
 from uuid import UUID
 
 from hoistbook.errors import ApiError, ErrorCode
-from hoistbook.jobs.models import Job, JobLine, JobStatus
+from hoistbook.jobs.models import Job, JobStatus, LineT
 from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role
 from hoistbook.sync.models import SyncedModel
 from hoistbook.sync.transaction import ShopTransaction
-
-LineT = TypeVar("LineT", bound=JobLine)
 
 
 def get_editable_job(transaction: ShopTransaction, job_id: UUID) -> Job:

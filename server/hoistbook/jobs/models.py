@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Index
@@ -45,3 +46,6 @@ class JobLine(SyncedModel):
     __abstract__ = True
 
     job_id: Mapped[UUID] = mapped_column(index=True)
+
+
+LineT = TypeVar("LineT", bound=JobLine)

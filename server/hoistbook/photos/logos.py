@@ -12,8 +12,7 @@ from hoistbook.members.permissions import require_role
 from hoistbook.photos.images import encode_logo
 from hoistbook.photos.models import Logo
 from hoistbook.photos.storage_keys import get_logo_key
-from hoistbook.shops.models import Shop
-from hoistbook.shops.plan_limits import require_pro_plan
+from hoistbook.shops.plan_limits import require_pro_shop
 from hoistbook.sync.transaction import ShopTransaction
 
 
@@ -22,8 +21,7 @@ def upload_logo(
 ) -> str:
     """Return a key derived from the content, so an issued invoice keeps its logo."""
     require_role(member.role, Role.ADMIN)
-    with context.session_factory() as session:
-        require_pro_plan(session.get_one(Shop, (member.shop_id, member.shop_id)))
+    require_pro_shop(context, shop_id=member.shop_id)
 
     png = encode_logo(content)
     logo_id = uuid5(member.shop_id, sha256(png).hexdigest())

@@ -1,5 +1,8 @@
+from uuid import UUID
+
 from sqlalchemy import func, select
 
+from hoistbook.context import ServerContext
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.jobs.models import Job, JobStatus
 from hoistbook.shops.models import Plan, Shop
@@ -12,6 +15,12 @@ def require_pro_plan(shop: Shop) -> None:
     if shop.plan != Plan.PRO:
         message = f"shop_id={shop.id} has plan={shop.plan}; expected pro"
         raise ApiError(ErrorCode.PRO_PLAN_REQUIRED, message)
+
+
+def require_pro_shop(context: ServerContext, *, shop_id: UUID) -> None:
+    """Check the plan without taking the shop's lock."""
+    with context.session_factory() as session:
+        require_pro_plan(session.get_one(Shop, (shop_id, shop_id)))
 
 
 def require_job_capacity(transaction: ShopTransaction) -> None:
