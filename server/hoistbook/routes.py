@@ -10,8 +10,8 @@ from hoistbook.health.router import router as health_router
 from hoistbook.invoices.email_router import router as invoice_emails_router
 from hoistbook.invoices.router import router as invoices_router
 from hoistbook.live_updates.router import router as live_updates_router
+from hoistbook.members.invite_router import router as member_invites_router
 from hoistbook.members.router import router as members_router
-from hoistbook.members.sync_status import router as member_sync_status_router
 from hoistbook.notifications.router import router as notifications_router
 from hoistbook.photos.router import router as photos_router
 from hoistbook.shops.router import router as shops_router
@@ -36,8 +36,8 @@ api_router.include_router(health_router)
 api_router.include_router(invoice_emails_router)
 api_router.include_router(invoices_router)
 api_router.include_router(live_updates_router)
+api_router.include_router(member_invites_router)
 api_router.include_router(members_router)
-api_router.include_router(member_sync_status_router)
 api_router.include_router(notifications_router)
 api_router.include_router(photos_router)
 api_router.include_router(shops_router)

@@ -54,6 +54,12 @@ def test_mail_carries_uploaded_pdf(admin_client, invoice, context, smtp_listener
     assert attachment.get_content() == PDF_CONTENT
 
 
+def test_send_requests_mail_scan(admin_client, invoice, scan_queue):
+    request_send(admin_client, invoice)
+
+    assert scan_queue.scan_names == ["send_queued_mail"]
+
+
 def test_replies_go_to_shop(admin_client, invoice, context, smtp_listener):
     request_send(admin_client, invoice)
 

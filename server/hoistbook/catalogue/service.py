@@ -9,11 +9,10 @@ from hoistbook.catalogue.models import CatalogueKey
 from hoistbook.context import ServerContext
 from hoistbook.encryption import DecryptionError, decrypt_secret, encrypt_secret
 from hoistbook.errors import ApiError, ErrorCode
-from hoistbook.members.models import Role
-from hoistbook.members.permissions import require_role
+from hoistbook.members.transactions import open_admin_transaction
 from hoistbook.shops.models import Shop
 from hoistbook.shops.plan_limits import require_pro_plan
-from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
+from hoistbook.sync.transaction import ShopTransaction
 
 
 def load_connection(context: ServerContext, *, shop_id: UUID) -> CatalogueConnection:
@@ -42,10 +41,7 @@ def save_connection(
     member: AuthenticatedMember,
     connection: CatalogueConnection,
 ) -> None:
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
-        require_role(transaction.get_actor().role, Role.ADMIN)
+    with open_admin_transaction(context, member) as transaction:
         write_connection(transaction, connection, context.settings.encryption_key)
 
 
@@ -62,10 +58,7 @@ def write_connection(
 
 
 def delete_connection(context: ServerContext, *, member: AuthenticatedMember) -> None:
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
-        require_role(transaction.get_actor().role, Role.ADMIN)
+    with open_admin_transaction(context, member) as transaction:
         shop = transaction.get_shop()
         shop.catalogue_url = None
         transaction.mark_changed(shop)

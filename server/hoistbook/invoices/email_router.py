@@ -9,9 +9,7 @@ from hoistbook.dependencies import Context
 from hoistbook.invoices.emails import build_pdf_attachment, queue_invoice_email
 from hoistbook.invoices.schemas import InvoiceEmailRecord
 from hoistbook.mail.addresses import MailboxAddress
-from hoistbook.mail.tasks import send_queued_mail
-from hoistbook.sync.transaction import open_shop_transaction
-from hoistbook.worker.scans import request_scan
+from hoistbook.members.transactions import open_member_transaction
 
 FILE_NAME_PATTERN = r"^[\w-]{1,40}\.pdf$"
 
@@ -31,9 +29,7 @@ def send_invoice(
 ) -> InvoiceEmailRecord:
     """Queue a mail with the PDF `file` attached. `emailId` is the idempotency key."""
     attachment = build_pdf_attachment(file_name=file_name, content=file.file.read())
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
+    with open_member_transaction(context, member) as transaction:
         email = queue_invoice_email(
             transaction,
             invoice_id=invoice_id,
@@ -41,5 +37,4 @@ def send_invoice(
             recipient=recipient,
             attachment=attachment,
         )
-    request_scan(context, send_queued_mail)
     return InvoiceEmailRecord.model_validate(email)

@@ -10,7 +10,7 @@ from hoistbook.invoices.schemas import (
     ReopenInvoicedJobRequest,
 )
 from hoistbook.invoices.service import issue_invoice, supersede_invoice
-from hoistbook.sync.transaction import open_shop_transaction
+from hoistbook.members.transactions import open_member_transaction
 
 router = APIRouter(tags=["invoices"])
 
@@ -20,9 +20,7 @@ def invoice_job(
     context: Context, member: CurrentMember, job_id: UUID, body: IssueInvoiceRequest
 ) -> InvoiceRecord:
     """Issue the next invoice number and lock the job. A retry returns that invoice."""
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
+    with open_member_transaction(context, member) as transaction:
         invoice = issue_invoice(transaction, job_id=job_id, request=body)
     return InvoiceRecord.model_validate(invoice)
 
@@ -35,9 +33,7 @@ def reopen_invoiced_job(
     body: ReopenInvoicedJobRequest,
 ) -> InvoiceRecord:
     """Unlock an invoiced job, and return its superseded invoice."""
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
+    with open_member_transaction(context, member) as transaction:
         invoice = supersede_invoice(
             transaction, job_id=job_id, invoice_id=body.invoice_id
         )

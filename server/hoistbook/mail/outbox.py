@@ -6,14 +6,12 @@ from sqlalchemy import delete, update
 
 from hoistbook.mail.message import Mail, build_message, sanitize_header_value
 from hoistbook.mail.models import MailOwner, MailStatus, QueuedMail
+from hoistbook.mail.tasks import send_queued_mail
 from hoistbook.sync.transaction import ShopTransaction
 
 
 def queue_mail(transaction: ShopTransaction, mail: Mail, *, owner: MailOwner) -> None:
-    """Queue `mail` from the shop. `owner.mail_status` follows it from now on.
-
-    After the commit, `request_scan(context, send_queued_mail)` sends it at once.
-    """
+    """Queue `mail` from the shop. `owner.mail_status` follows it from now on."""
     message = build_message(mail, now=transaction.now)
     transaction.session.execute(
         update(QueuedMail)
@@ -34,6 +32,7 @@ def queue_mail(transaction: ShopTransaction, mail: Mail, *, owner: MailOwner) ->
     )
     owner.mail_status = MailStatus.QUEUED
     transaction.mark_changed(owner)
+    transaction.scans_after_commit.add(send_queued_mail)
 
 
 def cancel_mail(transaction: ShopTransaction, *, owner: MailOwner) -> None:

@@ -1,31 +1,18 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
 
-from hoistbook.auth.dependencies import AuthenticatedMember, CurrentMember, CurrentUser
-from hoistbook.auth.schemas import Account
-from hoistbook.context import ServerContext
+from hoistbook.auth.dependencies import CurrentMember
 from hoistbook.dependencies import Context
+from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.live_updates.grants import revoke_stale_broker_grants
-from hoistbook.mail.tasks import send_queued_mail
-from hoistbook.members.invite_acceptance import (
-    get_invite_by_code,
-    get_invite_by_email,
-    join_shop,
-)
-from hoistbook.members.invites import add_invite, delete_invite, renew_invite
-from hoistbook.members.models import Role
+from hoistbook.members.models import Member, Role
 from hoistbook.members.permissions import require_role
 from hoistbook.members.schemas import (
-    InviteCodeRequest,
-    InviteRequest,
     MemberNameRequest,
-    MemberRecord,
     MemberRoleRequest,
+    MemberSyncStatus,
 )
 from hoistbook.members.service import (
     change_role,
@@ -33,97 +20,19 @@ from hoistbook.members.service import (
     get_active_member,
     rename_actor,
 )
-from hoistbook.rate_limits.service import enforce_rate_limit
-from hoistbook.sync.transaction import ShopTransaction, open_shop_transaction
-from hoistbook.worker.scans import request_scan
-
-CODE_ATTEMPT_LIMIT = 5
-INVITE_MAIL_LIMIT = 30
-RATE_LIMIT_WINDOW = timedelta(minutes=10)
+from hoistbook.members.transactions import (
+    open_admin_transaction,
+    open_member_transaction,
+)
 
 router = APIRouter(tags=["team"])
-
-
-@contextmanager
-def open_admin_transaction(
-    context: ServerContext, caller: AuthenticatedMember
-) -> Iterator[ShopTransaction]:
-    with open_shop_transaction(
-        context, shop_id=caller.shop_id, actor_id=caller.id
-    ) as transaction:
-        require_role(transaction.get_actor().role, Role.ADMIN)
-        yield transaction
-
-
-def enforce_invite_mail_limit(context: ServerContext, member_id: UUID) -> None:
-    enforce_rate_limit(
-        context,
-        key=f"invite-mail/{member_id}",
-        limit=INVITE_MAIL_LIMIT,
-        window=RATE_LIMIT_WINDOW,
-    )
-
-
-@router.post("/invites", status_code=HTTPStatus.CREATED)
-def create_invite(
-    context: Context, caller: CurrentMember, body: InviteRequest
-) -> MemberRecord:
-    """Invite an e-mail address, and mail it a code."""
-    enforce_invite_mail_limit(context, caller.id)
-    with open_admin_transaction(context, caller) as transaction:
-        invite = add_invite(transaction, email=body.email.lower(), role=body.role)
-    request_scan(context, send_queued_mail)
-    return MemberRecord.model_validate(invite)
-
-
-@router.post("/invites/{invite_id}/resend", status_code=HTTPStatus.NO_CONTENT)
-def resend_invite(context: Context, caller: CurrentMember, invite_id: UUID) -> None:
-    """Mail a new code with a new expiry. The previous code stops working."""
-    enforce_invite_mail_limit(context, caller.id)
-    with open_admin_transaction(context, caller) as transaction:
-        renew_invite(transaction, invite_id)
-    request_scan(context, send_queued_mail)
-
-
-@router.delete("/invites/{invite_id}", status_code=HTTPStatus.NO_CONTENT)
-def revoke_invite(context: Context, caller: CurrentMember, invite_id: UUID) -> None:
-    with open_admin_transaction(context, caller) as transaction:
-        delete_invite(transaction, invite_id)
-
-
-@router.post("/invites/{invite_id}/accept")
-def accept_invite(
-    context: Context, user: CurrentUser, invite_id: UUID, body: MemberNameRequest
-) -> Account:
-    """Accept an invite that was sent to the caller's verified e-mail address."""
-    with context.session_factory() as session:
-        invite = get_invite_by_email(session, invite_id=invite_id, user_id=user.id)
-    return join_shop(context, invite, user_id=user.id, name=body.name)
-
-
-@router.post("/invites/accept-code")
-def accept_invite_code(
-    context: Context, user: CurrentUser, body: InviteCodeRequest
-) -> Account:
-    """Accept an invite by the code in its mail."""
-    enforce_rate_limit(
-        context,
-        key=f"invite-code/{user.id}",
-        limit=CODE_ATTEMPT_LIMIT,
-        window=RATE_LIMIT_WINDOW,
-    )
-    with context.session_factory() as session:
-        invite = get_invite_by_code(session, code=body.code)
-    return join_shop(context, invite, user_id=user.id, name=body.name)
 
 
 @router.put("/members/me/name", status_code=HTTPStatus.NO_CONTENT)
 def set_own_name(
     context: Context, caller: CurrentMember, body: MemberNameRequest
 ) -> None:
-    with open_shop_transaction(
-        context, shop_id=caller.shop_id, actor_id=caller.id
-    ) as transaction:
+    with open_member_transaction(context, caller) as transaction:
         rename_actor(transaction, body.name)
 
 
@@ -141,3 +50,17 @@ def remove_member(context: Context, caller: CurrentMember, member_id: UUID) -> N
     with open_admin_transaction(context, caller) as transaction:
         end_membership(transaction, get_active_member(transaction, member_id))
     revoke_stale_broker_grants(context, shop_id=caller.shop_id)
+
+
+@router.get("/members/{member_id}/sync-status")
+def get_member_sync_status(
+    context: Context, caller: CurrentMember, member_id: UUID
+) -> MemberSyncStatus:
+    """Return when any of the member's devices last pulled."""
+    require_role(caller.role, Role.FRONT_DESK)
+    with context.session_factory() as session:
+        member = session.get(Member, (caller.shop_id, member_id))
+    if member is None:
+        message = f"member_id={member_id} does not exist in this shop"
+        raise ApiError(ErrorCode.NOT_FOUND, message)
+    return MemberSyncStatus.model_validate(member)

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from hoistbook.mail.addresses import MailboxAddress
 from hoistbook.mail.models import MailStatus
 from hoistbook.members.models import MemberStatus, Role
@@ -32,3 +34,7 @@ class InviteCodeRequest(MemberNameRequest):
 
 class MemberRoleRequest(ApiModel):
     role: Role
+
+
+class MemberSyncStatus(ApiModel):
+    last_synced_at: Timestamp | None = Field(description="Accurate to one minute.")

@@ -6,10 +6,10 @@ from hoistbook.adapters.object_store import ObjectStore
 from hoistbook.auth.dependencies import AuthenticatedMember
 from hoistbook.context import ServerContext
 from hoistbook.errors import ApiError, ErrorCode
+from hoistbook.members.transactions import open_member_transaction
 from hoistbook.photos.images import EncodedPhoto, encode_photo
 from hoistbook.photos.models import Photo, UploadState
 from hoistbook.photos.storage_keys import get_thumbnail_key
-from hoistbook.sync.transaction import open_shop_transaction
 
 
 def upload_photo(
@@ -55,9 +55,7 @@ def set_upload_state(
     upload_state: UploadState,
 ) -> None:
     """`uploaded` is final, even if a concurrent request for the photo is refused."""
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
+    with open_member_transaction(context, member) as transaction:
         photo = transaction.get_record(Photo, photo_id, include_deleted=True)
         if photo.upload_state not in (upload_state, UploadState.UPLOADED):
             photo.upload_state = upload_state
