@@ -5,8 +5,8 @@ import pytest
 
 from hoistbook.adapters.gorush import GorushSettings, create_push_sender
 from hoistbook.adapters.push_sender import (
-    DisabledPushSender,
     InvalidPushTokenError,
+    NullPushSender,
     PermanentPushError,
     PushMessage,
     PushPlatform,
@@ -128,4 +128,4 @@ def test_malformed_response_is_transient_error(relay, sender):
 def test_missing_url_disables_sending():
     sender = create_push_sender(GorushSettings(gorush_url=None), bundle_id=BUNDLE_ID)
 
-    assert isinstance(sender, DisabledPushSender)
+    assert isinstance(sender, NullPushSender)

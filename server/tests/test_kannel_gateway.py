@@ -5,6 +5,7 @@ import pytest
 from httpx2 import Response
 from pydantic import ValidationError
 
+from dev.adapters.fake_text_gateway import SENDER_NUMBERS
 from hoistbook.adapters.kannel import (
     KannelTextGateway,
     create_text_gateway,
@@ -18,7 +19,6 @@ from hoistbook.adapters.text_gateway import (
 )
 from tests.support.kannel import build_kannel_settings
 from tests.support.sms import CUSTOMER_PHONE
-from tests.support.text_gateway import SENDER_NUMBERS
 
 
 @pytest.fixture

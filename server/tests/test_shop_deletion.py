@@ -10,10 +10,9 @@ from hoistbook.jobs.models import Job
 from hoistbook.photos.storage_keys import get_logo_key, get_photo_key, get_thumbnail_key
 from hoistbook.shop_deletion.models import DeletedShop
 from hoistbook.shop_deletion.tasks import purge_deleted_shops
-from hoistbook.shops.models import Shop
 from tests.support.auth import post_deletion
 from tests.support.errors import get_error
-from tests.support.shops import set_record_fields
+from tests.support.shops import set_shop_fields
 from tests.support.sync import pull_record
 from tests.support.team import post_invite_code
 
@@ -39,7 +38,7 @@ def test_only_member_must_confirm_shop_name(admin_client, shop_name):
 
 
 def test_only_member_deletes_shop(admin_client, job, context):
-    set_record_fields(admin_client, Shop, admin_client.shop_id, name="Jo\u2019s Garage")
+    set_shop_fields(admin_client, name="Jo\u2019s Garage")
 
     post_deletion(admin_client, "jo's garage").raise_for_status()
     purge_deleted_shops(context)

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from hoistbook.sms.tasks import queue_due_reminders
 from tests.support.billing import downgrade_shop
 from tests.support.builders.bookings import (
@@ -12,7 +12,7 @@ from tests.support.builders.bookings import (
 from tests.support.builders.customers import build_create_customer
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME
-from tests.support.shops import set_record_fields
+from tests.support.shops import set_shop_fields
 from tests.support.sms import (
     CUSTOMER_PHONE,
     list_reminder_messages,
@@ -112,7 +112,7 @@ def test_opted_out_customer_is_skipped(sms_client, book_customer, context):
 @pytest.mark.parametrize("fields", [{"sms_addon": False}, {"plan": Plan.FREE}])
 def test_shop_without_addon_is_skipped(sms_client, book_customer, context, fields):
     book_customer()
-    set_record_fields(sms_client, Shop, sms_client.shop_id, **fields)
+    set_shop_fields(sms_client, **fields)
 
     run_sms_scans(context)
 

@@ -2,17 +2,17 @@ from datetime import timedelta
 
 import pytest
 
+from dev.adapters.fake_text_gateway import SENDER_NUMBERS
 from hoistbook.adapters.text_gateway import (
     GatewayRejectionError,
     GatewayUnavailableError,
     UnknownOutcomeError,
 )
-from hoistbook.shops.models import Shop
 from hoistbook.sms.outbound import ATTEMPT_TIMEOUT, MAX_ATTEMPT_COUNT
 from hoistbook.sms.schemas import MAX_REPLY_LENGTH
 from hoistbook.sms.tasks import send_queued_sms
 from tests.support.builders.mutations import build_mutation
-from tests.support.shops import set_record_fields
+from tests.support.shops import set_shop_fields
 from tests.support.sms import build_create_sms_message, enable_sms_addon, send_sms
 from tests.support.sync import (
     commit_mutation,
@@ -21,7 +21,6 @@ from tests.support.sync import (
     pull_record,
     push_mutations,
 )
-from tests.support.text_gateway import SENDER_NUMBERS
 
 
 def test_reply_is_sent_through_gateway(sms_client, text_gateway):
@@ -54,7 +53,7 @@ def test_free_shop_cannot_send(admin_client):
 
 
 def test_reply_fails_with_addon_disabled(sms_client):
-    set_record_fields(sms_client, Shop, sms_client.shop_id, sms_addon=False)
+    set_shop_fields(sms_client, sms_addon=False)
 
     assert send_sms(sms_client).failure_reason == "addon_disabled"
 

@@ -1,5 +1,6 @@
 import pytest
 
+from dev.adapters.fake_text_gateway import SENDER_NUMBERS
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME, get_time
 from tests.support.errors import get_error
@@ -11,7 +12,6 @@ from tests.support.sms import (
     send_sms,
 )
 from tests.support.sync import commit_mutation, pull_page, pull_record
-from tests.support.text_gateway import SENDER_NUMBERS
 
 
 @pytest.fixture(autouse=True)

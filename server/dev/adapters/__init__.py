@@ -6,6 +6,7 @@ from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource, FakeAppleOAuth
 from dev.adapters.fake_broker_access_control import FakeBrokerAccessControl
 from dev.adapters.fake_parts_catalogue import FakePartsCatalogue
 from dev.adapters.fake_purchase_verifier import FAKE_STORE, FakePurchaseVerifier
+from dev.adapters.fake_text_gateway import FakeTextGateway
 from dev.adapters.file_mail_sender import FileMailSender
 from dev.adapters.file_push_sender import FilePushSender
 from dev.celery_app import create_dev_celery_app
@@ -15,7 +16,6 @@ from hoistbook.adapters.apple_identity import AppleIdentityVerifier
 from hoistbook.adapters.broker import EventPublisher
 from hoistbook.adapters.scan_queue import CeleryScanQueue
 from hoistbook.clock import get_system_time
-from tests.support.text_gateway import FakeTextGateway
 
 
 def create_dev_adapters(

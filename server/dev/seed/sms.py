@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import uuid4
 
+from dev.adapters.fake_text_gateway import SENDER_NUMBERS
 from dev.seed.customers import CUSTOMERS
 from dev.seed.records import add_backdated_record, derive_record_id
 from hoistbook.bookings.occurrences import list_occurrences
@@ -19,7 +20,6 @@ from hoistbook.sms.reminders import (
 from hoistbook.sms.sender_numbers import assign_sender_number
 from hoistbook.sms.status import mark_message_failed, mark_message_sent
 from hoistbook.sync.transaction import ShopTransaction
-from tests.support.text_gateway import SENDER_NUMBERS
 
 # This customer's thread starts with the reminder of their next booking.
 REMINDED_CUSTOMER_NAME = "Ines Moreau"

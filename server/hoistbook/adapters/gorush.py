@@ -4,8 +4,8 @@ import httpx2
 from pydantic import BaseModel, HttpUrl, SecretStr, ValidationError
 
 from hoistbook.adapters.push_sender import (
-    DisabledPushSender,
     InvalidPushTokenError,
+    NullPushSender,
     PermanentPushError,
     PushMessage,
     PushPlatform,
@@ -134,7 +134,7 @@ def classify_failure(error_text: str) -> Exception:
 
 def create_push_sender(settings: GorushSettings, *, bundle_id: str) -> PushSender:
     if settings.gorush_url is None:
-        return DisabledPushSender()
+        return NullPushSender()
     return GorushPushSender(
         url=settings.gorush_url,
         bearer_token=settings.gorush_bearer_token,

@@ -39,7 +39,7 @@ class PushSender(Protocol):
         """Raise one of this module's errors unless `message` is accepted."""
 
 
-class DisabledPushSender:
+class NullPushSender:
     """Discards every message, in a deployment that has no relay."""
 
     def send_message(self, message: PushMessage) -> None:

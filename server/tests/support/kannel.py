@@ -9,12 +9,12 @@ from pathlib import Path
 from string import Template
 from urllib.parse import quote_from_bytes, unquote_to_bytes
 
+from dev.adapters.fake_text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
 from hoistbook.adapters.kannel import KannelSettings
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.network import find_free_port
 from tests.support.polling import TIMEOUT_SECONDS, wait_until
 from tests.support.sms import CUSTOMER_PHONE
-from tests.support.text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
 
 TEMPLATE_PATH = SERVER_DIRECTORY / "deploy" / "kannel" / "kannel.conf"
 FAKE_CARRIER_GROUP = """

@@ -5,15 +5,15 @@ from datetime import datetime, timedelta
 from fastapi.testclient import TestClient
 from httpx2 import Response
 
+from dev.adapters.fake_text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
 from hoistbook.context import ServerContext
-from hoistbook.shops.models import Plan, Shop
+from hoistbook.shops.models import Plan
 from hoistbook.sms.schemas import SmsMessageRecord
 from hoistbook.sms.tasks import queue_due_reminders, send_queued_sms
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME, FakeClock
-from tests.support.shops import MemberClient, set_record_fields
+from tests.support.shops import MemberClient, set_shop_fields
 from tests.support.sync import commit_mutation, pull_page, pull_record
-from tests.support.text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
 
 CUSTOMER_PHONE = "+447700900123"
 WEBHOOK_CREDENTIALS = ("kannel", WEBHOOK_SECRET)
@@ -25,7 +25,7 @@ def build_create_sms_message(**overrides) -> dict:
 
 
 def enable_sms_addon(client: MemberClient) -> None:
-    set_record_fields(client, Shop, client.shop_id, plan=Plan.PRO, sms_addon=True)
+    set_shop_fields(client, plan=Plan.PRO, sms_addon=True)
 
 
 def run_sms_scans(context: ServerContext) -> None:
