@@ -6,7 +6,7 @@ Each request sets the server's clock, and its response lists the events it publi
 import json
 from dataclasses import replace
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import psycopg
 from fastapi import APIRouter, FastAPI, Request
@@ -18,9 +18,7 @@ from dev.seed.records import derive_record_id
 from dev.seed.shops import build_melbourne_shop
 from dev.settings import DevSettings
 from hoistbook.app import create_app
-from hoistbook.auth.models import DeviceSession
-from hoistbook.auth.service import SESSION_LIFETIME
-from hoistbook.auth.session_tokens import encode_session_token
+from hoistbook.auth.service import create_device_session
 from hoistbook.dependencies import Context
 from hoistbook.members.models import Member, Role
 from hoistbook.schemas import ApiModel
@@ -54,15 +52,18 @@ def create_device_login(
 ) -> DeviceLogin:
     member_id = derive_record_id(transaction.shop_id, Member, member_key)
     member = transaction.get_record(Member, member_id)
-    expires_at = transaction.now + SESSION_LIFETIME
-    session = DeviceSession(id=uuid4(), user_id=member.user_id, expires_at=expires_at)
-    transaction.session.add(session)
+    sign_in = create_device_session(
+        transaction.session,
+        user_id=member.user_id,
+        secret=context.settings.session_secret,
+        now=transaction.now,
+    )
     return DeviceLogin(
         shop_id=member.shop_id,
         user_id=member.user_id,
         member_id=member.id,
         role=member.role,
-        session_token=encode_session_token(session.id, context.settings.session_secret),
+        session_token=sign_in.session_token,
     )
 
 
