@@ -41,7 +41,6 @@ def create_production_adapters() -> Adapters:
         apple_oauth=AppleOAuthClient(
             apple_settings, base_url=APPLE_ISSUER, clock=get_system_time
         ),
-        event_publisher=MqttEventPublisher(mqtt_settings),
         broker_access_control=MosquittoAccessControl(mqtt_settings),
         mail_sender=SmtpMailSender(SmtpSettings()),
         object_store=S3ObjectStore(S3Settings()),
@@ -52,6 +51,8 @@ def create_production_adapters() -> Adapters:
         ),
         scan_queue=CeleryScanQueue(create_celery_app(task_broker_url)),
         text_gateway=create_text_gateway(),
+        # Last, so that an invalid setting cannot leave its thread reconnecting.
+        event_publisher=MqttEventPublisher(mqtt_settings),
     )
 
 
