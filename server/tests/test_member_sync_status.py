@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from hoistbook.members.sync_status import MemberSyncStatus
+from hoistbook.members.schemas import MemberSyncStatus
 from tests.support.clock import START_TIME, get_time
 from tests.support.errors import get_error
 from tests.support.sync import pull_page
