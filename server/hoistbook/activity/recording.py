@@ -7,6 +7,7 @@ from hoistbook.dyno.models import DynoRun
 from hoistbook.jobs.models import Job, JobLine
 from hoistbook.labour.models import LabourEntry
 from hoistbook.parts.models import PartLine
+from hoistbook.sync.bulk_statements import Row
 from hoistbook.sync.models import MutationReceipt, SyncedModel
 from hoistbook.sync.transaction import ShopTransaction
 
@@ -19,24 +20,24 @@ def record_activity(
     For `job.invoice` and `job.reopen`, call it while the job's `invoice_no` is set.
     """
     receipt = MutationReceipt(
-        shop_id=transaction.shop_id, id=uuid4(), sync_version=transaction.sync_version
+        shop_id=transaction.shop_id,
+        id=uuid4(),
+        sync_version=transaction.sync_version,
+        **build_activity_columns(transaction, record, action),
     )
-    set_activity_columns(transaction, receipt, record=record, action=action)
     transaction.session.add(receipt)
 
 
-def set_activity_columns(
-    transaction: ShopTransaction,
-    receipt: MutationReceipt,
-    *,
-    record: SyncedModel,
-    action: str,
-) -> None:
-    receipt.job_id = record.job_id if isinstance(record, JobLine) else record.id
-    receipt.actor_id = transaction.actor_id
-    receipt.action = action
-    receipt.changed_at = transaction.changed_at
-    receipt.details = build_details(record).model_dump(mode="json", exclude_none=True)
+def build_activity_columns(
+    transaction: ShopTransaction, record: SyncedModel, action: str
+) -> Row:
+    return {
+        "job_id": record.job_id if isinstance(record, JobLine) else record.id,
+        "actor_id": transaction.actor_id,
+        "action": action,
+        "changed_at": transaction.changed_at,
+        "details": build_details(record).model_dump(mode="json", exclude_none=True),
+    }
 
 
 def build_details(record: SyncedModel) -> ActivityDetails:

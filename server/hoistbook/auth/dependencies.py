@@ -97,8 +97,10 @@ CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_user)]
 
 
 def require_membership(
-    context: Context, request: Request, user: CurrentUser
+    context: Context, request: Request, bearer: BearerCredentials
 ) -> AuthenticatedMember:
+    # Called directly: FastAPI switches to a worker thread for each dependency.
+    user = authenticate_user(context, bearer)
     if user.member is None:
         message = f"user_id={user.id} is not an active member of a shop"
         raise ApiError(ErrorCode.NOT_A_MEMBER, message)

@@ -29,6 +29,8 @@ from sqlalchemy.orm import Session
 
 from hoistbook.sync.models import ShopScopedModel
 
+Row = dict[str, Any]
+
 
 def match_ids(model: type[ShopScopedModel]) -> ColumnElement[bool]:
     """Match the rows named by the bound parameters `shop_id` and `ids`."""
@@ -53,14 +55,21 @@ def build_json_insert(model: type[ShopScopedModel]) -> Insert:
     return insert(model).from_select(columns, select(rows))
 
 
+def insert_rows(
+    session: Session, model: type[ShopScopedModel], rows: list[Row]
+) -> None:
+    """Insert `rows` in order. A column that a row omits is null."""
+    if rows:
+        parameters = {"rows": to_json(rows).decode()}
+        session.connection().execute(build_json_insert(model), parameters)
+
+
 def insert_instances(
     session: Session,
     model: type[ShopScopedModel],
     instances: Collection[ShopScopedModel],
 ) -> None:
     """Insert `instances` in order, without adding them to `session`."""
-    if not instances:
-        return
     columns = list_insert_columns(model)
     attribute_dicts = [vars(instance) for instance in instances]
     for item in columns:
@@ -69,5 +78,4 @@ def insert_instances(
                 attributes.setdefault(item.name, item.default.arg)
     names = [item.name for item in columns]
     rows = [{name: row.get(name) for name in names} for row in attribute_dicts]
-    parameters = {"rows": to_json(rows).decode()}
-    session.connection().execute(build_json_insert(model), parameters)
+    insert_rows(session, model, rows)

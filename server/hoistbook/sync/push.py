@@ -5,10 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from hoistbook.activity.mutations import find_job_version, set_mutation_activity
+from hoistbook.activity.mutations import build_mutation_activity, find_job_version
 from hoistbook.errors import ApiError, ErrorBody
 from hoistbook.shops.write_access import is_member_read_only, require_exempt_mutation
-from hoistbook.sync.bulk_statements import insert_instances, match_ids
+from hoistbook.sync.bulk_statements import Row, insert_rows, match_ids
 from hoistbook.sync.models import MutationReceipt
 from hoistbook.sync.mutations import Mutation, apply_mutation
 from hoistbook.sync.schemas import InvalidMutation, MutationResult, PushedMutation
@@ -65,13 +65,13 @@ def apply_valid_mutations(
         shop_id=transaction.shop_id,
         member_id=transaction.get_actor().id,
     )
-    new_receipts: dict[UUID, MutationReceipt] = {}
+    new_receipts: dict[UUID, Row] = {}
     for mutation in mutations:
         if mutation.id not in stored_receipts and mutation.id not in new_receipts:
             new_receipts[mutation.id] = attempt_mutation(
                 transaction, mutation, is_read_only=is_read_only
             )
-    insert_instances(transaction.session, MutationReceipt, new_receipts.values())
+    insert_rows(transaction.session, MutationReceipt, list(new_receipts.values()))
     return {
         mutation_id: convert_receipt_to_result(receipt)
         for mutation_id, receipt in (stored_receipts | new_receipts).items()
@@ -80,41 +80,41 @@ def apply_valid_mutations(
 
 def attempt_mutation(
     transaction: ShopTransaction, mutation: Mutation, *, is_read_only: bool
-) -> MutationReceipt:
+) -> Row:
+    """Return the receipt as a row, which is much cheaper than an ORM instance."""
     # Clamping stops a device with a fast clock from winning every later conflict.
     transaction.changed_at = min(mutation.updated_at, transaction.now)
-    receipt = MutationReceipt(
-        shop_id=transaction.shop_id,
-        id=mutation.id,
-        sync_version=transaction.sync_version,
-    )
+    receipt: Row = {
+        "shop_id": transaction.shop_id,
+        "id": mutation.id,
+        "sync_version": transaction.sync_version,
+    }
     previous_job_version = find_job_version(transaction, mutation.record_id)
     try:
         if is_read_only:
             require_exempt_mutation(transaction, mutation)
         apply_mutation(transaction, mutation)
     except ApiError as error:
-        receipt.error_code = error.body.code
-        receipt.error_message = error.body.message
+        receipt.update(error_code=error.body.code, error_message=error.body.message)
     # An edit that loses to a later one is accepted, but is not activity.
     if find_job_version(transaction, mutation.record_id) != previous_job_version:
-        set_mutation_activity(transaction, receipt, mutation)
+        receipt.update(build_mutation_activity(transaction, mutation))
     return receipt
 
 
 def load_receipts(
     transaction: ShopTransaction, mutation_ids: list[UUID]
-) -> dict[UUID, MutationReceipt]:
-    receipts = transaction.session.scalars(
+) -> dict[UUID, Row]:
+    receipts = transaction.session.connection().execute(
         RECEIPTS_QUERY, {"shop_id": transaction.shop_id, "ids": mutation_ids}
     )
-    return {receipt.id: receipt for receipt in receipts}
+    return {receipt["id"]: dict(receipt) for receipt in receipts.mappings()}
 
 
-def convert_receipt_to_result(receipt: MutationReceipt) -> MutationResult:
+def convert_receipt_to_result(receipt: Row) -> MutationResult:
     error = None
-    if receipt.error_code and receipt.error_message:
-        error = ErrorBody(code=receipt.error_code, message=receipt.error_message)
+    if error_code := receipt.get("error_code"):
+        error = ErrorBody(code=error_code, message=receipt["error_message"])
     return MutationResult(
-        mutation_id=receipt.id, sync_version=receipt.sync_version, error=error
+        mutation_id=receipt["id"], sync_version=receipt["sync_version"], error=error
     )
