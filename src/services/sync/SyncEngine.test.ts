@@ -8,6 +8,7 @@ import {
 } from "../../../test/createTestDevice";
 import { createShopServer } from "../../../test/server/createShopServer";
 import type { FakeServer } from "../../../test/server/FakeServer";
+import type { MutationInput } from "../../types/api";
 import { listPartLines, updatePartLine } from "../partLineService";
 
 const MAX_RETRY_DELAY_MS = 10_000;
@@ -83,6 +84,25 @@ describe("push", () => {
     await device.restartApp();
 
     expect(getServerLine()?.qty).toBe("12");
+  });
+
+  test("a long queue drains although large requests time out", async () => {
+    const { http, replica, syncEngine } = device.services;
+    http.interceptors.request.use((request) => {
+      if (request.data?.mutations?.length > 50) throw new Error("Timeout");
+      return request;
+    });
+
+    await replica.enqueueMutations(
+      ...Array<MutationInput>(120).fill({
+        type: "partLine.update",
+        recordId: line.id,
+        fields: { qty: "2" },
+      }),
+    );
+    await jest.advanceTimersByTimeAsync(2 * MAX_RETRY_DELAY_MS);
+
+    expect(syncEngine.getStatus().pendingCount).toBe(0);
   });
 
   test("an edit whose response was lost is not applied twice", async () => {

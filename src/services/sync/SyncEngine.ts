@@ -11,7 +11,9 @@ import { pushBatchPrefix } from "./pushBatchPrefix";
 import { RetryingTask } from "./RetryingTask";
 import type { ServerClock } from "./ServerClock";
 
-const PUSH_BATCH_SIZE = 250;
+const FULL_BATCH_SIZE = 1000;
+/** Follows a failed push, so that a link too slow for a full batch still makes progress. */
+const RETRY_BATCH_SIZE = 50;
 
 export interface SyncStatus {
   /** The outcome of the latest request to the server. */
@@ -41,6 +43,7 @@ export class SyncEngine {
   /** The sync version of each accepted mutation. After a restart, a resend returns it again. */
   private acceptedVersions = new Map<string, number>();
   private pulledSyncVersion = 0;
+  private batchSize = FULL_BATCH_SIZE;
   private cleanups: Unsubscribe[] = [];
 
   constructor(private readonly dependencies: SyncEngineDependencies) {
@@ -111,33 +114,43 @@ export class SyncEngine {
   }
 
   private async pushPendingMutations(): Promise<void> {
-    const { http, replica } = this.dependencies;
     for (
       let batch = this.getNextBatch();
       batch.length > 0;
       batch = this.getNextBatch()
     ) {
-      // A reset replaces the map, which discards the receipts of a request in flight.
-      const { acceptedVersions } = this;
-      // The batch omits accepted mutations, so a restored server must refuse it.
-      const cursor =
-        acceptedVersions.size > 0 ? await replica.loadCursor() : null;
-      const results = await pushBatchPrefix(batch, (mutations) =>
-        pushMutations(http, mutations, cursor),
-      );
-      for (const { mutationId, syncVersion, error } of results) {
-        if (mutationId && !error) acceptedVersions.set(mutationId, syncVersion);
+      try {
+        await this.pushBatch(batch);
+        this.batchSize = FULL_BATCH_SIZE;
+      } catch (error) {
+        this.batchSize = RETRY_BATCH_SIZE;
+        throw error;
       }
-      this.pullTask.schedule();
-      await replica.rejectMutations(results);
     }
+  }
+
+  private async pushBatch(batch: Mutation[]): Promise<void> {
+    const { http, replica } = this.dependencies;
+    // A reset replaces the map, which discards the receipts of a request in flight.
+    const { acceptedVersions } = this;
+    // The batch omits accepted mutations, so a restored server must refuse it.
+    const cursor =
+      acceptedVersions.size > 0 ? await replica.loadCursor() : null;
+    const results = await pushBatchPrefix(batch, (mutations) =>
+      pushMutations(http, mutations, cursor),
+    );
+    for (const { mutationId, syncVersion, error } of results) {
+      if (mutationId && !error) acceptedVersions.set(mutationId, syncVersion);
+    }
+    this.pullTask.schedule();
+    await replica.rejectMutations(results);
   }
 
   private getNextBatch(): Mutation[] {
     return this.dependencies.queue
       .listMutations()
       .filter((mutation) => !this.acceptedVersions.has(mutation.id))
-      .slice(0, PUSH_BATCH_SIZE);
+      .slice(0, this.batchSize);
   }
 
   private async pullChanges(): Promise<void> {
