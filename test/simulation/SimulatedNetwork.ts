@@ -21,6 +21,7 @@ const FAULT_PROBABILITIES = {
   lostEvent: 0.4,
   lostRequest: 0.08,
   lostResponse: 0.08,
+  oversizedBatch: 0.3,
   shortPage: 0.15,
 };
 
@@ -33,6 +34,22 @@ export interface Exchange {
 interface PublishedEvent {
   topic: string;
   syncVersion: number;
+}
+
+function countMutations({ url, data }: Exchange["request"]): number {
+  return url === "/sync/push" ? JSON.parse(String(data)).mutations.length : 0;
+}
+
+function buildTooLargeResponse(
+  config: Exchange["request"],
+): Exchange["response"] {
+  const data = JSON.stringify({ code: "payload_too_large" });
+  return { config, data, headers: {}, status: 413, statusText: "" };
+}
+
+function createResponseError(response: Exchange["response"]): AxiosError {
+  const message = `status=${response.status}`;
+  return new AxiosError(message, undefined, response.config, null, response);
 }
 
 /** Carries requests and live events between the devices and the real API, unreliably. */
@@ -53,6 +70,8 @@ export class SimulatedNetwork {
       await this.random.waitUpTo(MAX_LATENCY_MS);
       if (device.isOffline || this.injectFault("lostRequest"))
         return this.failRequest();
+      if (countMutations(request) > 1 && this.injectFault("oversizedBatch"))
+        throw createResponseError(buildTooLargeResponse(request));
       if (request.method === "post" && this.injectFault("duplicatedRequest")) {
         void this.random
           .waitUpTo(MAX_DUPLICATE_DELAY_MS)
@@ -63,13 +82,7 @@ export class SimulatedNetwork {
       if (device.isOffline || this.injectFault("lostResponse"))
         return this.failRequest();
       if (response.status < 400) return response;
-      throw new AxiosError(
-        `status=${response.status}`,
-        undefined,
-        request,
-        null,
-        response,
-      );
+      throw createResponseError(response);
     };
   }
 
@@ -117,7 +130,10 @@ export class SimulatedNetwork {
       const events: PublishedEvent[] = JSON.parse(
         response.headers["x-published-events"],
       );
-      events.forEach((event) => this.events.emitEvent(event));
+      for (const event of events) {
+        expect(event.topic).toContain(`shop/${device.login.shopId}/`);
+        this.events.emitEvent(event);
+      }
       return response;
     });
   }
