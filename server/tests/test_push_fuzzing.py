@@ -13,7 +13,7 @@ from tests.support.builders.customers import build_create_customer
 from tests.support.mutation_strategies import (
     corrupt_mutation,
     json_values,
-    vary_mutation,
+    vary_mutations,
 )
 from tests.support.sample_records import (
     MUTATION_TYPES,
@@ -72,11 +72,8 @@ def test_boundary_values_reach_every_handler(app, apple_issuer):
     @given(data=st.data())
     def push_every_type(data):
         client, samples, record_ids = create_sample_shop(app, apple_issuer)
-        mutations = [
-            data.draw(vary_mutation(sample, record_ids))
-            for sample in samples
-            for _ in range(VARIANT_COUNT)
-        ]
+        repeated_samples = [sample for sample in samples for _ in range(VARIANT_COUNT)]
+        mutations = data.draw(vary_mutations(repeated_samples, record_ids))
         results = push_and_verify_queue(client, mutations)
         for mutation, result in zip(mutations, results, strict=True):
             accepted_counts[mutation["type"]] += result["error"] is None
@@ -94,11 +91,9 @@ def test_boundary_values_reach_every_handler(app, apple_issuer):
 def test_mutations_in_any_order_do_not_block_queue(app, apple_issuer, data):
     client, samples, record_ids = create_sample_shop(app, apple_issuer)
     shuffled_samples = data.draw(st.permutations(samples * 2))
+    mutations = data.draw(vary_mutations(shuffled_samples, record_ids))
 
-    push_and_verify_queue(
-        client,
-        [data.draw(vary_mutation(sample, record_ids)) for sample in shuffled_samples],
-    )
+    push_and_verify_queue(client, mutations)
 
 
 @seed(SEED)

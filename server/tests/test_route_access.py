@@ -8,19 +8,20 @@ from fastapi.routing import iter_route_contexts
 from fastapi.testclient import TestClient
 
 from hoistbook.members.models import Member, MemberStatus, Role
+from hoistbook.shops.models import Plan
 from tests.support.auth import sign_in_client
 from tests.support.billing import downgrade_shop
 from tests.support.builders.jobs import build_create_job
 from tests.support.builders.parts import build_create_part_line
 from tests.support.builders.photos import build_image
-from tests.support.photos import get_storage_key, post_logo
+from tests.support.photos import get_storage_key, post_logo, set_plan
 from tests.support.route_access import (
     ACCESS_BY_ROUTE_NAME,
     PUBLIC_ROUTE_NAMES,
     WRITE_ROUTE_NAMES,
     Caller,
 )
-from tests.support.shops import open_server_transaction
+from tests.support.shops import create_shop, open_server_transaction
 from tests.support.sync import commit_mutation, commit_mutations, pull_page
 
 MEMBERSHIPS_BY_CALLER = {
@@ -30,11 +31,30 @@ MEMBERSHIPS_BY_CALLER = {
     Caller.ADMIN: {"role": Role.ADMIN, "status": MemberStatus.ACTIVE},
 }
 APP_CALLERS = [caller for caller in Caller if caller != Caller.TEXT_GATEWAY]
-PERMITTED_CALLS = [
+# Each uses up a record that another route needs, so each call gets a shop of its own.
+DESTRUCTIVE_ROUTE_NAMES = {
+    "accept_invite",
+    "accept_invite_code",
+    "disconnect_catalogue",
+    "remove_member",
+    "reopen_invoiced_job",
+    "revoke_invite",
+}
+
+
+def list_permitted_routes(caller):
+    return [
+        route_name
+        for route_name, access in ACCESS_BY_ROUTE_NAME.items()
+        if access.min_caller <= caller <= access.max_caller
+    ]
+
+
+DESTRUCTIVE_CALLS = [
     pytest.param(route_name, caller, id=f"{route_name}-{caller.name}")
-    for route_name, access in ACCESS_BY_ROUTE_NAME.items()
     for caller in Caller
-    if access.min_caller <= caller <= access.max_caller
+    for route_name in list_permitted_routes(caller)
+    if route_name in DESTRUCTIVE_ROUTE_NAMES
 ]
 
 
@@ -104,8 +124,23 @@ def test_every_route_has_one_entry(app):
     assert sorted(route_names) == sorted([*ACCESS_BY_ROUTE_NAME, *PUBLIC_ROUTE_NAMES])
 
 
-@pytest.mark.parametrize(("route_name", "caller"), PERMITTED_CALLS)
-def test_permitted_caller_succeeds(create_client, route_parameters, route_name, caller):
+@pytest.mark.parametrize(
+    "caller", [Caller.WITHOUT_SHOP, *MEMBERSHIPS_BY_CALLER], ids=lambda item: item.name
+)
+def test_permitted_caller_succeeds(create_client, route_parameters, caller):
+    error_codes = {
+        route_name: call_route(create_client(caller), route_name, route_parameters)
+        for route_name in list_permitted_routes(caller)
+        if route_name not in DESTRUCTIVE_ROUTE_NAMES
+    }
+
+    assert error_codes == dict.fromkeys(error_codes, None)
+
+
+@pytest.mark.parametrize(("route_name", "caller"), DESTRUCTIVE_CALLS)
+def test_permitted_caller_succeeds_on_destructive_route(
+    create_client, route_parameters, route_name, caller
+):
     assert call_route(create_client(caller), route_name, route_parameters) is None
 
 
@@ -142,13 +177,17 @@ def test_read_only_admin_is_refused_on_write_routes(
     assert refused_route_names == WRITE_ROUTE_NAMES
 
 
-@pytest.mark.parametrize("route_name", ACCESS_BY_ROUTE_NAME)
 def test_other_shop_cannot_reach_records(
-    admin_client, other_pro_shop_client, route_parameters, route_name
+    admin_client, app, apple_issuer, route_parameters
 ):
     expected_records = pull_page(admin_client).changes
 
-    error_code = call_route(other_pro_shop_client, route_name, route_parameters)
+    for route_name, access in ACCESS_BY_ROUTE_NAME.items():
+        client = create_shop(app, apple_issuer)
+        # On Pro, so that a plan check cannot hide a missing shop check.
+        set_plan(client, Plan.PRO)
 
-    assert error_code == ACCESS_BY_ROUTE_NAME[route_name].other_shop_error
-    assert pull_page(admin_client).changes == expected_records
+        error_code = call_route(client, route_name, route_parameters)
+
+        assert error_code == access.other_shop_error, route_name
+        assert pull_page(admin_client).changes == expected_records, route_name

@@ -1,5 +1,6 @@
 """Hypothesis strategies that vary valid mutations, so that most reach their handler."""
 
+from functools import cache
 from uuid import UUID, uuid4
 
 from hypothesis import strategies as st
@@ -27,12 +28,21 @@ EDGE_STRINGS_BY_FORMAT = {
     ],
 }
 EDGE_NUMBERS = [-1, 0, 2**31, 2**63, 10**400, 1e308, 5e-324]
+# Replaced with an id from the example's own shop, so that strategies can be cached.
+ANY_RECORD_ID = UUID(int=0)
 
 strings = st.sampled_from(EDGE_STRINGS) | st.text(st.characters(), max_size=20)
 json_values = st.recursive(
     st.none() | st.booleans() | st.sampled_from(EDGE_NUMBERS) | st.floats() | strings,
     lambda children: st.lists(children) | st.dictionaries(strings, children),
     max_leaves=3,
+)
+header_overrides = st.one_of(
+    st.just({}),
+    st.just({"recordId": ANY_RECORD_ID}),
+    st.fixed_dictionaries(
+        {"updatedAt": st.sampled_from(EDGE_STRINGS_BY_FORMAT["date-time"])}
+    ),
 )
 
 
@@ -46,17 +56,17 @@ def get_field_schemas(mutation_type: str) -> dict[str, dict]:
     return resolve_reference(fields["$ref"])["properties"] if fields else {}
 
 
-def build_value_strategy(schema: dict, record_ids: list[UUID]) -> st.SearchStrategy:
+def build_value_strategy(schema: dict) -> st.SearchStrategy:
     """Generate values of the JSON type that `schema` declares, mostly at its bounds."""
     match schema:
         case {"$ref": reference}:
-            return build_value_strategy(resolve_reference(reference), record_ids)
+            return build_value_strategy(resolve_reference(reference))
         case {"anyOf": options}:
-            return st.one_of(build_value_strategy(item, record_ids) for item in options)
+            return st.one_of(build_value_strategy(item) for item in options)
         case {"enum": values}:
             return st.sampled_from(values)
         case {"format": "uuid"}:
-            return st.sampled_from(record_ids)
+            return st.just(ANY_RECORD_ID)
         case {"format": format_name}:
             return st.sampled_from(EDGE_STRINGS_BY_FORMAT[format_name])
         case {"type": "string"}:
@@ -71,24 +81,44 @@ def build_value_strategy(schema: dict, record_ids: list[UUID]) -> st.SearchStrat
     raise ValueError(f"schema={schema} has no strategy")
 
 
-@st.composite
+@cache
+def build_field_overrides(mutation_type: str) -> st.SearchStrategy[dict]:
+    """Cached, because validating a strategy costs more than drawing from it."""
+    entries = st.one_of(
+        st.tuples(st.just(name), build_value_strategy(schema))
+        for name, schema in get_field_schemas(mutation_type).items()
+    )
+    return st.lists(entries, max_size=2).map(dict)
+
+
+def draw_record_ids(draw: st.DrawFn, values: dict, record_ids: list[UUID]) -> dict:
+    return {
+        name: draw(st.sampled_from(record_ids)) if value is ANY_RECORD_ID else value
+        for name, value in values.items()
+    }
+
+
 def vary_mutation(draw: st.DrawFn, sample: dict, record_ids: list[UUID]) -> dict:
     """Replace up to two fields, or the target or time, with values of the same type."""
     mutation = sample | {"id": uuid4()}
-    if schemas := get_field_schemas(sample["type"]):
-        names = draw(st.lists(st.sampled_from(list(schemas)), max_size=2))
-        mutation["fields"] = sample["fields"] | {
-            name: draw(build_value_strategy(schemas[name], record_ids))
-            for name in names
-        }
+    if get_field_schemas(sample["type"]):
+        fields = sample["fields"] | draw(build_field_overrides(sample["type"]))
+        mutation["fields"] = draw_record_ids(draw, fields, record_ids)
     if sample["type"].endswith((".create", ".start")):
         mutation["recordId"] = uuid4()
-    timestamps = st.sampled_from(EDGE_STRINGS_BY_FORMAT["date-time"])
-    return mutation | draw(
-        st.just({})
-        | st.fixed_dictionaries({"recordId": st.sampled_from(record_ids)})
-        | st.fixed_dictionaries({"updatedAt": timestamps})
-    )
+    return mutation | draw_record_ids(draw, draw(header_overrides), record_ids)
+
+
+@st.composite
+def vary_mutations(
+    draw: st.DrawFn, samples: list[dict], record_ids: list[UUID]
+) -> list[dict]:
+    return [vary_mutation(draw, sample, record_ids) for sample in samples]
+
+
+@cache
+def build_key_strategy(known_keys: tuple[str, ...]) -> st.SearchStrategy[str]:
+    return (st.sampled_from(known_keys) | strings).filter(lambda key: key != "id")
 
 
 @st.composite
@@ -97,7 +127,6 @@ def corrupt_mutation(draw: st.DrawFn, sample: dict) -> dict:
     mutation = target = sample | {"id": uuid4()}
     if "fields" in sample and draw(st.booleans()):
         target = mutation["fields"] = dict(sample["fields"])
-    keys = st.sampled_from(list(target)) | strings
-    key = draw(keys.filter(lambda key: key != "id"))
+    key = draw(build_key_strategy(tuple(target)))
     target[key] = draw(json_values)
     return mutation
