@@ -10,6 +10,9 @@ export const createInvoiceTables: Migration = {
     `CREATE INDEX invoicesByInvoiceNo
       ON invoices (upper(replace(replace(invoiceNo, '-', ''), ' ', '')))`,
     `CREATE INDEX invoicesBySequenceNo ON invoices (sequenceNo)`,
+    // The expression must equal the one in `listRepeatableInvoiceNos`.
+    `CREATE INDEX invoicesByTrailingNumber ON invoices (
+      cast(substr(invoiceNo, length(rtrim(invoiceNo, '0123456789')) + 1) as integer))`,
     `CREATE INDEX invoicesByLogo ON invoices (snapshot ->> '$.shop.logoKey')`,
     `CREATE TABLE invoiceEmails (${SYNCED_COLUMNS},
       invoiceId TEXT, recipient TEXT, mailStatus TEXT)`,

@@ -23,18 +23,24 @@ export const createJobCardTables: Migration = {
       userId TEXT, name TEXT, email TEXT, role TEXT, status TEXT)`,
     `CREATE TABLE customers (${SYNCED_COLUMNS},
       name TEXT, phone TEXT, email TEXT, address TEXT, searchText TEXT)`,
+    // A substring search scans this index in name order, and reads only the matching rows.
+    `CREATE INDEX customersByNameAndPhone ON customers (searchText, phone)`,
     `CREATE TABLE vehicles (${SYNCED_COLUMNS},
       customerId TEXT, registration TEXT, make TEXT, model TEXT, year INTEGER,
       odometer INTEGER)`,
-    `CREATE INDEX vehiclesByRegistration ON vehicles (registration)`,
+    `CREATE INDEX vehiclesByRegistration ON vehicles (registration, customerId)`,
+    `CREATE INDEX vehiclesByOwner ON vehicles (customerId)`,
 
     `CREATE TABLE jobs (${SYNCED_COLUMNS},
       vehicleId TEXT, customerId TEXT, assignedMemberId TEXT, description TEXT,
       odometer INTEGER, status TEXT, completedAt TEXT, invoiceNo TEXT, invoicedAt TEXT,
       lockedTotals TEXT, version INTEGER)`,
     `CREATE INDEX jobsByStatus ON jobs (status, invoicedAt) WHERE deletedAt IS NULL`,
-    `CREATE INDEX jobsByVehicle ON jobs (vehicleId)`,
-    `CREATE INDEX jobsByCustomer ON jobs (customerId)`,
+    `CREATE INDEX jobsByAssignee ON jobs (assignedMemberId, status, invoicedAt)
+      WHERE deletedAt IS NULL`,
+    // The trailing columns let a search count and sort jobs without reading their rows.
+    `CREATE INDEX jobsByVehicle ON jobs (vehicleId, deletedAt, status, invoicedAt, id)`,
+    `CREATE INDEX jobsByCustomer ON jobs (customerId, deletedAt, status, invoicedAt, id)`,
     `CREATE TABLE partLines (${SYNCED_COLUMNS},
       jobId TEXT, description TEXT, partNo TEXT, qty TEXT, unitPrice TEXT, addedBy TEXT)`,
     `CREATE INDEX partLinesByJob ON partLines (jobId)`,

@@ -1,12 +1,10 @@
 import { addCatalogueUrl } from "./addCatalogueUrl";
 import { addInviteColumns } from "./addInviteColumns";
-import { addListIndexes } from "./addListIndexes";
 import { createBookingsTable } from "./createBookingsTable";
 import { createDynoRunTable } from "./createDynoRunTable";
 import { createInvoiceTables } from "./createInvoiceTables";
 import { createJobActivityTable } from "./createJobActivityTable";
 import { createJobCardTables } from "./createJobCardTables";
-import { createOwnerSearchIndexes } from "./createOwnerSearchIndexes";
 import { createPartUsage } from "./createPartUsage";
 import { createPhotoTable } from "./createPhotoTable";
 import { createSmsTables } from "./createSmsTables";
@@ -24,6 +22,4 @@ export const MIGRATIONS: readonly Migration[] = [
   createJobActivityTable,
   addInviteColumns,
   createSmsTables,
-  addListIndexes,
-  createOwnerSearchIndexes,
 ];
