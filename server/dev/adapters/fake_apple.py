@@ -1,6 +1,7 @@
 """Issues identity tokens in Apple's format, signed by a key local to this process."""
 
 from datetime import datetime, timedelta
+from urllib.parse import urlencode
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
@@ -8,7 +9,6 @@ from jwt.algorithms import RSAAlgorithm
 
 from hoistbook.adapters.apple_identity import APPLE_ISSUER
 from hoistbook.adapters.apple_oauth import AppleGrant, SignInFlow
-from hoistbook.errors import ApiError, ErrorCode
 
 AUDIENCE = "app.hoistbook.dev"
 KEY_ID = "development"
@@ -41,8 +41,7 @@ class FakeAppleOAuth:
     """The login picker replaces both flows, and sends the subject as the code."""
 
     def build_authorization_url(self, *, state: str, nonce: str) -> str:
-        message = "The development server has no browser sign-in"
-        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, message)
+        return "https://apple.invalid/?" + urlencode({"state": state, "nonce": nonce})
 
     def exchange_code(self, code: str, *, flow: SignInFlow) -> AppleGrant:
         return AppleGrant(subject=code, client_id=AUDIENCE, refresh_token="unused")

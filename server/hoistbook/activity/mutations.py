@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from hoistbook.activity.recording import set_activity_columns
+from hoistbook.activity.recording import build_activity_columns
 from hoistbook.jobs.models import Job, JobLine
 from hoistbook.jobs.schemas import UpdateJob
 from hoistbook.parts.schemas import UpdatePartLine
-from hoistbook.sync.models import MutationReceipt, SyncedModel
+from hoistbook.sync.bulk_statements import Row
+from hoistbook.sync.models import SyncedModel
 from hoistbook.sync.mutations import Mutation
 from hoistbook.sync.transaction import ShopTransaction
 
@@ -19,14 +20,11 @@ def find_job_version(transaction: ShopTransaction, record_id: UUID) -> int | Non
     return record.version if isinstance(record, Job) else None
 
 
-def set_mutation_activity(
-    transaction: ShopTransaction, receipt: MutationReceipt, mutation: Mutation
-) -> None:
+def build_mutation_activity(transaction: ShopTransaction, mutation: Mutation) -> Row:
     record = transaction.get_record(
         SyncedModel, mutation.record_id, include_deleted=True
     )
-    action = get_activity_action(mutation)
-    set_activity_columns(transaction, receipt, record=record, action=action)
+    return build_activity_columns(transaction, record, get_activity_action(mutation))
 
 
 def get_activity_action(mutation: Mutation) -> str:

@@ -1,6 +1,7 @@
 """A session token names a user and a `DeviceSession`, whose row holds the expiry."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -31,6 +32,8 @@ def encode_session_token(claims: SessionClaims, secret: SecretStr) -> str:
     return jwt.encode(payload, load_signing_key(secret), ALGORITHM)
 
 
+# Safe to cache, because expiry and revocation are read from the database.
+@lru_cache(maxsize=4096)
 def decode_session_token(token: str, secret: SecretStr) -> SessionClaims:
     try:
         payload = jwt.decode(

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from fastapi import Request
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from hoistbook.context import ServerContext
@@ -25,6 +25,7 @@ EXEMPT_ROUTE_NAMES = {
     # Completes an accepted photo. New photos and logos need the Pro plan.
     "upload_image",
 }
+PLAN_QUERY = select(Shop.plan).where(Shop.shop_id == bindparam("shop_id"))
 
 
 def find_operator(members: Iterable[Member]) -> Member | None:
@@ -38,7 +39,7 @@ def find_operator(members: Iterable[Member]) -> Member | None:
 
 
 def is_member_read_only(session: Session, *, shop_id: UUID, member_id: UUID) -> bool:
-    if session.scalar(select(Shop.plan).filter_by(shop_id=shop_id)) == Plan.PRO:
+    if session.connection().scalar(PLAN_QUERY, {"shop_id": shop_id}) == Plan.PRO:
         return False
     operator = find_operator(session.scalars(select(Member).filter_by(shop_id=shop_id)))
     return operator is None or operator.id != member_id
