@@ -1,17 +1,14 @@
-"""Publishes events from paho's own thread, so that no write waits for the broker."""
+"""Publishes events from a background thread, so that no write waits for the broker."""
 
+import asyncio
 import logging
-import socket
-import ssl
 from collections import deque
-from threading import Lock
-from typing import Any
+from contextlib import suppress
+from threading import Thread
 
-from paho.mqtt.client import Client
-from paho.mqtt.enums import CallbackAPIVersion
-from paho.mqtt.reasoncodes import ReasonCode
+import aiomqtt
 
-from hoistbook.adapters.mqtt_client import TIMEOUT_SECONDS, MqttSettings
+from hoistbook.adapters.mqtt_client import MqttSettings, create_mqtt_client
 
 MAX_QUEUED_EVENT_COUNT = 10_000
 RECONNECT_DELAY_SECONDS = 1
@@ -19,54 +16,66 @@ RECONNECT_DELAY_SECONDS = 1
 logger = logging.getLogger(__name__)
 
 
-def set_tcp_nodelay(_client: Client, _userdata: object, tcp_socket: Any) -> None:
-    """Nagle's algorithm would delay a small event by about 40 ms."""
-    tcp_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
-
-
-def log_disconnection(
-    _client: Client, _userdata: object, _flags: object, reason: ReasonCode, _: object
-) -> None:
-    if reason.is_failure:
-        logger.warning("MQTT connection failed: %s", reason)
-
-
-def create_publishing_client(settings: MqttSettings) -> Client:
-    client = Client(CallbackAPIVersion.VERSION2)
-    client.username_pw_set(
-        settings.mqtt_username, settings.mqtt_password.get_secret_value()
-    )
-    if settings.mqtt_tls:
-        client.tls_set_context(ssl.create_default_context())
-    client.connect_timeout = TIMEOUT_SECONDS
-    client.reconnect_delay_set(RECONNECT_DELAY_SECONDS, RECONNECT_DELAY_SECONDS)
-    client.on_socket_open = set_tcp_nodelay
-    client.on_connect_fail = lambda *_: logger.warning("MQTT broker is unreachable")
-    client.on_disconnect = log_disconnection
-    return client
-
-
 class MqttEventPublisher:
-    """Delivers at most once: devices recover a lost event with their next pull."""
+    """Delivers at most once: devices recover a lost event with their next pull.
+
+    It never cancels a connect or a publish. aiomqtt awaits both with
+    `asyncio.wait_for`, which can swallow a cancellation on Python 3.11.
+    """
 
     def __init__(self, settings: MqttSettings):
-        # paho would discard an event that is published while it is disconnected.
+        self._settings = settings
         self._queue = deque[tuple[str, bytes]](maxlen=MAX_QUEUED_EVENT_COUNT)
-        self._queue_lock = Lock()
-        self._client = create_publishing_client(settings)
-        self._client.on_connect = lambda *_: self._publish_queued_events()
-        self._client.connect_async(settings.mqtt_host, settings.mqtt_port)
-        self._client.loop_start()
+        self._close_requested = asyncio.Event()
+        # Set by a queued event, a disconnection or a close request.
+        self._state_changed = asyncio.Event()
+        self._loop = asyncio.SelectorEventLoop()
+        self._thread = Thread(target=self._run_loop, daemon=True)
+        self._thread.start()
 
     def publish_event(self, topic: str, payload: bytes) -> None:
-        self._queue.append((topic, payload))
-        self._publish_queued_events()
+        self._loop.call_soon_threadsafe(self._enqueue_event, topic, payload)
 
     def close(self) -> None:
-        self._client.disconnect()
-        self._client.loop_stop()
+        self._loop.call_soon_threadsafe(self._request_close)
+        self._thread.join()
 
-    def _publish_queued_events(self) -> None:
-        with self._queue_lock:
-            while self._queue and self._client.is_connected():
-                self._client.publish(*self._queue.popleft())
+    def _run_loop(self) -> None:
+        with asyncio.Runner(loop_factory=lambda: self._loop) as runner:
+            runner.run(self._maintain_connection())
+
+    def _enqueue_event(self, topic: str, payload: bytes) -> None:
+        self._queue.append((topic, payload))
+        self._state_changed.set()
+
+    def _request_close(self) -> None:
+        self._close_requested.set()
+        self._state_changed.set()
+
+    async def _maintain_connection(self) -> None:
+        while not self._close_requested.is_set():
+            try:
+                async with create_mqtt_client(self._settings) as client:
+                    await self._publish_until_disconnected(client)
+            except aiomqtt.MqttError as error:
+                logger.warning("MQTT connection failed: %s", error)
+            with suppress(TimeoutError):
+                async with asyncio.timeout(RECONNECT_DELAY_SECONDS):
+                    await self._close_requested.wait()
+
+    async def _publish_until_disconnected(self, client: aiomqtt.Client) -> None:
+        # There is no subscription: this only raises as soon as the socket closes.
+        disconnection = asyncio.create_task(anext(client.messages))
+        disconnection.add_done_callback(lambda _: self._state_changed.set())
+        try:
+            while not (disconnection.done() or self._close_requested.is_set()):
+                if self._queue:
+                    topic, payload = self._queue.popleft()
+                    await client.publish(topic, payload)
+                else:
+                    self._state_changed.clear()
+                    await self._state_changed.wait()
+        finally:
+            disconnection.cancel()
+            with suppress(asyncio.CancelledError):
+                await disconnection
