@@ -25,8 +25,7 @@ export function BrandGradient({
   return (
     <LinearGradient
       colors={[colors.brand, colors.brandGradientEnd]}
-      start={{ x: 0.47, y: 0 }}
-      end={{ x: 0.53, y: 1 }}
+
       {...viewProps}
     >
       <View style={styles.glow} aria-hidden>

@@ -2,13 +2,21 @@ import { StyleSheet, View } from "react-native";
 
 import { createStylesHook } from "../context/BrandThemeProvider";
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { useSyncStatus } from "../hooks/useSync";
 import { radii, spacing } from "../theme/tokens";
 import { joinDetails } from "../utils/formatText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
-function useConnectionSummary(): { label: string; icon?: IconName } {
+interface ConnectionSummary {
+  label: string;
+  /** Replaces `label` in a narrow layout. */
+  shortLabel?: string;
+  icon?: IconName;
+}
+
+function useConnectionSummary(): ConnectionSummary {
   const connection = useSyncStatus("connection");
   const pendingCount = useSyncStatus("pendingCount");
   const pullProgress = useSyncStatus("pullProgress");
@@ -20,6 +28,10 @@ function useConnectionSummary(): { label: string; icon?: IconName } {
         "Offline",
         pendingCount > 0 && `${pendingCount} waiting`,
       ),
+      shortLabel: joinDetails(
+        "Offline",
+        pendingCount > 0 && String(pendingCount),
+      ),
     };
   }
   return connection === "connecting" || isBusy
@@ -29,7 +41,8 @@ function useConnectionSummary(): { label: string; icon?: IconName } {
 
 export function ConnectionPill({ isCompact }: { isCompact?: boolean }) {
   const styles = useStyles();
-  const { label, icon } = useConnectionSummary();
+  const { label, shortLabel = label, icon } = useConnectionSummary();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View
       accessible
@@ -48,7 +61,7 @@ export function ConnectionPill({ isCompact }: { isCompact?: boolean }) {
           color="onBrand"
           maxFontSizeMultiplier={1.3}
         >
-          {label}
+          {isNarrow ? shortLabel : label}
         </AppText>
       )}
     </View>

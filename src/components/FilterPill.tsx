@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { createStylesHook } from "../context/BrandThemeProvider";
+import { useIsNarrowLayout } from "../hooks/useIsNarrowLayout";
 import { radii, spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -24,6 +25,7 @@ export function FilterPill({
   onPress,
 }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const color = isSelected ? "onBrand" : "muted";
   const selectionProps =
     role === "tab"
@@ -36,7 +38,13 @@ export function FilterPill({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      <View
+        style={[
+          styles.pill,
+          isNarrow && styles.narrowPill,
+          isSelected && styles.selectedPill,
+        ]}
+      >
         {leading}
         <AppText variant="detailStrong" color={color}>
           {label}
@@ -67,6 +75,7 @@ const useStyles = createStylesHook((colors) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    narrowPill: { paddingHorizontal: 9 },
     selectedPill: {
       borderColor: colors.brandBorder,
       backgroundColor: colors.brand,

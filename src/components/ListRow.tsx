@@ -6,6 +6,10 @@ import { spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
+const MIN_TITLE_WIDTH = 96;
+// Adds room for `leading`.
+const MIN_CONTENT_WIDTH = 150;
+
 interface Props {
   title: string;
   titleColor?: ColorName;
@@ -16,6 +20,8 @@ interface Props {
   trailing?: ReactNode;
   /** A separate control after the row. */
   control?: ReactNode;
+  /** Moves a wide `trailing` or `control` under a title that it would squeeze. */
+  canWrap?: boolean;
   onPress?(): void;
 }
 
@@ -27,12 +33,17 @@ export function ListRow({
   leading,
   trailing,
   control,
+  canWrap,
   onPress,
 }: Props) {
+  const contentStyle = [
+    styles.content,
+    canWrap && (control ? styles.wideContent : styles.wrappingRow),
+  ];
   const content = (
     <>
       {leading}
-      <View style={styles.titles}>
+      <View style={[styles.titles, canWrap && !control && styles.wideTitles]}>
         <AppText variant="bodyMedium" color={titleColor}>
           {title}
         </AppText>
@@ -50,13 +61,13 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, canWrap && styles.wrappingRow]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {control}
     </View>
@@ -79,4 +90,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: { flex: 1 },
+  wrappingRow: {
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    rowGap: 0,
+  },
+  wideContent: { minWidth: MIN_CONTENT_WIDTH },
+  wideTitles: { minWidth: MIN_TITLE_WIDTH },
 });

@@ -4,22 +4,41 @@ import { createStylesHook } from "../context/BrandThemeProvider";
 import { fonts } from "../theme/tokens";
 import { AppText } from "./AppText";
 
+const MAX_FULL_SIZE_LENGTH = 7;
+
+interface Props {
+  registration: string;
+  isLarge?: boolean;
+  /** Brightens the stripe, which would otherwise match a header. Defaults to `isLarge`. */
+  isOnBrand?: boolean;
+}
+
 export function RegistrationPlate({
   registration,
   isLarge,
-}: {
-  registration: string;
-  isLarge?: boolean;
-}) {
+  isOnBrand = isLarge,
+}: Props) {
   const styles = useStyles();
+  const isCondensed = registration.length > MAX_FULL_SIZE_LENGTH;
   return (
     <View style={styles.plate}>
-      <View style={[styles.stripe, isLarge && styles.largeStripe]} />
+      <View
+        style={[
+          styles.stripe,
+          isLarge && styles.largeStripe,
+          isOnBrand && styles.onBrandStripe,
+        ]}
+      />
       <AppText
         color="registrationText"
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
-        style={[styles.text, isLarge && styles.largeText]}
+        style={[
+          styles.text,
+          isLarge && styles.largeText,
+          isCondensed &&
+            (isLarge ? styles.largeCondensedText : styles.condensedText),
+        ]}
       >
         {registration}
       </AppText>
@@ -39,7 +58,8 @@ const useStyles = createStylesHook((colors) =>
       overflow: "hidden",
     },
     stripe: { width: 8, backgroundColor: colors.registrationStripe },
-    largeStripe: { width: 11, backgroundColor: colors.highlight },
+    largeStripe: { width: 11 },
+    onBrandStripe: { backgroundColor: colors.highlight },
     text: {
       flexShrink: 1,
       paddingHorizontal: 9,
@@ -54,5 +74,7 @@ const useStyles = createStylesHook((colors) =>
       lineHeight: 37,
       letterSpacing: 1.8,
     },
+    condensedText: { fontSize: 16, letterSpacing: 0.4 },
+    largeCondensedText: { fontSize: 20, letterSpacing: 0.3 },
   }),
 );

@@ -76,13 +76,18 @@ function isNearBlack(color: Colord): boolean {
   return color.luminance() < 0.015;
 }
 
+/** Shadows lean towards blue in cool colours and towards red in warm ones. */
+function getShadowHueShift(color: Colord): number {
+  return color.hue() > 90 && color.hue() < 240 ? 12 : -4;
+}
+
 function createTint(color: Colord, colorScheme: ColorScheme): string {
   const { border, muted, success } = getSchemeColors(colorScheme);
   const { h, s } = color.toHsl();
   const tint =
     colorScheme === "light"
       ? { h, s: s * 0.72, l: 94 }
-      : { h, s: s * 0.62, l: 18.5 };
+      : { h: h + getShadowHueShift(color) / 3, s: s * 0.62, l: 18.5 };
   // A selected or changed row is tinted, and can hold text of any colour.
   const lowestContrastText = colorScheme === "light" ? success : muted;
   return ensureContrast(
@@ -138,8 +143,7 @@ function createBrandColors(
   const hasWhiteText = color.contrast(white) >= MIN_CONTRAST_FOR_WHITE_TEXT;
   const onBrand = hasWhiteText ? white : LIGHT_COLORS.text;
   const brand = colord(ensureContrast(color, onBrand));
-  // Shadows lean towards blue in cool colours and towards red in warm ones.
-  const hueShift = brand.hue() > 90 && brand.hue() < 240 ? 12 : -4;
+  const hueShift = getShadowHueShift(brand);
   const highlight = brand.rotate(-hueShift).lighten(hueShift > 0 ? 0.07 : 0.16);
   const tint = createTint(color, colorScheme);
   // Leaves room for the white overlay of a near-black header.

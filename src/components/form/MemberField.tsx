@@ -51,5 +51,5 @@ export function MemberField({ name, label, isOptional }: Props) {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
-  avatar: { marginLeft: -spacing.sm },
+  avatar: { marginLeft: -5 },
 });

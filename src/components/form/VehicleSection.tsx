@@ -1,6 +1,7 @@
 import { useFormikContext } from "formik";
 import { StyleSheet } from "react-native";
 
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { FieldRow } from "./FieldLayout";
 import { SuggestionList } from "./SuggestionList";
 import { TextField } from "./TextField";
@@ -11,7 +12,7 @@ import { TextButton } from "../TextButton";
 import { useVehicleSuggestions } from "../../hooks/useVehicles";
 import type { VehicleWithOwner } from "../../services/vehicleService";
 import { fonts } from "../../theme/tokens";
-import { formatVehicleName } from "../../utils/formatText";
+import { formatVehicleName, joinDetails } from "../../utils/formatText";
 import {
   type CustomerValues,
   EMPTY_CUSTOMER_VALUES,
@@ -24,6 +25,7 @@ export function VehicleSection() {
   const { values, setValues } = useFormikContext<
     VehicleValues & CustomerValues
   >();
+  const isNarrow = useIsNarrowLayout();
   const suggestions = useVehicleSuggestions(values.registration);
 
   function selectVehicle(vehicle: VehicleWithOwner): void {
@@ -42,12 +44,16 @@ export function VehicleSection() {
     <SectionCard icon="car-sport" title="Vehicle">
       {values.isVehicleSelected ? (
         <ListRow
-          leading={<RegistrationPlate registration={values.registration} />}
+          leading={
+            !isNarrow && (
+              <RegistrationPlate registration={values.registration} />
+            )
+          }
           title={
             formatVehicleName({ make: values.make, model: values.model }) ||
             "Vehicle"
           }
-          subtitle={values.year}
+          subtitle={joinDetails(isNarrow && values.registration, values.year)}
           control={
             <TextButton
               label="Change"

@@ -11,7 +11,7 @@ test("states the limit separately if the job count exceeds it", async () => {
 
   await renderApp({ shop, records: { ...records, jobs } });
 
-  expect(screen.getByText("6 open, limit 5")).toBeOnTheScreen();
+  expect(screen.getByText("6 jobs, limit 5")).toBeOnTheScreen();
 });
 
 test("is hidden from a read-only member", async () => {

@@ -13,7 +13,7 @@ import { radii, sizes, spacing } from "../../theme/tokens";
 /** A downgrade can leave `activeJobCount` above the limit. */
 function formatJobUsage(activeJobCount: number): string {
   return activeJobCount > FREE_JOB_LIMIT
-    ? `${activeJobCount} open, limit ${FREE_JOB_LIMIT}`
+    ? `${activeJobCount} jobs, limit ${FREE_JOB_LIMIT}`
     : `${activeJobCount} of ${FREE_JOB_LIMIT} open`;
 }
 

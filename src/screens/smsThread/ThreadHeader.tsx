@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "../../components/AppText";
@@ -10,10 +10,8 @@ import { BackButton, ScreenHeader } from "../../components/ScreenHeader";
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import { useShop } from "../../context/ShopProvider";
 import { formatPhoneNumber } from "../../domain/phoneNumber";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { spacing } from "../../theme/tokens";
-
-// In a narrower window the registration would truncate most names.
-const MIN_WIDTH_FOR_REGISTRATION = 360;
 
 interface CustomerProps {
   customerPhone: string;
@@ -55,7 +53,7 @@ function CustomerSummary({
   isOnBrand,
 }: CustomerProps & { isOnBrand: boolean }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const phoneText = formatPhoneNumber(customerPhone, useShop().country);
   const name = customerName ?? phoneText;
   return (
@@ -79,7 +77,7 @@ function CustomerSummary({
           </AppText>
         )}
       </View>
-      {registration && width / fontScale >= MIN_WIDTH_FOR_REGISTRATION && (
+      {registration && !isNarrow && (
         <RegistrationPlate registration={registration} />
       )}
       <CallButton
