@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { type Tone, TONES } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 
-interface Props {
+export interface BannerProps {
   tone: Tone;
   icon: IconName;
   title: string;
@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Banner({ tone, icon, title, message, children }: Props) {
+export function Banner({ tone, icon, title, message, children }: BannerProps) {
   const { colors } = useBrandTheme();
   const { background, foreground } = TONES[tone];
   return (

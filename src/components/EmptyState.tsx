@@ -10,7 +10,7 @@ import { Icon, type IconName } from "./Icon";
 const MAX_TITLE_WIDTH = 240;
 const MAX_MESSAGE_WIDTH = 300;
 
-interface Props {
+export interface EmptyStateProps {
   /** Defaults to the app's mark. */
   icon?: IconName;
   title: string;
@@ -18,7 +18,7 @@ interface Props {
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, action }: Props) {
+export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (

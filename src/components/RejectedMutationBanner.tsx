@@ -9,7 +9,7 @@ import { useRejectedMutationActions } from "../hooks/useRejectedMutations";
 import type { RejectedMutation } from "../services/database/schema";
 import { describeMutation } from "../utils/describeMutation";
 import { getFailureMessage } from "../utils/errorMessages";
-import { Banner } from "./Banner";
+import { ErrorBanner } from "./ErrorBanner";
 import { TextButton } from "./TextButton";
 
 /** Shows related rejections under the cause of the first, on which the others may depend. */
@@ -45,9 +45,7 @@ export function RejectedMutationBanner({
     />
   );
   return (
-    <Banner
-      tone="danger"
-      icon="alert-circle"
+    <ErrorBanner
       title={getFailureMessage(firstRejection.errorCode)}
       message={details}
     >
@@ -68,7 +66,7 @@ export function RejectedMutationBanner({
         label="Dismiss"
         onPress={() => dismissRejectedMutations(rejections).catch(showError)}
       />
-    </Banner>
+    </ErrorBanner>
   );
 }
 

@@ -4,32 +4,39 @@ import {
   type FlashListRef,
 } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 
+import type { Pagination } from "../hooks/usePagination";
 import { useManualSync } from "../hooks/useSync";
 import { spacing } from "../theme/tokens";
 import { QueryContent } from "./QueryContent";
-import { ScreenContent } from "./Screen";
 
-export const PAGE_SIZE = 30;
-
-interface Props<Item> extends Omit<FlashListProps<Item>, "data"> {
-  /** The first `limit` matches of `searchText`. */
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  "keyExtractor" | "renderItem"
+> {
+  /** The first `pagination.limit` matches of `pagination.filter`. */
   query: UseQueryResult<Item[]>;
-  searchText: string;
-  limit: number;
-  onChangeLimit(limit: number): void;
+  pagination: Pagination;
+  /** Shown above the items, and above the loading, error and empty states. */
+  header?: ReactElement | null;
   emptyState: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** A paginated list that syncs on a pull, and scrolls to the top for each new search. */
+/** A paginated list that syncs on a pull, and scrolls to the top for each new filter. */
 export function SearchResultList<Item>({
   query,
-  searchText,
-  limit,
-  onChangeLimit,
+  pagination: { filter, limit, loadNextPage },
+  header,
   emptyState,
+  contentStyle,
   ...listProps
 }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -38,36 +45,47 @@ export function SearchResultList<Item>({
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText]);
+  }, [filter]);
 
-  function loadNextPage(): void {
-    if (items.length === limit) onChangeLimit(limit + PAGE_SIZE);
+  function handleEndReached(): void {
+    if (items.length === limit) loadNextPage();
   }
 
   if (items.length === 0) {
     return (
-      <ScreenContent>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          contentStyle,
+          styles.emptyContent,
+        ]}
+      >
+        {header}
         <QueryContent query={query}>{() => emptyState}</QueryContent>
-      </ScreenContent>
+      </ScrollView>
     );
   }
   return (
     <FlashList
       ref={listRef}
       data={items}
-      onEndReached={loadNextPage}
+      ListHeaderComponent={header}
+      onEndReached={handleEndReached}
       refreshing={isSyncing}
       onRefresh={syncNow}
       // Otherwise a new first item would be inserted above the visible rows.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.content, contentStyle]}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.lg },
+  content: { padding: spacing.lg },
+  emptyContent: { flexGrow: 1, paddingBottom: 0 },
 });

@@ -1,5 +1,6 @@
 import { useFormikContext } from "formik";
 
+import { EmailField } from "./EmailField";
 import { SuggestionList } from "./SuggestionList";
 import { TextField } from "./TextField";
 import { IconTile } from "../IconTile";
@@ -77,14 +78,7 @@ export function CustomerSection() {
             placeholder="Optional"
             inputMode="tel"
           />
-          <TextField
-            name="email"
-            label="E-mail"
-            placeholder="Optional"
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <EmailField name="email" label="E-mail" placeholder="Optional" />
         </SectionContent>
       )}
     </SectionCard>

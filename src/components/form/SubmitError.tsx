@@ -1,10 +1,8 @@
 import { useFormikContext } from "formik";
 
-import { Banner } from "../Banner";
+import { ErrorBanner } from "../ErrorBanner";
 
 export function SubmitError() {
   const { status } = useFormikContext();
-  return status ? (
-    <Banner tone="danger" icon="alert-circle" title={status} />
-  ) : null;
+  return status ? <ErrorBanner title={status} /> : null;
 }

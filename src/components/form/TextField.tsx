@@ -5,7 +5,7 @@ import type { TextInput } from "react-native";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { FieldLayout } from "./FieldLayout";
 
-interface Props extends Omit<AppTextInputProps, "ref"> {
+export interface TextFieldProps extends Omit<AppTextInputProps, "ref"> {
   /** The Formik field that it edits. */
   name: string;
   label: string;
@@ -14,7 +14,13 @@ interface Props extends Omit<AppTextInputProps, "ref"> {
 }
 
 /** Its error appears on submit, then follows the text as it is corrected. */
-export function TextField({ name, label, hint, ref, ...inputProps }: Props) {
+export function TextField({
+  name,
+  label,
+  hint,
+  ref,
+  ...inputProps
+}: TextFieldProps) {
   const { values, errors, isSubmitting, submitCount } =
     useFormikContext<Record<string, unknown>>();
   const [{ value }, meta, { setValue }] = useField<string>(name);

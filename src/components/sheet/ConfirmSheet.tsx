@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { getErrorMessage } from "../../utils/errorMessages";
 import { AppText } from "../AppText";
-import { Banner } from "../Banner";
+import { ErrorBanner } from "../ErrorBanner";
 import { FooterButton } from "../FooterButton";
 import { Sheet } from "./Sheet";
 
@@ -55,9 +55,7 @@ export function ConfirmSheet({
       }
     >
       <AppText color="muted">{message}</AppText>
-      {errorMessage && (
-        <Banner tone="danger" icon="alert-circle" title={errorMessage} />
-      )}
+      {errorMessage && <ErrorBanner title={errorMessage} />}
     </Sheet>
   );
 }

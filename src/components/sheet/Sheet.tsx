@@ -16,8 +16,8 @@ import { useWindowInsets } from "../../context/WindowInsetsProvider";
 import { radii, sizes, spacing } from "../../theme/tokens";
 import { AppModal } from "../AppModal";
 import { AppText } from "../AppText";
+import { CloseButton } from "../CloseButton";
 import { FooterRow } from "../FooterButton";
-import { IconButton } from "../IconButton";
 import { SheetContent } from "./SheetContent";
 
 const OPEN_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
@@ -120,14 +120,7 @@ export function Sheet({
                   {title}
                 </AppText>
                 {headerAction}
-                {onClose && (
-                  <IconButton
-                    icon="close"
-                    size={26}
-                    accessibilityLabel="Close"
-                    onPress={dismissSheet}
-                  />
-                )}
+                {onClose && <CloseButton onPress={dismissSheet} />}
               </View>
             </View>
           </GestureDetector>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { Icon } from "../../components/Icon";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { FormSheet } from "../../components/sheet/FormSheet";
@@ -17,7 +17,7 @@ export function EditNameRow() {
       <ListRow
         leading={<IconTile icon="pencil" />}
         title="Edit name"
-        trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+        trailing={<DisclosureIcon />}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <EditNameSheet onClose={() => setIsEditing(false)} />}

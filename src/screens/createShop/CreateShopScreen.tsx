@@ -2,18 +2,19 @@ import { FormikProvider } from "formik";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { FooterButton } from "../../components/FooterButton";
 import { FieldRow } from "../../components/form/FieldLayout";
 import { SelectField } from "../../components/form/SelectField";
 import { SubmitError } from "../../components/form/SubmitError";
 import { TextField } from "../../components/form/TextField";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
 import { SectionCard, SectionContent } from "../../components/SectionCard";
 import { useAdapters } from "../../context/AdaptersContext";
 import { getCountryDefaults } from "../../domain/countries";
+import { FREE_JOB_LIMIT } from "../../domain/planLimits";
 import { useCreateShop } from "../../hooks/useCreateShop";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import type { SignedInState } from "../../services/SessionManager";
@@ -59,7 +60,7 @@ export function CreateShopScreen({ session, onJoinShop }: Props) {
               leading={<IconTile icon="people" />}
               title="Joining a team?"
               subtitle="Enter the code from your invite e-mail"
-              trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+              trailing={<DisclosureIcon />}
               onPress={onJoinShop}
             />
           </Card>
@@ -110,7 +111,8 @@ export function CreateShopScreen({ session, onJoinShop }: Props) {
           </SectionCard>
           <SubmitError />
           <AppText variant="caption" color="muted">
-            You start on the free plan, with up to 5 jobs at a time.
+            You start on the free plan, with up to {FREE_JOB_LIMIT} jobs at a
+            time.
           </AppText>
           <DeleteAccountButton />
         </ScreenContent>

@@ -1,9 +1,9 @@
-import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { PAGE_SIZE, SearchResultList } from "../../components/SearchResultList";
+import { SearchResultList } from "../../components/SearchResultList";
 import { useShop } from "../../context/ShopProvider";
 import { isSmsEnabled } from "../../domain/sms";
+import { usePagination } from "../../hooks/usePagination";
 import { useSmsThreads } from "../../hooks/useSms";
 import { spacing } from "../../theme/tokens";
 import { InboxEmptyState } from "./InboxEmptyState";
@@ -18,14 +18,12 @@ interface Props {
 
 export function ThreadList({ searchText, selectedPhone, onOpenThread }: Props) {
   const shop = useShop();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useSmsThreads(searchText, limit);
+  const pagination = usePagination(searchText);
+  const query = useSmsThreads(searchText, pagination.limit);
   return (
     <SearchResultList
       query={query}
-      searchText={searchText}
-      limit={limit}
-      onChangeLimit={setLimit}
+      pagination={pagination}
       emptyState={<InboxEmptyState isSearching={searchText.trim() !== ""} />}
       keyExtractor={({ customerPhone }) => customerPhone}
       renderItem={({ item }) => (
@@ -35,13 +33,17 @@ export function ThreadList({ searchText, selectedPhone, onOpenThread }: Props) {
           onPress={() => onOpenThread(item.customerPhone)}
         />
       )}
-      ListHeaderComponent={isSmsEnabled(shop) ? null : SmsDisabledBanner}
-      ListHeaderComponentStyle={styles.banner}
+      header={
+        isSmsEnabled(shop) ? null : (
+          <View style={styles.banner}>
+            <SmsDisabledBanner />
+          </View>
+        )
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { padding: spacing.lg },
   banner: { marginBottom: spacing.md },
 });

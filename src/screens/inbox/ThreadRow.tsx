@@ -2,9 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
-import { Touchable } from "../../components/Touchable";
+import { SelectableCard } from "../../components/SelectableCard";
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import { useFormatters, useShop } from "../../context/ShopProvider";
 import { formatPhoneNumber } from "../../domain/phoneNumber";
@@ -28,43 +27,45 @@ export function ThreadRow({ thread, isSelected, onPress }: Props) {
   const isUnread = thread.unreadCount > 0;
   const day = formatDay(createdAt);
   return (
-    <Touchable aria-selected={isSelected} onPress={onPress} style={styles.row}>
-      <Card style={[styles.card, isSelected && styles.selected]}>
-        <View aria-hidden style={styles.avatar}>
-          {customerName ? (
-            <AppText variant="bodyStrong" color="link" allowFontScaling={false}>
-              {getInitials(customerName)}
-            </AppText>
-          ) : (
-            <Icon name="person" color="link" />
-          )}
+    <SelectableCard
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View aria-hidden style={styles.avatar}>
+        {customerName ? (
+          <AppText variant="bodyStrong" color="link" allowFontScaling={false}>
+            {getInitials(customerName)}
+          </AppText>
+        ) : (
+          <Icon name="person" color="link" />
+        )}
+      </View>
+      <View style={styles.text}>
+        <View style={styles.line}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
+            {customerName ?? formatPhoneNumber(customerPhone, country)}
+          </AppText>
+          <AppText
+            variant={isUnread ? "captionStrong" : "caption"}
+            color={isUnread ? "link" : "muted"}
+          >
+            {day === "Today" ? formatTime(createdAt) : day}
+          </AppText>
         </View>
-        <View style={styles.text}>
-          <View style={styles.line}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
-              {customerName ?? formatPhoneNumber(customerPhone, country)}
-            </AppText>
-            <AppText
-              variant={isUnread ? "captionStrong" : "caption"}
-              color={isUnread ? "link" : "muted"}
-            >
-              {day === "Today" ? formatTime(createdAt) : day}
-            </AppText>
-          </View>
-          <View style={styles.line}>
-            <AppText
-              variant={isUnread ? "detailStrong" : "detail"}
-              color={isUnread ? "text" : "muted"}
-              numberOfLines={2}
-              style={styles.text}
-            >
-              {authorLabel ? `${authorLabel}: ${body}` : body}
-            </AppText>
-            <ThreadBadge thread={thread} />
-          </View>
+        <View style={styles.line}>
+          <AppText
+            variant={isUnread ? "detailStrong" : "detail"}
+            color={isUnread ? "text" : "muted"}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {authorLabel ? `${authorLabel}: ${body}` : body}
+          </AppText>
+          <ThreadBadge thread={thread} />
         </View>
-      </Card>
-    </Touchable>
+      </View>
+    </SelectableCard>
   );
 }
 
@@ -93,16 +94,13 @@ function ThreadBadge({ thread }: { thread: SmsThreadSummary }) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    row: { marginBottom: spacing.sm },
     card: {
       flexDirection: "row",
       alignItems: "center",
       gap: spacing.md,
-      padding: spacing.md,
-      borderWidth: 2,
-      borderColor: colors.surface,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 14,
     },
-    selected: { borderColor: colors.link },
     avatar: {
       width: 44,
       height: 44,

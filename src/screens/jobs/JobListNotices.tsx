@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "../../components/Banner";
+import { ErrorBanner } from "../../components/ErrorBanner";
 import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { Touchable } from "../../components/Touchable";
 import { useShop } from "../../context/ShopProvider";
@@ -25,9 +25,7 @@ export function JobListNotices() {
           onPress={() => navigation.navigate("RejectedMutations")}
           style={styles.notice}
         >
-          <Banner
-            tone="danger"
-            icon="alert-circle"
+          <ErrorBanner
             title={getFailureMessage(firstRejection.errorCode)}
             message={`${formatCount(rejections.length, "change")} not saved. Tap to review.`}
           />

@@ -3,21 +3,19 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
 import { ChangeHighlight } from "../../components/ChangeHighlight";
 import { Icon } from "../../components/Icon";
 import { JobStatusBadge } from "../../components/JobStatusBadge";
 import { MemberAvatar } from "../../components/MemberAvatar";
 import { RegistrationPlate } from "../../components/RegistrationPlate";
+import { SelectableCard } from "../../components/SelectableCard";
 import { TimerBadge } from "../../components/TimerBadge";
-import { Touchable } from "../../components/Touchable";
-import { useBrandTheme } from "../../context/BrandThemeProvider";
 import { useFormatters, useShop } from "../../context/ShopProvider";
 import { calculateTotals, countUnpricedLines } from "../../domain/totals";
 import { useMember } from "../../hooks/useMembers";
 import { useRecentChangeLabel } from "../../hooks/useRecentChange";
 import type { JobSummary } from "../../services/jobListService";
-import { radii, spacing } from "../../theme/tokens";
+import { spacing } from "../../theme/tokens";
 import {
   abbreviateName,
   formatVehicleName,
@@ -35,67 +33,53 @@ export const JobRow = memo(function JobRow({
   isSelected,
   onPress,
 }: Props) {
-  const { colors } = useBrandTheme();
   const changeLabel = useRecentChangeLabel(job.id);
   return (
-    <Touchable
-      aria-selected={isSelected}
-      onPress={() => onPress(job.id)}
-      style={styles.row}
-    >
-      <Card>
-        <ChangeHighlight recordId={job.id} style={styles.card}>
-          <View style={styles.line}>
-            <RegistrationPlate registration={job.registration} />
-            <AppText
-              variant="bodyStrong"
-              numberOfLines={1}
-              style={styles.vehicle}
-            >
-              {formatVehicleName(job)}
-            </AppText>
-            <JobStatusBadge status={job.status} />
+    <SelectableCard isSelected={isSelected} onPress={() => onPress(job.id)}>
+      <ChangeHighlight recordId={job.id} style={styles.card}>
+        <View style={styles.line}>
+          <RegistrationPlate registration={job.registration} />
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={1}
+            style={styles.vehicle}
+          >
+            {formatVehicleName(job)}
+          </AppText>
+          <JobStatusBadge status={job.status} />
+        </View>
+        <View style={styles.summary}>
+          <AppText variant="detail" numberOfLines={1} style={styles.shrinkable}>
+            {getHeadline(job.description)}
+          </AppText>
+          <AppText
+            variant={changeLabel ? "detailStrong" : "detail"}
+            color={changeLabel ? "link" : "muted"}
+            numberOfLines={1}
+            style={styles.customer}
+          >
+            · {changeLabel ?? job.customerName}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.footer]}>
+          <Assignee memberId={job.assignedMemberId} />
+          {job.runningTimers.map((timer) => (
+            <TimerBadge key={timer.id} timer={timer} />
+          ))}
+          <PriceSummary job={job} />
+          <View
+            accessible
+            role="img"
+            accessibilityLabel={job.isPending ? "Waiting to sync" : "Synced"}
+          >
+            <Icon
+              name={job.isPending ? "cloud-upload" : "cloud-done-outline"}
+              color={job.isPending ? "warning" : "muted"}
+            />
           </View>
-          <View style={styles.summary}>
-            <AppText
-              variant="detail"
-              numberOfLines={1}
-              style={styles.shrinkable}
-            >
-              {getHeadline(job.description)}
-            </AppText>
-            <AppText
-              variant={changeLabel ? "detailStrong" : "detail"}
-              color={changeLabel ? "link" : "muted"}
-              numberOfLines={1}
-              style={styles.customer}
-            >
-              · {changeLabel ?? job.customerName}
-            </AppText>
-          </View>
-          <View style={[styles.line, styles.footer]}>
-            <Assignee memberId={job.assignedMemberId} />
-            {job.runningTimers.map((timer) => (
-              <TimerBadge key={timer.id} timer={timer} />
-            ))}
-            <PriceSummary job={job} />
-            <View
-              accessible
-              role="img"
-              accessibilityLabel={job.isPending ? "Waiting to sync" : "Synced"}
-            >
-              <Icon
-                name={job.isPending ? "cloud-upload" : "cloud-done-outline"}
-                color={job.isPending ? "warning" : "muted"}
-              />
-            </View>
-          </View>
-        </ChangeHighlight>
-        {isSelected && (
-          <View style={[styles.outline, { borderColor: colors.link }]} />
-        )}
-      </Card>
-    </Touchable>
+        </View>
+      </ChangeHighlight>
+    </SelectableCard>
   );
 });
 
@@ -144,7 +128,6 @@ function PriceSummary({ job }: { job: JobSummary }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginBottom: spacing.md },
   card: { paddingHorizontal: spacing.lg, paddingVertical: 14, gap: spacing.sm },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   vehicle: { flex: 1 },
@@ -152,12 +135,5 @@ const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
   customer: { maxWidth: "50%", flexShrink: 0 },
   footer: { flexWrap: "wrap", justifyContent: "flex-end" },
-  outline: {
-    position: "absolute",
-    inset: 0,
-    borderWidth: 2,
-    borderRadius: radii.card,
-    pointerEvents: "none",
-  },
-  assignee: { flexGrow: 1, flexShrink: 1 },
+  assignee: { flexGrow: 1, flexBasis: 88 },
 });

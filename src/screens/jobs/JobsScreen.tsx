@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 
-import { EmptyState } from "../../components/EmptyState";
-import { Screen } from "../../components/Screen";
-import { ScreenHeader } from "../../components/ScreenHeader";
+import { NoSelectionPane } from "../../components/NoSelectionPane";
 import { SplitView } from "../../components/SplitView";
 import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { JobCardPane } from "../jobCard/JobCardPane";
@@ -35,22 +33,13 @@ export function JobsScreen() {
         selectedJobId ? (
           <JobCardPane jobId={selectedJobId} isEmbedded onClose={closeJob} />
         ) : (
-          <NoSelectionPane />
+          <NoSelectionPane
+            icon="clipboard-outline"
+            title="Choose a job"
+            message="Its card opens here and updates as the team works."
+          />
         )
       }
     />
-  );
-}
-
-function NoSelectionPane() {
-  return (
-    <Screen>
-      <ScreenHeader isBesideList />
-      <EmptyState
-        icon="clipboard-outline"
-        title="Choose a job"
-        message="Its card opens here and updates as the team works."
-      />
-    </Screen>
   );
 }

@@ -37,13 +37,13 @@ export function InviteCard({ session, invite }: Props) {
         <View style={styles.circle}>
           <Icon name="storefront" size={34} color="link" />
         </View>
-        <AppText variant="heading" role="heading" style={styles.centredText}>
+        <AppText variant="heading" role="heading" style={styles.centeredText}>
           {invite.shopName}
         </AppText>
         <View>
           <Badge tone="brand" label={ROLE_LABELS[invite.role]} />
         </View>
-        <AppText variant="detail" color="muted" style={styles.centredText}>
+        <AppText variant="detail" color="muted" style={styles.centeredText}>
           {ROLE_DESCRIPTIONS[invite.role]}
         </AppText>
       </View>
@@ -72,6 +72,6 @@ const useStyles = createStylesHook((colors) =>
       borderRadius: radii.pill,
       backgroundColor: colors.tint,
     },
-    centredText: { textAlign: "center" },
+    centeredText: { textAlign: "center" },
   }),
 );

@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { DividedList } from "../../components/Divider";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { Screen, ScreenContent } from "../../components/Screen";
@@ -23,7 +23,6 @@ export function JoinShopScreen({ session, onCreateShop }: Props) {
   const hasInvite = invites.length > 0;
   const [isCodeRequested, setIsCodeRequested] = useState(false);
   const isCodeVisible = isCodeRequested || !hasInvite;
-  const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
   return (
     <Screen>
       <WelcomeHeader title={hasInvite ? "You’re invited" : "Join your team"} />
@@ -47,7 +46,7 @@ export function JoinShopScreen({ session, onCreateShop }: Props) {
                 leading={<IconTile icon="key" />}
                 title="Enter an invite code"
                 subtitle="To join a different shop"
-                trailing={chevron}
+                trailing={<DisclosureIcon />}
                 onPress={() => setIsCodeRequested(true)}
               />
             )}
@@ -55,7 +54,7 @@ export function JoinShopScreen({ session, onCreateShop }: Props) {
               leading={<IconTile icon="storefront" />}
               title="Set up your own shop"
               subtitle="Free for one person"
-              trailing={chevron}
+              trailing={<DisclosureIcon />}
               onPress={onCreateShop}
             />
           </DividedList>

@@ -1,6 +1,6 @@
 import { Badge, type BadgeProps } from "../../components/Badge";
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { useFeedback } from "../../context/FeedbackProvider";
@@ -49,7 +49,7 @@ export function NotificationsCard() {
         trailing={
           <>
             <Badge {...BADGES[status]} />
-            <Icon name="chevron-forward" size={18} color="muted" />
+            <DisclosureIcon />
           </>
         }
         onPress={() => changePermission().catch(showError)}

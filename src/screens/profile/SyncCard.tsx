@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Card } from "../../components/Card";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { DividedList } from "../../components/Divider";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { TextButton } from "../../components/TextButton";
@@ -46,7 +46,7 @@ export function SyncCard() {
               ? `${formatCount(rejectedCount, "change")} to review`
               : "Nothing to review"
           }
-          trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+          trailing={<DisclosureIcon />}
           onPress={() => navigation.navigate("RejectedMutations")}
         />
       </DividedList>

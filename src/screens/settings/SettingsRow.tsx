@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "../../components/Badge";
-import { Icon, type IconName } from "../../components/Icon";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
+import { type IconName } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { createStylesHook } from "../../context/BrandThemeProvider";
@@ -56,7 +57,7 @@ export function SettingsRow({
             ) : (
               trailing
             )}
-            <Icon name="chevron-forward" size={18} color="muted" />
+            <DisclosureIcon />
           </>
         }
         onPress={handlePress}

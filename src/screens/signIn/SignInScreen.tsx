@@ -6,6 +6,7 @@ import { AppMark } from "../../components/AppMark";
 import { AppText } from "../../components/AppText";
 import { Banner } from "../../components/Banner";
 import { BrandGradient } from "../../components/BrandGradient";
+import { ErrorBanner } from "../../components/ErrorBanner";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useBrandTheme } from "../../context/BrandThemeProvider";
 import { useSessionManager } from "../../context/SessionProvider";
@@ -70,9 +71,7 @@ export function SignInScreen({ session }: { session: SignedOutState }) {
           Fill them in at the hoist. The front desk sees every change as it
           happens.
         </AppText>
-        {errorMessage && (
-          <Banner tone="danger" icon="alert-circle" title={errorMessage} />
-        )}
+        {errorMessage && <ErrorBanner title={errorMessage} />}
         {!errorMessage && session.isExpired && (
           <Banner
             tone="warning"

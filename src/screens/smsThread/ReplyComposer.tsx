@@ -3,6 +3,7 @@ import { object } from "yup";
 
 import { AppText } from "../../components/AppText";
 import { AppTextInput } from "../../components/form/AppTextInput";
+import { FieldError } from "../../components/form/FieldLayout";
 import { IconButton } from "../../components/IconButton";
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import { replyBodySchema } from "../../domain/sms";
@@ -42,11 +43,7 @@ export function ReplyComposer({ thread }: { thread: SmsThread }) {
           You’re offline. Replies send when you reconnect.
         </AppText>
       )}
-      {error && (
-        <AppText role="alert" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} />}
       <View style={styles.row}>
         <AppTextInput
           multiline

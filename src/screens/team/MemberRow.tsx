@@ -1,4 +1,4 @@
-import { Icon } from "../../components/Icon";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { ListRow } from "../../components/ListRow";
 import { MemberAvatar } from "../../components/MemberAvatar";
 import { Badge } from "../../components/Badge";
@@ -22,7 +22,7 @@ export function MemberRow({ member, onPress }: Props) {
       trailing={
         <>
           {isSelf && <Badge tone="brand" label="You" />}
-          {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+          {onPress && <DisclosureIcon />}
         </>
       }
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { TextField } from "../../components/form/TextField";
+import { EmailField } from "../../components/form/EmailField";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { inviteSchema } from "../../domain/teamSchemas";
 import { useDraftForm } from "../../hooks/useDraftForm";
@@ -20,14 +20,11 @@ export function NewInviteSheet({ onClose }: { onClose(): void }) {
       submitLabel="Send invite"
       onClose={onClose}
     >
-      <TextField
+      <EmailField
         name="email"
         label="E-mail"
         placeholder="name@example.com"
         hint="Any address works. The invite includes a code."
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
       />
       <RoleField />

@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useField } from "formik";
 import { ActivityIndicator } from "react-native";
 
-import { Banner } from "../../../components/Banner";
 import { Card } from "../../../components/Card";
+import { ErrorBanner } from "../../../components/ErrorBanner";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
@@ -63,9 +63,7 @@ export function LogoField() {
         />
       </Card>
       {upload.isError && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
+        <ErrorBanner
           title="Your logo wasn’t uploaded"
           message={getErrorMessage(upload.error)}
         />

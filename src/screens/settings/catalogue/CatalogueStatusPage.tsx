@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Banner } from "../../../components/Banner";
 import { Card } from "../../../components/Card";
 import { DividedList } from "../../../components/Divider";
+import { ErrorBanner } from "../../../components/ErrorBanner";
 import { FooterButton } from "../../../components/FooterButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
@@ -111,9 +112,7 @@ function StatusBanner({ status }: { status: UseQueryResult<CatalogueStatus> }) {
     );
   if (status.isError)
     return (
-      <Banner
-        tone="danger"
-        icon="alert-circle"
+      <ErrorBanner
         title="The test failed"
         message={getErrorMessage(status.error)}
       />

@@ -1,5 +1,6 @@
 import { object } from "yup";
 
+import { EmailField } from "../../../components/form/EmailField";
 import { TextField } from "../../../components/form/TextField";
 import { SectionCard, SectionContent } from "../../../components/SectionCard";
 import { useShop } from "../../../context/ShopProvider";
@@ -64,14 +65,7 @@ export function ShopDetailsPage() {
             placeholder="Optional"
             inputMode="tel"
           />
-          <TextField
-            name="email"
-            label="E-mail"
-            placeholder="Optional"
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <EmailField name="email" label="E-mail" placeholder="Optional" />
         </SectionContent>
       </SectionCard>
       <SettingsNote>These are printed at the top of new invoices.</SettingsNote>
