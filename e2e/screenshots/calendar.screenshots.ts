@@ -1,7 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
-import { captureScreenshot, type DeviceOptions, test } from "../support";
+import {
+  captureScreenshot,
+  type DeviceOptions,
+  expect,
+  test,
+} from "../support";
 import {
   addMechanics,
   createBooking,
@@ -64,8 +69,9 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await selectCalendarView(page, "Week");
     const touch = await startBookingDrag(getBooking(page, /Fleet check/), {
       x: 60,
-      y: 20,
+      y: -48,
     });
+    await expect(getButton(page, "Booking")).toBeHidden();
     await captureScreenshot(page, `calendar-drag-${name}`);
     await goOffline();
     await touch.endTouch();

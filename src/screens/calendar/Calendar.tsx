@@ -42,6 +42,7 @@ export function Calendar({ initialView, onViewChange }: Props) {
   const getLocalTime = useShopClock();
   const [view, setView] = useState(initialView);
   const [memberId, setMemberId] = useState<string | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const pager = usePeriodPager(view, useToday());
   useRevealRouteDate(view, pager);
 
@@ -106,6 +107,7 @@ export function Calendar({ initialView, onViewChange }: Props) {
               pager={pager}
               memberId={memberId}
               canDrag={canBook && plan === "pro"}
+              onDraggingChange={setIsDragging}
               onOpenBooking={openBooking}
               onPressSlot={canBook ? startBooking : undefined}
             />
@@ -113,7 +115,7 @@ export function Calendar({ initialView, onViewChange }: Props) {
         </View>
       </GestureDetector>
       {/* The month does not scroll, so the button would cover its last days. */}
-      {canBook && view !== "month" && (
+      {canBook && view !== "month" && !isDragging && (
         <FloatingButton label="Booking" onPress={startDefaultBooking} />
       )}
     </Screen>

@@ -19,7 +19,8 @@ export function CalendarNotices() {
         <Banner
           tone="brand"
           icon="lock-closed"
-          title="Your bookings are safe. Changing them needs Pro."
+          title="Your bookings are safe"
+          message="Changing them needs Pro."
         />
       )}
       <RejectedMutationBanner rejections={rejections} />

@@ -74,31 +74,32 @@ function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
     );
   }
 
-  return (
-    <QueryContent query={query}>
-      {(days) => (
-        <FlashList
-          data={days.filter(({ segments }) => segments.length > 0)}
-          keyExtractor={({ date }) => date}
-          renderItem={({ item }) => renderDay(item)}
-          contentContainerStyle={styles.list}
-          ListEmptyComponent={
-            <View style={styles.emptyState}>
-              <EmptyState
-                icon="calendar-outline"
-                title={
-                  member
-                    ? `Nothing booked for ${getFirstName(member.name)}`
-                    : "Nothing booked"
-                }
-                message={`The four weeks from ${formatLongDate(anchorDate)} are free. Swipe to see other weeks.`}
-              />
-            </View>
+  function renderDays(days: CalendarDay[]) {
+    const bookedDays = days.filter(({ segments }) => segments.length > 0);
+    if (bookedDays.length === 0) {
+      return (
+        <EmptyState
+          icon="calendar-outline"
+          title={
+            member
+              ? `Nothing booked for ${getFirstName(member.name)}`
+              : "Nothing booked"
           }
+          message={`The four weeks from ${formatLongDate(anchorDate)} are free. Swipe to see other weeks.`}
         />
-      )}
-    </QueryContent>
-  );
+      );
+    }
+    return (
+      <FlashList
+        data={bookedDays}
+        keyExtractor={({ date }) => date}
+        renderItem={({ item }) => renderDay(item)}
+        contentContainerStyle={styles.list}
+      />
+    );
+  }
+
+  return <QueryContent query={query}>{renderDays}</QueryContent>;
 }
 
 const styles = StyleSheet.create({
@@ -111,5 +112,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
   },
-  emptyState: { paddingTop: spacing.xxl },
 });

@@ -25,6 +25,7 @@ export function AgendaRow({
   const { title, subtitle, startTime, endTime, icon, accessibilityLabel } =
     useSegmentDescription(segment);
   const isCustomerShown = customerName === title || customerName === subtitle;
+  const caption = joinDetails(!isCustomerShown && customerName, changeLabel);
   return (
     <ChangeHighlight recordId={id}>
       <Touchable
@@ -45,13 +46,20 @@ export function AgendaRow({
           <AppText numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {joinDetails(
-              subtitle,
-              !isCustomerShown && customerName,
-              changeLabel,
-            )}
-          </AppText>
+          {subtitle ? (
+            <AppText variant="detail" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {caption ? (
+            <AppText
+              variant="caption"
+              color="muted"
+              numberOfLines={changeLabel ? 2 : 1}
+            >
+              {caption}
+            </AppText>
+          ) : null}
         </View>
         {icon && <Icon name={icon} size={16} color="muted" />}
         {memberId && <MemberAvatar memberId={memberId} />}

@@ -49,7 +49,11 @@ export function MonthCell({
     <Touchable
       accessibilityLabel={`${formatLongDate(date)}, ${formatCount(segments.length, "booking")}`}
       onPress={onPress}
-      style={[styles.cell, isOutsideMonth && styles.outsideCell]}
+      style={[
+        styles.cell,
+        isWide && styles.wideCell,
+        isOutsideMonth && styles.outsideCell,
+      ]}
     >
       <DayNumber date={date} isToday={isToday} isMuted={isOutsideMonth} />
       {segments.slice(0, chipCount).map((segment) => (
@@ -121,6 +125,11 @@ const useStyles = createStylesHook((colors) =>
       paddingTop: CHIP_GAP,
       paddingHorizontal: 1.5,
       overflow: "hidden",
+    },
+    wideCell: {
+      paddingHorizontal: spacing.xs,
+      borderRightWidth: 1,
+      borderColor: colors.border,
     },
     outsideCell: { backgroundColor: colors.background },
     chip: {

@@ -4,10 +4,12 @@ import { AppText } from "../../../components/AppText";
 import { Icon, type IconName } from "../../../components/Icon";
 import type { BookingColors } from "../../../theme/createBookingColors";
 import { fonts, spacing } from "../../../theme/tokens";
-import { MAX_GRID_FONT_SCALE } from "../calendarViewProps";
+import { TileText } from "./TileText";
 
 const LINE_HEIGHT = 16;
 const VERTICAL_PADDING = 5;
+const HORIZONTAL_PADDING = 7;
+const COMPACT_HORIZONTAL_PADDING = 2;
 const MIN_REGULAR_WIDTH = 76;
 const MIN_HORIZONTAL_TEXT_WIDTH = 44;
 
@@ -29,6 +31,9 @@ export function BookingTile(props: Props) {
 
   const isCompact = width < MIN_REGULAR_WIDTH;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / LINE_HEIGHT);
+  const wrappedLineCount = Math.max(1, lineCount - 2);
+  const textWidth =
+    width - 2 * (isCompact ? COMPACT_HORIZONTAL_PADDING : HORIZONTAL_PADDING);
   const color = colors.foreground;
   const detailStyle = [
     styles.detail,
@@ -43,30 +48,27 @@ export function BookingTile(props: Props) {
         { backgroundColor: colors.background },
       ]}
     >
-      <AppText
-        numberOfLines={subtitle ? 1 : Math.max(1, lineCount - 2)}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      <TileText
+        text={title}
+        width={textWidth}
+        maxLineCount={subtitle ? 1 : wrappedLineCount}
         style={[styles.title, isCompact && styles.compactTitle, { color }]}
-      >
-        {title}
-      </AppText>
+      />
       {lineCount > 1 && subtitle ? (
-        <AppText
-          numberOfLines={Math.max(1, lineCount - 2)}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        <TileText
+          text={subtitle}
+          width={textWidth}
+          maxLineCount={wrappedLineCount}
           style={detailStyle}
-        >
-          {subtitle}
-        </AppText>
+        />
       ) : null}
       {lineCount > 2 && caption ? (
-        <AppText
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        <TileText
+          text={caption}
+          width={textWidth}
+          maxLineCount={1}
           style={detailStyle}
-        >
-          {caption}
-        </AppText>
+        />
       ) : null}
       {icon && lineCount > 2 && (
         <View style={styles.icon}>
@@ -103,12 +105,16 @@ function RotatedTile({ title, height, colors }: Props) {
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    paddingHorizontal: 7,
+    paddingHorizontal: HORIZONTAL_PADDING,
     paddingVertical: VERTICAL_PADDING,
     borderRadius: spacing.sm,
     overflow: "hidden",
   },
-  compactTile: { paddingLeft: 3, paddingRight: 1, borderRadius: 6 },
+  compactTile: {
+    paddingLeft: COMPACT_HORIZONTAL_PADDING + 1,
+    paddingRight: COMPACT_HORIZONTAL_PADDING - 1,
+    borderRadius: 6,
+  },
   title: {
     fontFamily: fonts.condensedBold,
     fontSize: 15,

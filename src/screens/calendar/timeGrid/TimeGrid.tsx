@@ -33,6 +33,7 @@ const INITIAL_SCROLL_OFFSET = 7.5 * HOUR_HEIGHT;
 interface Props extends CalendarViewProps {
   view: CalendarView;
   canDrag: boolean;
+  onDraggingChange(isDragging: boolean): void;
   onPressSlot?(slot: BookingSlot): void;
 }
 
@@ -42,6 +43,7 @@ export function TimeGrid({
   pager,
   memberId,
   canDrag,
+  onDraggingChange,
   onOpenBooking,
   onPressSlot,
 }: Props) {
@@ -86,6 +88,12 @@ export function TimeGrid({
       await query.refetch({ cancelRefetch: false });
     },
   });
+
+  const isDragging = drag.source !== null;
+  useEffect(() => {
+    onDraggingChange(isDragging);
+    return () => onDraggingChange(false);
+  }, [isDragging, onDraggingChange]);
 
   function scrollToMorning(): void {
     if (hasScrolledRef.current) return;
