@@ -75,12 +75,12 @@ for (const colorScheme of ["light", "dark"] as const) {
     demoShop,
   }) => {
     const { http } = await openApi(demoShop.admin);
-    // The front desk member joined first, and so becomes the operator.
+    // The founder stays the operator, so a second admin becomes read-only.
     await http.put(`/members/${demoShop.frontDesk.memberId}/role`, {
       role: "admin",
     });
     await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
-    const { page } = await openDevice(demoShop.admin, { colorScheme });
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
     await openTeam(page);
     await expect(getButton(page, "Invite someone")).toBeHidden();
     await captureScreenshot(page, `team-read-only-${colorScheme}`);

@@ -47,6 +47,9 @@ export function GradientSlider({
         />
         <Slider
           accessibilityLabel={label}
+          aria-valuemin={0}
+          aria-valuemax={maxValue}
+          aria-valuenow={value}
           value={value}
           maximumValue={maxValue}
           step={1}
