@@ -27,6 +27,9 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await openJob(page, "KTR482");
     await captureScreenshot(page, `live-card-${name}`);
     await getField(page, `Unit price of ${DESCRIPTION}`).click();
+    await expect(getButton(page, "Use last price $18.50")).toBeInViewport({
+      ratio: 1,
+    });
     await captureScreenshot(page, `last-price-${name}`);
     await getButton(page, "Add note").scrollIntoViewIfNeeded();
     await captureScreenshot(page, `job-card-scrolled-${name}`);

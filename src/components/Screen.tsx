@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, type Ref, use } from "react";
 import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,8 +12,8 @@ import { createStylesHook } from "../context/BrandThemeProvider";
 import { sizes, spacing } from "../theme/tokens";
 import { FooterRow } from "./FooterButton";
 
-// Keeps a focused field and the error or button under it clear of the footer.
-const FOCUSED_FIELD_OFFSET = 164;
+// Measured from the caret. Keeps the error or button under a field clear of the footer.
+const FOCUSED_FIELD_OFFSET = 172;
 
 /** Limits the width of `ScreenContent` and `ScreenFooter`. */
 export const MaxContentWidthContext = createContext<number>(
@@ -28,7 +29,7 @@ export function Screen({ children }: { children: ReactNode }) {
 export function ScreenContent({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps) {
+}: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxWidth = use(MaxContentWidthContext);

@@ -6,6 +6,7 @@ import { ConfirmSheet } from "../../components/sheet/ConfirmSheet";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useFeedback } from "../../context/FeedbackProvider";
 import { useCurrentMember, useMembers } from "../../context/ShopProvider";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useJobActions } from "../../hooks/useJobs";
 import { useLabourEntries } from "../../hooks/useLabourEntries";
 import { getFirstName, joinNames } from "../../utils/formatText";
@@ -14,6 +15,7 @@ import { getFirstName, joinNames } from "../../utils/formatText";
 export function CompleteJobButton({ jobId }: { jobId: string }) {
   const { haptics } = useAdapters();
   const currentMember = useCurrentMember();
+  const isNarrow = useIsNarrowLayout();
   const members = useMembers();
   const { data: entries = [] } = useLabourEntries(jobId);
   const { completeJob } = useJobActions();
@@ -47,7 +49,7 @@ export function CompleteJobButton({ jobId }: { jobId: string }) {
   return (
     <>
       <FooterButton
-        icon="checkmark-circle"
+        icon={isNarrow ? undefined : "checkmark-circle"}
         label="Complete"
         onPress={handlePress}
       />

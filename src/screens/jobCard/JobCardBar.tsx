@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,12 +11,11 @@ import { BackButton } from "../../components/ScreenHeader";
 import { TimerBadge } from "../../components/TimerBadge";
 import { useBrandTheme } from "../../context/BrandThemeProvider";
 import { useCurrentMember } from "../../context/ShopProvider";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useLabourEntries } from "../../hooks/useLabourEntries";
 import type { JobDetails } from "../../services/jobService";
 import { sizes, spacing } from "../../theme/tokens";
 import { formatVehicleName } from "../../utils/formatText";
-
-const MIN_WIDTH_FOR_NAME_AND_TIMER = 360;
 
 interface Props {
   details: JobDetails;
@@ -64,16 +63,16 @@ export function JobCardBar({
 
 /** Shows the member's own timer on this job, or else a colleague's. */
 function CollapsedTitle({ details: { job, vehicle } }: Pick<Props, "details">) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const member = useCurrentMember();
   const { data: entries = [] } = useLabourEntries(job.id);
   const timers = entries.filter(({ endedAt }) => endedAt === null);
   const timer =
     timers.find(({ memberId }) => memberId === member.id) ?? timers[0];
-  const isNameVisible = !timer || width >= MIN_WIDTH_FOR_NAME_AND_TIMER;
+  const isNameVisible = !timer || !isNarrow;
   return (
     <Animated.View entering={FadeIn} style={styles.collapsedTitle}>
-      <RegistrationPlate registration={vehicle.registration} />
+      <RegistrationPlate registration={vehicle.registration} isOnBrand />
       <AppText
         variant="detailStrong"
         color="onBrand"

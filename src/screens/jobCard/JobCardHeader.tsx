@@ -1,18 +1,16 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { CallButton } from "../../components/CallButton";
 import { JobStatusBadge } from "../../components/JobStatusBadge";
 import { useFormatters } from "../../context/ShopProvider";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useRecentChangeLabel } from "../../hooks/useRecentChange";
 import { spacing } from "../../theme/tokens";
 import type { Customer, Job, Vehicle } from "../../types/api";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
 import { VehicleHistoryLink } from "./VehicleHistoryLink";
-
-// Below this window width, at the user's font scale, no label fits beside the status.
-const MIN_WIDTH_FOR_LABEL = 360;
 
 // Not the whole job, whose version changes with every line.
 interface Props extends Pick<Job, "status" | "odometer"> {
@@ -65,9 +63,8 @@ function RegistrationAndAuthor({
   jobId,
   vehicle,
 }: Pick<Props, "jobId" | "vehicle">) {
-  const { width, fontScale } = useWindowDimensions();
   const changeLabel = useRecentChangeLabel(jobId);
-  const canShowLabel = width / fontScale >= MIN_WIDTH_FOR_LABEL;
+  const canShowLabel = !useIsNarrowLayout();
   return (
     <>
       <VehicleHistoryLink

@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, use, useState } from "react";
+import { type ReactNode, use, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { IconButton } from "../../components/IconButton";
 import { MaxContentWidthContext, ScreenContent } from "../../components/Screen";
@@ -15,6 +16,7 @@ import { spacing } from "../../theme/tokens";
 import type { Job } from "../../types/api";
 import { JobCardBar } from "./JobCardBar";
 import { JobCardHeader } from "./JobCardHeader";
+import { ScrollToViewContext, useScrollToView } from "./ScrollIntoView";
 
 // The scroll offset at which the bar covers half of the header's registration.
 const COLLAPSE_OFFSET = 24;
@@ -46,6 +48,9 @@ export function JobCardLayout({
   const isWide = useIsWideLayout();
   const maxWidth = use(MaxContentWidthContext);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollOffsetRef = useRef(0);
+  const scrollToView = useScrollToView(scrollViewRef, scrollOffsetRef);
   const { job, vehicle, customer } = details;
   const { id: jobId, odometer } = job;
   const headerProps = { jobId, vehicle, customer, status, odometer };
@@ -59,7 +64,7 @@ export function JobCardLayout({
   );
 
   return (
-    <>
+    <ScrollToViewContext value={scrollToView}>
       {onBack ? (
         <JobCardBar
           details={details}
@@ -73,10 +78,12 @@ export function JobCardLayout({
         </ScreenHeader>
       )}
       <ScreenContent
+        ref={scrollViewRef}
         contentContainerStyle={styles.fullWidthContent}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
-        }
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scrollOffsetRef.current = contentOffset.y;
+          setIsCollapsed(contentOffset.y > COLLAPSE_OFFSET);
+        }}
       >
         {onBack && (
           <View>
@@ -100,7 +107,7 @@ export function JobCardLayout({
           </View>
         </View>
       </ScreenContent>
-    </>
+    </ScrollToViewContext>
   );
 }
 

@@ -1,4 +1,5 @@
 import { Banner } from "../../../components/Banner";
+import { ErrorBanner } from "../../../components/ErrorBanner";
 import { useFormatters, useMembers } from "../../../context/ShopProvider";
 import { useMember } from "../../../hooks/useMembers";
 import type { Job } from "../../../types/api";
@@ -73,9 +74,7 @@ function ReadyNotices({ job, confirmation }: Props) {
   return (
     <>
       {error && !isErrorExplained && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
+        <ErrorBanner
           title={
             hasFailureCode(error, "unreachable")
               ? OFFLINE_MESSAGE

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Badge } from "../../../components/Badge";
-import { Icon } from "../../../components/Icon";
+import { DisclosureIcon } from "../../../components/DisclosureIcon";
 import { ListRow } from "../../../components/ListRow";
 import { SectionCard } from "../../../components/SectionCard";
 import { useCurrentMember, useFormatters } from "../../../context/ShopProvider";
@@ -39,7 +39,7 @@ export function InvoiceHistorySection({ jobId }: { jobId: string }) {
               ) : (
                 <Badge tone="success" label="Current" />
               )}
-              <Icon name="chevron-forward" color="muted" />
+              <DisclosureIcon />
             </>
           }
           onPress={() => navigation.navigate("Invoice", { invoiceId: id })}

@@ -16,6 +16,7 @@ import { spacing } from "../../../theme/tokens";
 import type { PartLine } from "../../../types/api";
 import { getFirstName, joinDetails } from "../../../utils/formatText";
 import { LineValue } from "../LineValue";
+import { ScrollIntoView } from "../ScrollIntoView";
 import type { SectionProps } from "../sectionProps";
 import { LastPriceButton } from "./LastPriceButton";
 import { UnitPriceInput } from "./UnitPriceInput";
@@ -68,6 +69,7 @@ export const PartLineRow = memo(function PartLineRow({
   return (
     <ChangeHighlight recordId={line.id}>
       <ListRow
+        canWrap
         leading={
           <View style={styles.quantity}>
             <AppText variant="detailStrong" isTabular>
@@ -110,9 +112,9 @@ export const PartLineRow = memo(function PartLineRow({
         </View>
       )}
       {isLastPriceOffered && lastPrice !== null && (
-        <View style={styles.lastPrice}>
+        <ScrollIntoView style={styles.lastPrice}>
           <LastPriceButton price={lastPrice} onAccept={acceptLastPrice} />
-        </View>
+        </ScrollIntoView>
       )}
     </ChangeHighlight>
   );

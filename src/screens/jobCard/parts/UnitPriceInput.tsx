@@ -14,6 +14,8 @@ import type { PartLine } from "../../../types/api";
 import type { PriceEditor } from "./usePriceEditor";
 import type { PriceFocus } from "./usePriceFocus";
 
+const MAX_REGULAR_TEXT_LENGTH = 8;
+
 interface Props {
   line: PartLine;
   /** The line that the keyboard's Next key moves to. */
@@ -64,6 +66,11 @@ export function UnitPriceInput({
   }
 
   const text = editor.typedText ?? getSavedText();
+  // Focus removes the formatting, which must not resize the input and reflow its row.
+  const formattedPrice =
+    line.unitPrice === null ? "" : formatMoney(line.unitPrice);
+  const isWide =
+    Math.max(text.length, formattedPrice.length) > MAX_REGULAR_TEXT_LENGTH;
   return (
     <AppTextInput
       ref={(input) => priceFocus.registerInput(line.id, input)}
@@ -83,7 +90,7 @@ export function UnitPriceInput({
       maxFontSizeMultiplier={1.2}
       style={[
         styles.input,
-        text.length > 8 && styles.wideInput,
+        isWide && styles.wideInput,
         text === "" && !isFocused && styles.unpricedInput,
       ]}
     />

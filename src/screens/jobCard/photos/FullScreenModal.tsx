@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppModal } from "../../../components/AppModal";
 import { AppText } from "../../../components/AppText";
-import { IconButton } from "../../../components/IconButton";
+import { CloseButton } from "../../../components/CloseButton";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { useWindowInsets } from "../../../context/WindowInsetsProvider";
 import { sizes, spacing } from "../../../theme/tokens";
@@ -36,11 +36,9 @@ export function FullScreenModal({
       <StatusBar style="light" />
       <View style={[styles.container, safeAreaPadding]}>
         <View style={styles.header}>
-          <IconButton
-            icon="close"
-            size={28}
+          <CloseButton
             color="white"
-            accessibilityLabel="Close"
+
             onPress={onClose}
           />
           <AppText

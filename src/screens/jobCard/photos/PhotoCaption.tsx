@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "../../../components/AppText";
-import { Banner } from "../../../components/Banner";
+import { ErrorBanner } from "../../../components/ErrorBanner";
 import { TextButton } from "../../../components/TextButton";
 import { useFormatters } from "../../../context/ShopProvider";
 import { useMember } from "../../../hooks/useMembers";
@@ -23,9 +23,7 @@ function FailedUploadBanner({ photo }: { photo: Photo }) {
   const retry = useMutation({ mutationFn: () => retryPhotoUpload(photo.id) });
   if (!localUri) return null;
   return (
-    <Banner
-      tone="danger"
-      icon="alert-circle"
+    <ErrorBanner
       title="This photo is only on this device"
       message={retry.error ? getErrorMessage(retry.error) : undefined}
     >
@@ -35,7 +33,7 @@ function FailedUploadBanner({ photo }: { photo: Photo }) {
         disabled={retry.isPending}
         onPress={() => retry.mutate()}
       />
-    </Banner>
+    </ErrorBanner>
   );
 }
 
