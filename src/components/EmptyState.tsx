@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Button, type ButtonProps } from "./Button";
 import { Icon, type IconName } from "./Icon";
 
-const MAX_TITLE_WIDTH = 240;
+const MAX_TITLE_WIDTH = 280;
 const MAX_MESSAGE_WIDTH = 300;
 
 export interface EmptyStateProps {

@@ -35,7 +35,7 @@ const useStyles = createStylesHook((colors) =>
     panes: { flex: 1, flexDirection: "row" },
     listPane: {
       width: "34%",
-      minWidth: 320,
+      minWidth: 348,
       maxWidth: 390,
       borderRightWidth: 1,
       borderColor: colors.border,

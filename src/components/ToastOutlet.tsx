@@ -10,17 +10,21 @@ import {
 } from "../context/FeedbackProvider";
 import { useTopModalId } from "../context/ModalStackProvider";
 import { useWindowInsets } from "../context/WindowInsetsProvider";
+import { useIsWideLayout } from "../hooks/useIsWideLayout";
 import { radii, shadows, sizes, spacing } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { TextButton } from "./TextButton";
 
 // Clears a screen's footer or the tab bar.
 const BOTTOM_OFFSET = 88;
+// A detail pane's footer is above the tab bar, so this clears both.
+const WIDE_BOTTOM_OFFSET = 146;
 
 /** The app's root and each modal have an outlet. Only the topmost shows the toast. */
 export function ToastOutlet({ modalId }: { modalId?: string }) {
   const styles = useStyles();
   const insets = useWindowInsets();
+  const bottomOffset = useIsWideLayout() ? WIDE_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const toast = useCurrentToast();
   const isTopmost = useTopModalId() === modalId;
   if (!toast || !isTopmost) return null;
@@ -34,7 +38,7 @@ export function ToastOutlet({ modalId }: { modalId?: string }) {
   ) : (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, { bottom: insets.bottom + bottomOffset }]}
     >
       {toastView}
     </KeyboardStickyView>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { useFormatters } from "../../context/ShopProvider";
@@ -24,7 +24,7 @@ export function JobBookingLink({ jobId }: { jobId: string }) {
           formatDayAndTime(booking.start),
           formatDuration(booking.durationMin),
         )}
-        trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+        trailing={<DisclosureIcon />}
         onPress={() =>
           navigation.navigate("Booking", getOccurrenceReference(booking), {
             pop: true,

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { EmptyState } from "../../components/EmptyState";
+import { NoSelectionPane } from "../../components/NoSelectionPane";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
@@ -46,14 +46,11 @@ export function InboxScreen() {
         selectedPhone ? (
           <SmsThreadPane key={selectedPhone} customerPhone={selectedPhone} />
         ) : (
-          <Screen>
-            <ScreenHeader isBesideList />
-            <EmptyState
-              icon="chatbubbles-outline"
-              title="Choose a conversation"
-              message="It opens here, and replies appear as they arrive."
-            />
-          </Screen>
+          <NoSelectionPane
+            icon="chatbubbles-outline"
+            title="Choose a conversation"
+            message="It opens here, and replies appear as they arrive."
+          />
         )
       }
     />

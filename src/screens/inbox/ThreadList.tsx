@@ -20,6 +20,8 @@ export function ThreadList({ searchText, selectedPhone, onOpenThread }: Props) {
   const shop = useShop();
   const pagination = usePagination(searchText);
   const query = useSmsThreads(searchText, pagination.limit);
+  // Without threads, the empty state shows the same notice.
+  const isBannerVisible = !isSmsEnabled(shop) && Boolean(query.data?.length);
   return (
     <SearchResultList
       query={query}
@@ -34,11 +36,11 @@ export function ThreadList({ searchText, selectedPhone, onOpenThread }: Props) {
         />
       )}
       header={
-        isSmsEnabled(shop) ? null : (
+        isBannerVisible ? (
           <View style={styles.banner}>
             <SmsDisabledBanner />
           </View>
-        )
+        ) : null
       }
     />
   );

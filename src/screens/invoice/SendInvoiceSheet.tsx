@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { object } from "yup";
 
 import { AppText } from "../../components/AppText";
-import { TextField } from "../../components/form/TextField";
+import { EmailField } from "../../components/form/EmailField";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useFeedback } from "../../context/FeedbackProvider";
@@ -55,7 +55,7 @@ export function SendInvoiceSheet({ invoice, customer, onClose }: Props) {
           ? `${customer.name} gets the PDF by e-mail.`
           : `${customer.name} has no e-mail address yet. Enter one, and it’s saved for next time.`}
       </AppText>
-      <TextField
+      <EmailField
         name="recipient"
         label="Customer’s e-mail"
         hint={
@@ -64,9 +64,6 @@ export function SendInvoiceSheet({ invoice, customer, onClose }: Props) {
             : "To get replies, an admin can add the shop’s e-mail in Settings."
         }
         placeholder="name@example.com"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus={!customer.email}
       />
     </FormSheet>

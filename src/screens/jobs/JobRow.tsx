@@ -12,6 +12,7 @@ import { SelectableCard } from "../../components/SelectableCard";
 import { TimerBadge } from "../../components/TimerBadge";
 import { useFormatters, useShop } from "../../context/ShopProvider";
 import { calculateTotals, countUnpricedLines } from "../../domain/totals";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useMember } from "../../hooks/useMembers";
 import { useRecentChangeLabel } from "../../hooks/useRecentChange";
 import type { JobSummary } from "../../services/jobListService";
@@ -33,6 +34,7 @@ export const JobRow = memo(function JobRow({
   isSelected,
   onPress,
 }: Props) {
+  const isNarrow = useIsNarrowLayout();
   const changeLabel = useRecentChangeLabel(job.id);
   return (
     <SelectableCard isSelected={isSelected} onPress={() => onPress(job.id)}>
@@ -46,7 +48,8 @@ export const JobRow = memo(function JobRow({
           >
             {formatVehicleName(job)}
           </AppText>
-          <JobStatusBadge status={job.status} />
+          {/* The selected tab also names the status. */}
+          {!isNarrow && <JobStatusBadge status={job.status} />}
         </View>
         <View style={styles.summary}>
           <AppText variant="detail" numberOfLines={1} style={styles.shrinkable}>
@@ -61,21 +64,23 @@ export const JobRow = memo(function JobRow({
             · {changeLabel ?? job.customerName}
           </AppText>
         </View>
-        <View style={[styles.line, styles.footer]}>
+        <View style={[styles.line, styles.wrapping]}>
           <Assignee memberId={job.assignedMemberId} />
-          {job.runningTimers.map((timer) => (
-            <TimerBadge key={timer.id} timer={timer} />
-          ))}
-          <PriceSummary job={job} />
-          <View
-            accessible
-            role="img"
-            accessibilityLabel={job.isPending ? "Waiting to sync" : "Synced"}
-          >
-            <Icon
-              name={job.isPending ? "cloud-upload" : "cloud-done-outline"}
-              color={job.isPending ? "warning" : "muted"}
-            />
+          <View style={[styles.line, styles.wrapping, styles.shrinkable]}>
+            {job.runningTimers.map((timer) => (
+              <TimerBadge key={timer.id} timer={timer} />
+            ))}
+            <PriceSummary job={job} />
+            <View
+              accessible
+              role="img"
+              accessibilityLabel={job.isPending ? "Waiting to sync" : "Synced"}
+            >
+              <Icon
+                name={job.isPending ? "cloud-upload" : "cloud-done-outline"}
+                color={job.isPending ? "warning" : "muted"}
+              />
+            </View>
           </View>
         </View>
       </ChangeHighlight>
@@ -134,6 +139,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: "row", gap: spacing.xs },
   shrinkable: { flexShrink: 1 },
   customer: { maxWidth: "50%", flexShrink: 0 },
-  footer: { flexWrap: "wrap", justifyContent: "flex-end" },
-  assignee: { flexGrow: 1, flexBasis: 88 },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  assignee: { flexGrow: 1, flexBasis: 68 },
 });

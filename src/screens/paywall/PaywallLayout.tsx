@@ -11,7 +11,7 @@ import { AppMark } from "../../components/AppMark";
 import { AppModal } from "../../components/AppModal";
 import { AppText } from "../../components/AppText";
 import { BrandGradient } from "../../components/BrandGradient";
-import { IconButton } from "../../components/IconButton";
+import { CloseButton } from "../../components/CloseButton";
 import { createStylesHook } from "../../context/BrandThemeProvider";
 import { useWindowInsets } from "../../context/WindowInsetsProvider";
 import { radii, sizes, spacing } from "../../theme/tokens";
@@ -50,11 +50,9 @@ export function PaywallLayout({
     >
       <View style={styles.markRow}>
         <AppMark size={52} color="onBrand" />
-        <IconButton
-          icon="close"
-          size={28}
+        <CloseButton
           color="onBrand"
-          accessibilityLabel="Close"
+
           onPress={onClose}
           style={styles.closeButton}
         />

@@ -1,5 +1,6 @@
 import { object } from "yup";
 
+import { EmailField } from "../../components/form/EmailField";
 import { TextField } from "../../components/form/TextField";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { useShop } from "../../context/ShopProvider";
@@ -59,13 +60,7 @@ export function EditCustomerSheet({
         autoCorrect={false}
       />
       <TextField name="phone" label="Phone" inputMode="tel" />
-      <TextField
-        name="email"
-        label="E-mail"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <EmailField name="email" label="E-mail" />
       <TextField
         name="address"
         label="Address"

@@ -1,7 +1,6 @@
-import { useState } from "react";
-
 import { EmptyState } from "../../components/EmptyState";
-import { PAGE_SIZE, SearchResultList } from "../../components/SearchResultList";
+import { SearchResultList } from "../../components/SearchResultList";
+import { usePagination } from "../../hooks/usePagination";
 import { useVehicleSummaries } from "../../hooks/useVehicles";
 import { VehicleRow } from "./VehicleRow";
 
@@ -32,14 +31,12 @@ export function VehicleList({
   selectedVehicleId,
   onOpenVehicle,
 }: Props) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useVehicleSummaries(searchText, limit);
+  const pagination = usePagination(searchText);
+  const query = useVehicleSummaries(searchText, pagination.limit);
   return (
     <SearchResultList
       query={query}
-      searchText={searchText}
-      limit={limit}
-      onChangeLimit={setLimit}
+      pagination={pagination}
       emptyState={<VehicleListEmptyState searchText={searchText} />}
       keyExtractor={({ registration }) => registration}
       renderItem={({ item }) => (

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
-import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { RegistrationPlate } from "../../components/RegistrationPlate";
-import { Touchable } from "../../components/Touchable";
-import { createStylesHook } from "../../context/BrandThemeProvider";
+import { SelectableCard } from "../../components/SelectableCard";
 import { useFormatters, useShop } from "../../context/ShopProvider";
 import { formatPhoneNumber } from "../../domain/phoneNumber";
 import type { VehicleSummary } from "../../services/vehicleListService";
@@ -23,54 +21,45 @@ interface Props {
 }
 
 export function VehicleRow({ vehicle, isSelected, onPress }: Props) {
-  const styles = useStyles();
   const { country } = useShop();
   const { formatDate } = useFormatters();
   const { customerName, customerPhone, jobCount, lastJobAt } = vehicle;
   return (
-    <Touchable aria-selected={isSelected} onPress={onPress} style={styles.row}>
-      <Card style={[styles.card, isSelected && styles.selectedCard]}>
-        <View style={styles.heading}>
-          <RegistrationPlate registration={vehicle.registration} />
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {formatVehicleName(vehicle)}
-          </AppText>
-          <Icon name="chevron-forward" size={18} color="muted" />
-        </View>
-        <AppText variant="detail" numberOfLines={1}>
-          {joinDetails(
-            customerName,
-            customerPhone && formatPhoneNumber(customerPhone, country),
-          )}
+    <SelectableCard
+      isSelected={isSelected}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.heading}>
+        <RegistrationPlate registration={vehicle.registration} />
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {formatVehicleName(vehicle)}
         </AppText>
-        <AppText variant="caption" color="muted">
-          {joinDetails(
-            formatCount(jobCount, "job"),
-            lastJobAt && `Last visit ${formatDate(lastJobAt)}`,
-          )}
-        </AppText>
-      </Card>
-    </Touchable>
+        <DisclosureIcon />
+      </View>
+      <AppText variant="detail" numberOfLines={1}>
+        {joinDetails(
+          customerName,
+          customerPhone && formatPhoneNumber(customerPhone, country),
+        )}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {joinDetails(
+          formatCount(jobCount, "job"),
+          lastJobAt && `Last visit ${formatDate(lastJobAt)}`,
+        )}
+      </AppText>
+    </SelectableCard>
   );
 }
 
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    row: { marginBottom: spacing.md },
-    card: {
-      paddingHorizontal: 14,
-      paddingVertical: spacing.md,
-      gap: 2,
-      borderWidth: 2,
-      borderColor: colors.surface,
-    },
-    selectedCard: { borderColor: colors.link },
-    heading: {
-      flexDirection: "row",
-      alignItems: "center",
-      gap: spacing.sm,
-      marginBottom: 6,
-    },
-    name: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingVertical: 14, gap: 2 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginBottom: 6,
+  },
+  name: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { EmptyState } from "../../components/EmptyState";
+import { NoSelectionPane } from "../../components/NoSelectionPane";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
@@ -53,14 +53,11 @@ export function VehiclesScreen() {
             vehicleId={selectedVehicleId}
           />
         ) : (
-          <Screen>
-            <ScreenHeader isBesideList />
-            <EmptyState
-              icon="car-sport-outline"
-              title="Choose a vehicle"
-              message="Its owner and every job it has had appear here."
-            />
-          </Screen>
+          <NoSelectionPane
+            icon="car-sport-outline"
+            title="Choose a vehicle"
+            message="Its owner and every job it has had appear here."
+          />
         )
       }
     />
