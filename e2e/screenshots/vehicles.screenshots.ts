@@ -25,9 +25,11 @@ for (const colorScheme of ["light", "dark"] as const) {
       await getButton(page, "Edit").click();
       await getRow(page, label).click();
       await captureScreenshot(page, `vehicle-${name}-${colorScheme}`);
-      await page.keyboard.press("Escape");
+      await getButton(page, "Close").click();
     }
-    await page.getByText("omar.haddad@example.com").scrollIntoViewIfNeeded();
+    await page
+      .getByText("omar.haddad@example.com")
+      .evaluate((element) => element.scrollIntoView());
     await captureScreenshot(page, `vehicle-owner-${colorScheme}`);
   });
 

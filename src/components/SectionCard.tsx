@@ -15,6 +15,8 @@ interface Props {
   /** A count or total beside the title. */
   summary?: string;
   addAction?: { accessibilityLabel: string; onPress(): void };
+  /** Drops the card, and aligns the content with that of the surrounding sheet. */
+  isInSheet?: boolean;
   /** The section's rows. */
   children: ReactNode;
 }
@@ -24,10 +26,11 @@ export function SectionCard({
   title,
   summary,
   addAction,
+  isInSheet,
   children,
 }: Props) {
   return (
-    <Card>
+    <Card style={isInSheet && styles.inSheet}>
       <View style={styles.header}>
         <IconTile icon={icon} />
         <View style={styles.titles}>
@@ -61,6 +64,7 @@ export function SectionContent({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  inSheet: { marginHorizontal: -spacing.lg, boxShadow: "none" },
   header: {
     minHeight: 58,
     flexDirection: "row",

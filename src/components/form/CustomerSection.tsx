@@ -17,7 +17,7 @@ import {
   EMPTY_CUSTOMER_VALUES,
 } from "./vehicleAndCustomerValues";
 
-export function CustomerSection() {
+export function CustomerSection({ isInSheet }: { isInSheet?: boolean }) {
   const { country } = useShop();
   const { values, setValues } = useFormikContext<CustomerValues>();
   const suggestions = useCustomerSuggestions(values.customerName);
@@ -37,7 +37,7 @@ export function CustomerSection() {
   }
 
   return (
-    <SectionCard icon="person" title="Customer">
+    <SectionCard icon="person" title="Customer" isInSheet={isInSheet}>
       {values.customerId ? (
         <ListRow
           title={values.customerName}

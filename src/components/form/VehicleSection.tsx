@@ -21,7 +21,7 @@ import {
   type VehicleValues,
 } from "./vehicleAndCustomerValues";
 
-export function VehicleSection() {
+export function VehicleSection({ isInSheet }: { isInSheet?: boolean }) {
   const { values, setValues } = useFormikContext<
     VehicleValues & CustomerValues
   >();
@@ -41,7 +41,7 @@ export function VehicleSection() {
   }
 
   return (
-    <SectionCard icon="car-sport" title="Vehicle">
+    <SectionCard icon="car-sport" title="Vehicle" isInSheet={isInSheet}>
       {values.isVehicleSelected ? (
         <ListRow
           leading={

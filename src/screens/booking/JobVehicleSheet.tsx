@@ -47,8 +47,8 @@ export function JobVehicleSheet({ details, onCreated, onClose }: Props) {
       submitLabel="Create job"
       onClose={onClose}
     >
-      <VehicleSection />
-      <CustomerSection />
+      <VehicleSection isInSheet />
+      <CustomerSection isInSheet />
     </FormSheet>
   );
 }

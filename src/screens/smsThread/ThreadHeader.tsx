@@ -78,7 +78,7 @@ function CustomerSummary({
         )}
       </View>
       {registration && !isNarrow && (
-        <RegistrationPlate registration={registration} />
+        <RegistrationPlate registration={registration} isOnBrand={isOnBrand} />
       )}
       <CallButton
         customer={{ name, phone: customerPhone }}

@@ -38,7 +38,7 @@ export function ChangeOwnerSheet({
         New jobs for {vehicle.registration} go to this customer. Existing jobs
         and invoices keep theirs.
       </AppText>
-      <CustomerSection />
+      <CustomerSection isInSheet />
     </FormSheet>
   );
 }

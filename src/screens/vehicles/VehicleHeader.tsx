@@ -22,7 +22,8 @@ interface Props {
 
 function VehicleStatistics({
   history: { vehicle, jobs, bestPowerKw },
-}: Pick<Props, "history">) {
+  isInline,
+}: Pick<Props, "history"> & { isInline?: boolean }) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const { distanceUnit } = useShop();
@@ -41,7 +42,7 @@ function VehicleStatistics({
   if (bestPowerKw !== null)
     statistics.push({ value: formatPower(bestPowerKw), label: "best run" });
 
-  if (height / fontScale < MIN_HEIGHT_FOR_TILES) {
+  if (isInline || height / fontScale < MIN_HEIGHT_FOR_TILES) {
     return (
       <AppText variant="detailStrong" color="onBrand">
         {joinDetails(
@@ -80,25 +81,49 @@ export function VehicleHeader({ history, onBack, onEdit }: Props) {
   const styles = useStyles();
   const { vehicle, owner } = history;
   const vehicleName = formatVehicleName(vehicle);
+  const editButton = onEdit && (
+    <TextButton label="Edit" color="onBrand" onPress={onEdit} />
+  );
+  const titles = (
+    <>
+      <AppText variant="heading" color="onBrand" numberOfLines={1}>
+        {vehicleName || owner.name}
+      </AppText>
+      {vehicleName !== "" && (
+        <AppText variant="detail" color="onBrand" numberOfLines={1}>
+          {owner.name}
+        </AppText>
+      )}
+    </>
+  );
+
+  if (!onBack) {
+    return (
+      <ScreenHeader isBesideList>
+        <View style={styles.row}>
+          <RegistrationPlate registration={vehicle.registration} isLarge />
+          <View style={styles.fill}>
+            <VehicleStatistics history={history} isInline />
+          </View>
+          {editButton}
+        </View>
+        <View style={styles.row}>
+          <View style={styles.fill}>{titles}</View>
+          <CallButton customer={owner} />
+        </View>
+      </ScreenHeader>
+    );
+  }
   return (
     <ScreenHeader>
       <HeaderBar title="Vehicle history" onBack={onBack}>
-        {onEdit && <TextButton label="Edit" color="onBrand" onPress={onEdit} />}
+        {editButton}
       </HeaderBar>
-      <View style={styles.registrationRow}>
+      <View style={styles.row}>
         <RegistrationPlate registration={vehicle.registration} isLarge />
         <CallButton customer={owner} />
       </View>
-      <View style={styles.titles}>
-        <AppText variant="heading" color="onBrand" numberOfLines={1}>
-          {vehicleName || owner.name}
-        </AppText>
-        {vehicleName !== "" && (
-          <AppText variant="detail" color="onBrand" numberOfLines={1}>
-            {owner.name}
-          </AppText>
-        )}
-      </View>
+      <View style={styles.titles}>{titles}</View>
       <VehicleStatistics history={history} />
     </ScreenHeader>
   );
@@ -106,7 +131,8 @@ export function VehicleHeader({ history, onBack, onEdit }: Props) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    registrationRow: {
+    fill: { flex: 1 },
+    row: {
       flexDirection: "row",
       alignItems: "center",
       justifyContent: "space-between",

@@ -37,7 +37,7 @@ export function VehicleHistoryPane({ vehicleId, onBack }: Props) {
   if (!history) {
     return (
       <Screen>
-        <ScreenHeader>
+        <ScreenHeader isBesideList={!onBack}>
           <HeaderBar title="Vehicle history" onBack={onBack} />
         </ScreenHeader>
         <ScreenContent>

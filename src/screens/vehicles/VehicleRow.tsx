@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
-import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { RegistrationPlate } from "../../components/RegistrationPlate";
 import { SelectableCard } from "../../components/SelectableCard";
 import { useFormatters, useShop } from "../../context/ShopProvider";
@@ -35,7 +34,6 @@ export function VehicleRow({ vehicle, isSelected, onPress }: Props) {
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {formatVehicleName(vehicle)}
         </AppText>
-        <DisclosureIcon />
       </View>
       <AppText variant="detail" numberOfLines={1}>
         {joinDetails(
