@@ -1,5 +1,6 @@
 import { useFormikContext } from "formik";
 
+import { EmailField } from "./EmailField";
 import { SuggestionList } from "./SuggestionList";
 import { TextField } from "./TextField";
 import { IconTile } from "../IconTile";
@@ -16,7 +17,7 @@ import {
   EMPTY_CUSTOMER_VALUES,
 } from "./vehicleAndCustomerValues";
 
-export function CustomerSection() {
+export function CustomerSection({ isInSheet }: { isInSheet?: boolean }) {
   const { country } = useShop();
   const { values, setValues } = useFormikContext<CustomerValues>();
   const suggestions = useCustomerSuggestions(values.customerName);
@@ -36,7 +37,7 @@ export function CustomerSection() {
   }
 
   return (
-    <SectionCard icon="person" title="Customer">
+    <SectionCard icon="person" title="Customer" isInSheet={isInSheet}>
       {values.customerId ? (
         <ListRow
           title={values.customerName}
@@ -77,14 +78,7 @@ export function CustomerSection() {
             placeholder="Optional"
             inputMode="tel"
           />
-          <TextField
-            name="email"
-            label="E-mail"
-            placeholder="Optional"
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
+          <EmailField name="email" label="E-mail" placeholder="Optional" />
         </SectionContent>
       )}
     </SectionCard>
