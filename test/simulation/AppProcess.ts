@@ -59,7 +59,8 @@ export class AppProcess {
     await this.random.waitUpTo(MAX_STORAGE_LATENCY_MS);
     if (this.isAlive && this.remainingCallCount === 0) await this.crash();
     this.remainingCallCount -= 1;
-    await this.haltIfCrashed();
+    // An unconditional await would let a concurrent call crash between this check and `call`.
+    if (!this.isAlive) await this.haltIfCrashed();
     return call();
   }
 
