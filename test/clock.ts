@@ -1,3 +1,5 @@
+import { WRITER_PULL_DELAY_MS } from "../src/services/sync/SyncEngine";
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
@@ -14,4 +16,9 @@ export function advanceClock(durationMs: number): void {
 /** Completes all background work that is not waiting for a timer. */
 export function flushPromises(): Promise<void> {
   return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Completes a push and the delayed pull that follows it. */
+export function flushSync(): Promise<void> {
+  return jest.advanceTimersByTimeAsync(WRITER_PULL_DELAY_MS);
 }

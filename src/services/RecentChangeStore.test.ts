@@ -1,7 +1,7 @@
 import { buildPartLine } from "../../test/builders/jobLines";
 import { buildJobCard } from "../../test/builders/jobs";
 import { MEMBERS } from "../../test/builders/members";
-import { flushPromises } from "../../test/clock";
+import { flushSync } from "../../test/clock";
 import { createTestDevice } from "../../test/createTestDevice";
 import { createShopServer } from "../../test/server/createShopServer";
 import type { Role } from "../types/api";
@@ -15,7 +15,7 @@ async function receiveLine(role: Role) {
   const server = createShopServer();
   const { services } = await createTestDevice(server, role);
   server.records.saveRecord("partLines", line);
-  await flushPromises();
+  await flushSync();
   return { server, recentChanges: services.recentChanges };
 }
 

@@ -1,5 +1,5 @@
 import { buildJobCard } from "../../test/builders/jobs";
-import { flushPromises } from "../../test/clock";
+import { flushSync } from "../../test/clock";
 import { createTestDevice, type TestDevice } from "../../test/createTestDevice";
 import { createShopServer } from "../../test/server/createShopServer";
 import type { FakeServer } from "../../test/server/FakeServer";
@@ -21,7 +21,7 @@ beforeEach(async () => {
   device = await createTestDevice(server);
   server.getRejectionCode = jest.fn().mockReturnValueOnce("job_invoiced");
   await addNote(device.services, { jobId: job.id, body: "Rear tyres worn" });
-  await flushPromises();
+  await flushSync();
   rejections = await listRejectedMutations(device.services);
 });
 
@@ -45,7 +45,7 @@ test("two concurrent retries of a rejection send one new mutation", async () => 
     retryRejectedMutations(device.services, rejections),
     retryRejectedMutations(device.services, rejections),
   ]);
-  await flushPromises();
+  await flushSync();
 
   expect(server.receipts.size).toBe(1);
 });

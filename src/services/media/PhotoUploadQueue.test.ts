@@ -1,7 +1,7 @@
 import { buildJobCard } from "../../../test/builders/jobs";
 import {
   advanceClock,
-  flushPromises,
+  flushSync,
   HOUR_MS,
   MINUTE_MS,
 } from "../../../test/clock";
@@ -33,7 +33,7 @@ beforeEach(async () => {
 
 async function capturePhoto(): Promise<string> {
   const photoId = await addPhoto(device.services, job.id, "file:///camera.jpg");
-  await flushPromises();
+  await flushSync();
   return photoId;
 }
 
@@ -107,7 +107,7 @@ test("an upload in progress does not delay other writes", async () => {
   await capturePhoto();
 
   await addNote(device.services, { jobId: job.id, body: "Rotor is scored" });
-  await flushPromises();
+  await flushSync();
 
   expect(server.records.listRecords("notes")).toHaveLength(1);
 });
@@ -127,7 +127,7 @@ test("a rejected photo uploads when its user retries", async () => {
   const rejections = await listRejectedMutations(device.services);
 
   await retryRejectedMutations(device.services, rejections);
-  await flushPromises();
+  await flushSync();
 
   expect(getUploadState(photoId)).toBe("uploaded");
 });
@@ -152,7 +152,7 @@ test("a restored photo uploads", async () => {
   const photoId = await captureDeletedPhoto();
 
   await restoreLine(device.services, "photo", photoId);
-  await flushPromises();
+  await flushSync();
 
   expect(getUploadState(photoId)).toBe("uploaded");
 });

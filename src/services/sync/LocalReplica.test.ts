@@ -1,6 +1,6 @@
 import { buildInvoicedFields, buildJobCard } from "../../../test/builders/jobs";
 import { MEMBERS } from "../../../test/builders/members";
-import { flushPromises, HOUR_MS } from "../../../test/clock";
+import { flushSync, HOUR_MS } from "../../../test/clock";
 import { buildPartLine } from "../../../test/builders/jobLines";
 import {
   createTestDevice,
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function editQuantity(qty: string): Promise<void> {
   await updatePartLine(device.services, line.id, { qty });
-  await flushPromises();
+  await flushSync();
 }
 
 async function loadLocalLine() {
@@ -53,7 +53,7 @@ test("a queued edit is replayed over a pulled change to another field", async ()
   await editQuantity("2");
 
   server.records.saveRecord("partLines", { ...line, unitPrice: "45" });
-  await flushPromises();
+  await flushSync();
 
   expect(await loadLocalLine()).toMatchObject({ qty: "2", unitPrice: "45" });
 });
@@ -83,7 +83,7 @@ describe("start-up after a crash", () => {
     jest.spyOn(console, "error").mockImplementation();
     device.adapters.sqlite.failurePattern = /COMMIT/;
     server.records.saveRecord("partLines", { ...line, qty: "5" });
-    await flushPromises();
+    await flushSync();
 
     device.adapters.sqlite.failurePattern = null;
     await device.restartApp();
@@ -142,7 +142,7 @@ describe("a rejected mutation", () => {
       device.services,
       await listRejectedMutations(device.services),
     );
-    await flushPromises();
+    await flushSync();
 
     expect(getServerLine()?.qty).toBe("2");
     expect(await listRejectedMutations(device.services)).toEqual([]);
@@ -168,7 +168,7 @@ describe("a reset", () => {
       ...MEMBERS.mechanic,
       role: "admin",
     });
-    await flushPromises();
+    await flushSync();
 
     expect(await query.execute()).not.toEqual(previousRows);
   });

@@ -1,5 +1,5 @@
 import { buildJobCard } from "../../../test/builders/jobs";
-import { flushPromises } from "../../../test/clock";
+import { flushSync } from "../../../test/clock";
 import { PULL_INTERVAL_MS } from "../../../test/fakes/createFakeAdapters";
 import { buildPartLine } from "../../../test/builders/jobLines";
 import {
@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 async function editQuantity(qty: string): Promise<void> {
   await updatePartLine(device.services, line.id, { qty });
-  await flushPromises();
+  await flushSync();
 }
 
 async function loadLocalLine() {
@@ -53,6 +53,14 @@ describe("push", () => {
     await editQuantity("2");
 
     expect(await loadLocalLine()).toMatchObject({ qty: "2", isPending: false });
+  });
+
+  test("a push and its event cause one pull on the writer", async () => {
+    const getRequest = jest.spyOn(device.services.http, "get");
+
+    await editQuantity("2");
+
+    expect(getRequest).toHaveBeenCalledTimes(1);
   });
 
   test("the status counts edits made offline", async () => {
@@ -141,7 +149,7 @@ describe("a change whose live update was lost", () => {
   });
 
   test("is absent before the next pull", async () => {
-    await flushPromises();
+    await flushSync();
 
     expect(await loadLocalLine()).toMatchObject({ qty: "1" });
   });
@@ -154,14 +162,14 @@ describe("a change whose live update was lost", () => {
 
   test("arrives when the app returns to the foreground", async () => {
     device.adapters.device.foregroundEvents.emitEvent();
-    await flushPromises();
+    await flushSync();
 
     expect(await loadLocalLine()).toMatchObject({ qty: "5" });
   });
 
   test("arrives when the broker connection drops", async () => {
     device.adapters.liveUpdates.closeConnections();
-    await flushPromises();
+    await flushSync();
 
     expect(await loadLocalLine()).toMatchObject({ qty: "5" });
   });
@@ -170,7 +178,7 @@ describe("a change whose live update was lost", () => {
 test("an event during a pull schedules one more pull", async () => {
   device.network.latencyMs = 100;
   server.records.saveRecord("partLines", { ...line, qty: "2" });
-  await flushPromises();
+  await flushSync();
 
   server.records.saveRecord("partLines", { ...line, qty: "3" });
   await jest.advanceTimersByTimeAsync(2 * device.network.latencyMs);
@@ -180,7 +188,7 @@ test("an event during a pull schedules one more pull", async () => {
 
 test("a change made while unsubscribed arrives on resubscribing", async () => {
   device.adapters.liveUpdates.closeConnections();
-  await flushPromises();
+  await flushSync();
 
   server.records.saveRecord("partLines", { ...line, qty: "5" });
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
@@ -206,7 +214,7 @@ test("a page that fails to apply is not skipped by the prefetched page", async (
   device.network.isOffline = true;
   server.records.saveRecord("partLines", buildPartLine(job));
   server.records.saveRecord("partLines", buildPartLine(job));
-  await flushPromises();
+  await flushSync();
   device.network.isOffline = false;
   jest
     .spyOn(replica, "applyPage")

@@ -14,6 +14,7 @@ import type { ServerClock } from "./ServerClock";
 const FULL_BATCH_SIZE = 1000;
 /** Follows a failed push, so that a link too slow for a full batch still makes progress. */
 const RETRY_BATCH_SIZE = 50;
+export const WRITER_PULL_DELAY_MS = 40;
 
 export interface SyncStatus {
   /** The outcome of the latest request to the server. */
@@ -44,6 +45,7 @@ export class SyncEngine {
   private acceptedVersions = new Map<string, number>();
   private pulledSyncVersion = 0;
   private batchSize = FULL_BATCH_SIZE;
+  private writerPullTimeout: ReturnType<typeof setTimeout> | undefined;
   private cleanups: Unsubscribe[] = [];
 
   constructor(private readonly dependencies: SyncEngineDependencies) {
@@ -56,7 +58,9 @@ export class SyncEngine {
     this.subscription = new LiveSubscription(adapters.liveUpdates, http, {
       onInterruption: () => this.pullTask.schedule(),
       onEvent: (syncVersion) => {
-        if (syncVersion !== this.pulledSyncVersion) this.pullTask.schedule();
+        if (syncVersion === this.pulledSyncVersion) return;
+        if (queue.size > 0) this.scheduleWriterPull();
+        else this.pullTask.schedule();
       },
     });
     queue.changes.addListener(() =>
@@ -84,6 +88,7 @@ export class SyncEngine {
 
   stop(): void {
     this.cleanups.forEach((cleanup) => cleanup());
+    clearTimeout(this.writerPullTimeout);
     this.pushTask.stop();
     this.pullTask.stop();
     this.subscription.stop();
@@ -99,6 +104,17 @@ export class SyncEngine {
     this.pushTask.schedule();
     this.pullTask.schedule();
     this.subscription.ensureConnected();
+  }
+
+  /**
+   * A writer already shows its change, so its pull waits until colleagues have had
+   * theirs. The delay also merges the pulls for a push and for that push's event.
+   */
+  private scheduleWriterPull(): void {
+    this.writerPullTimeout ??= setTimeout(() => {
+      this.writerPullTimeout = undefined;
+      this.pullTask.schedule();
+    }, WRITER_PULL_DELAY_MS);
   }
 
   private createTask(operation: () => Promise<void>): RetryingTask {
@@ -142,7 +158,7 @@ export class SyncEngine {
     for (const { mutationId, syncVersion, error } of results) {
       if (mutationId && !error) acceptedVersions.set(mutationId, syncVersion);
     }
-    this.pullTask.schedule();
+    this.scheduleWriterPull();
     await replica.rejectMutations(results);
   }
 

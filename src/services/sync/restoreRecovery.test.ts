@@ -1,6 +1,6 @@
 import { buildPartLine } from "../../../test/builders/jobLines";
 import { buildJobCard } from "../../../test/builders/jobs";
-import { flushPromises, HOUR_MS, MINUTE_MS } from "../../../test/clock";
+import { flushSync, HOUR_MS, MINUTE_MS } from "../../../test/clock";
 import {
   createTestDevice,
   type TestDevice,
@@ -29,7 +29,7 @@ async function createNote(): Promise<void> {
     recordId: NOTE_ID,
     fields: { jobId: job.id, body: "Original" },
   });
-  await flushPromises();
+  await flushSync();
 }
 
 function restoreBackupWithoutNote(): void {
@@ -43,7 +43,7 @@ test("an edit pushed before the device detects a restore waits for its record's 
   restoreBackupWithoutNote();
 
   await updateNote(device.services, NOTE_ID, { body: "Edited" });
-  await flushPromises();
+  await flushSync();
   device.network.failingPath = null;
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
