@@ -1,3 +1,4 @@
+import { RetryTimer } from "../../src/services/sync/RetryTimer";
 import { Random } from "./Random";
 import { Simulation } from "./Simulation";
 import { SimulationBackend } from "./SimulationBackend";
@@ -23,6 +24,19 @@ const runCount = readPositiveInteger(
 const seeds = Array.from({ length: runCount }, (_, index) => firstSeed + index);
 const backend = new SimulationBackend();
 
+const { scheduleRetry } = RetryTimer.prototype;
+
+/** Seeds `Math.random` for retries only, because libraries call it unpredictably often. */
+function seedRetryJitter(random: Random): void {
+  RetryTimer.prototype.scheduleRetry = function () {
+    const mathRandom = jest
+      .spyOn(Math, "random")
+      .mockImplementation(random.generateFraction);
+    scheduleRetry.call(this);
+    mathRandom.mockRestore();
+  };
+}
+
 beforeAll(() => backend.start());
 
 afterAll(async () => {
@@ -39,8 +53,7 @@ test.each(seeds)(
   "every invariant holds with SIMULATION_SEED=%i",
   async (seed) => {
     const random = new Random(seed);
-    // The jitter of retry timers.
-    jest.spyOn(Math, "random").mockImplementation(random.generateFraction);
+    seedRetryJitter(random);
 
     await new Simulation(backend, random).run();
   },
