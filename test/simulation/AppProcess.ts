@@ -40,8 +40,12 @@ export class AppProcess {
         const connection = await sqlite.openDatabase(name);
         this.connection = connection;
         return {
-          executeQuery: (sql, parameters) =>
-            this.callStorage(() => connection.executeQuery(sql, parameters)),
+          executeQuery: (sql, parameters) => {
+            const runQuery = () => connection.executeQuery(sql, parameters);
+            // Only a run's first seed makes this cached read, so it must draw no number.
+            const isCachedRead = sql.includes("pragma_table_info");
+            return isCachedRead ? runQuery() : this.callStorage(runQuery);
+          },
           close: () => connection.close(),
         };
       },
