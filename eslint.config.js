@@ -108,4 +108,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Only `npm run benchmark` installs this package.
+    files: ["benchmark/**"],
+    rules: {
+      "import/no-unresolved": ["error", { ignore: ["^better-sqlite3$"] }],
+    },
+  },
 ]);
