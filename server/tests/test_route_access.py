@@ -14,14 +14,14 @@ from tests.support.billing import downgrade_shop
 from tests.support.builders.jobs import build_create_job
 from tests.support.builders.parts import build_create_part_line
 from tests.support.builders.photos import build_image
-from tests.support.photos import get_storage_key, post_logo, set_plan
+from tests.support.photos import get_storage_key, post_logo
 from tests.support.route_access import (
     ACCESS_BY_ROUTE_NAME,
     PUBLIC_ROUTE_NAMES,
     WRITE_ROUTE_NAMES,
     Caller,
 )
-from tests.support.shops import create_shop, open_server_transaction
+from tests.support.shops import create_shop, open_server_transaction, set_shop_fields
 from tests.support.sync import commit_mutation, commit_mutations, pull_page
 
 MEMBERSHIPS_BY_CALLER = {
@@ -185,7 +185,7 @@ def test_other_shop_cannot_reach_records(
     for route_name, access in ACCESS_BY_ROUTE_NAME.items():
         client = create_shop(app, apple_issuer)
         # On Pro, so that a plan check cannot hide a missing shop check.
-        set_plan(client, Plan.PRO)
+        set_shop_fields(client, plan=Plan.PRO)
 
         error_code = call_route(client, route_name, route_parameters)
 
