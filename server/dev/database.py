@@ -18,8 +18,7 @@ from dev.adapters.directory_object_store import delete_object_directory
 from dev.adapters.null_event_publisher import NullEventPublisher
 from dev.seed import seed_empty_database
 from dev.settings import DevSettings
-from hoistbook.context import ServerContext
-from hoistbook.database import create_database_engine, create_session_factory
+from hoistbook.context import create_context
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 CONNECT_TIMEOUT_SECONDS = 15
@@ -77,14 +76,10 @@ def migrate_database(settings: DevSettings) -> None:
 
 
 def seed_database(settings: DevSettings) -> None:
-    engine = create_database_engine(settings.database_url.get_secret_value())
-    context = ServerContext(
-        settings=settings,
-        adapters=create_dev_adapters(settings, NullEventPublisher()),
-        session_factory=create_session_factory(engine),
-    )
+    adapters = create_dev_adapters(settings, NullEventPublisher())
+    context = create_context(settings, adapters)
     seed_empty_database(context)
-    engine.dispose()
+    context.engine.dispose()
 
 
 STEPS = {

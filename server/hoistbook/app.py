@@ -8,11 +8,10 @@ from starlette.types import Lifespan
 
 from hoistbook.adapters import Adapters
 from hoistbook.body_limits import BodyLimitMiddleware
-from hoistbook.context import ServerContext
-from hoistbook.database import create_database_engine, create_session_factory
+from hoistbook.context import create_context
 from hoistbook.error_handlers import register_error_handlers
 from hoistbook.request_logging import RequestLoggingMiddleware
-from hoistbook.routes import api_router
+from hoistbook.routes import include_routers
 from hoistbook.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -21,14 +20,20 @@ logger = logging.getLogger(__name__)
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Create the routes alone, which is enough to generate the OpenAPI document."""
     api = FastAPI(
-        title="Hoistbook", version="1", docs_url=None, redoc_url=None, lifespan=lifespan
+        title="Hoistbook",
+        version="1",
+        docs_url=None,
+        redoc_url=None,
+        lifespan=lifespan,
+        # Otherwise every request checks for an OpenTelemetry provider.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
-    api.include_router(api_router)
+    include_routers(api)
     return api
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    engine = create_database_engine(settings.database_url.get_secret_value())
+    context = create_context(settings, adapters)
 
     @asynccontextmanager
     async def lifespan(_: FastAPI) -> AsyncIterator[None]:
@@ -36,15 +41,11 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         yield
         # uvicorn resumes here after the requests in progress have finished.
         adapters.event_publisher.close()
-        engine.dispose()
+        context.engine.dispose()
         logger.info("API stopped")
 
     app = create_api(lifespan)
-    app.state.context = ServerContext(
-        settings=settings,
-        adapters=adapters,
-        session_factory=create_session_factory(engine),
-    )
+    app.state.context = context
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)

@@ -1,4 +1,7 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from functools import cached_property
+
+from sqlalchemy import Engine
 
 from hoistbook.adapters import Adapters
 from hoistbook.database import (
@@ -7,6 +10,7 @@ from hoistbook.database import (
     create_session_factory,
 )
 from hoistbook.settings import Settings
+from hoistbook.sync.page_cache import PageCache
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -15,14 +19,14 @@ class ServerContext:
 
     settings: Settings
     adapters: Adapters
-    session_factory: SessionFactory
+    engine: Engine
+    page_cache: PageCache = field(default_factory=PageCache)
+
+    @cached_property
+    def session_factory(self) -> SessionFactory:
+        return create_session_factory(self.engine)
 
 
 def create_context(settings: Settings, adapters: Adapters) -> ServerContext:
-    """Create a context whose database engine lasts as long as the process."""
     engine = create_database_engine(settings.database_url.get_secret_value())
-    return ServerContext(
-        settings=settings,
-        adapters=adapters,
-        session_factory=create_session_factory(engine),
-    )
+    return ServerContext(settings=settings, adapters=adapters, engine=engine)

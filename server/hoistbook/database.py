@@ -1,10 +1,12 @@
 import enum
-import selectors
+import select
 from datetime import datetime
 from decimal import Decimal
 
 import psycopg
 from sqlalchemy import (
+    ColumnElement,
+    Connection,
     DateTime,
     Engine,
     Enum,
@@ -13,6 +15,7 @@ from sqlalchemy import (
     Text,
     create_engine,
     event,
+    literal_column,
     make_url,
 )
 from sqlalchemy.exc import DisconnectionError
@@ -49,15 +52,20 @@ class Base(DeclarativeBase):
     )
 
 
+def inline_constant(value: str) -> ColumnElement[str]:
+    """Write `value` into the SQL text instead of binding it. Never pass user input."""
+    return literal_column(f"'{value}'", Text)
+
+
 def reject_closed_connection(connection: psycopg.Connection, *_: object) -> None:
     """Make the pool reconnect, as `pool_pre_ping` does but without a round trip.
 
     The socket of an idle connection is readable only if the server has closed it.
     """
-    with selectors.PollSelector() as selector:
-        selector.register(connection, selectors.EVENT_READ)
-        if selector.select(timeout=0):
-            raise DisconnectionError("The server closed an idle connection")
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("The server closed an idle connection")
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -71,10 +79,16 @@ def create_database_engine(database_url: str) -> Engine:
         # Keeps customers' data out of exception messages and logs.
         hide_parameters=True,
         # Arithmetic on datetimes in a zone with daylight saving can be an hour out.
-        connect_args={"options": "-c TimeZone=UTC"},
+        # JIT compilation of a pull would take far longer than the pull.
+        connect_args={"options": "-c TimeZone=UTC -c jit=off"},
     )
     event.listen(engine, "checkout", reject_closed_connection)
     return engine
+
+
+def connect_in_autocommit(engine: Engine) -> Connection:
+    """Save the round trips of BEGIN and COMMIT where statements are independent."""
+    return engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:

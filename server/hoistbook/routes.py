@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
 from hoistbook.activity.router import router as activity_router
@@ -18,27 +18,34 @@ from hoistbook.shops.router import router as shops_router
 from hoistbook.sms.router import router as sms_router
 from hoistbook.sync.router import router as sync_router
 
+# Requests are matched in this order, so the most frequent come first.
+ROUTERS = [
+    sync_router,
+    activity_router,
+    auth_router,
+    billing_router,
+    catalogue_router,
+    health_router,
+    invoice_emails_router,
+    invoices_router,
+    live_updates_router,
+    member_invites_router,
+    members_router,
+    notifications_router,
+    photos_router,
+    shops_router,
+    sms_router,
+]
+
 
 def get_operation_id(route: APIRoute) -> str:
     return route.name
 
 
-api_router = APIRouter(
-    responses={"default": {"model": ErrorBody, "description": "Any error"}},
-    generate_unique_id_function=get_operation_id,
-)
-api_router.include_router(sync_router)
-api_router.include_router(activity_router)
-api_router.include_router(auth_router)
-api_router.include_router(billing_router)
-api_router.include_router(catalogue_router)
-api_router.include_router(health_router)
-api_router.include_router(invoice_emails_router)
-api_router.include_router(invoices_router)
-api_router.include_router(live_updates_router)
-api_router.include_router(member_invites_router)
-api_router.include_router(members_router)
-api_router.include_router(notifications_router)
-api_router.include_router(photos_router)
-api_router.include_router(shops_router)
-api_router.include_router(sms_router)
+def include_routers(api: FastAPI) -> None:
+    for router in ROUTERS:
+        api.include_router(
+            router,
+            responses={"default": {"model": ErrorBody, "description": "Any error"}},
+            generate_unique_id_function=get_operation_id,
+        )

@@ -1,12 +1,12 @@
 import json
+from uuid import UUID
 
 from sqlalchemy import select
 
 from dev.logins import DEMO_TEAM, clone_login
 from dev.seed import seed_shop
-from hoistbook.sync.change_log import group_ids_by_table
-from hoistbook.sync.models import Change
-from hoistbook.sync.record_json import load_records_json
+from hoistbook.sync.pull_queries import ChangeFilter, load_page
+from hoistbook.sync.record_json import join_records_json
 from hoistbook.sync.records import MODELS_BY_TABLE_NAME, ChangedRecords
 
 
@@ -26,9 +26,9 @@ def serialise_with_schemas(session, shop_id):
 
 
 def serialise_with_postgresql(session, shop_id):
-    query = select(Change.table_name, Change.id).filter_by(shop_id=shop_id)
-    ids_by_table_name = group_ids_by_table(session.execute(query))
-    return load_records_json(session.connection(), shop_id, ids_by_table_name)
+    change_filter = ChangeFilter(shop_id, 0, UUID(int=0), hidden_table_names=[])
+    page = load_page(session.connection(), change_filter, limit=10_000)
+    return join_records_json(page.tables)
 
 
 def test_postgresql_serialises_records_as_their_schemas_do(app, session_factory):

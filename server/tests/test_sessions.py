@@ -32,7 +32,27 @@ def test_route_requires_session_token(anonymous_client, method, path):
 
 @pytest.mark.parametrize(("method", "path"), MEMBER_ROUTES)
 def test_route_requires_membership(user_client, method, path):
-    assert get_error(user_client.request(method, path)) == (403, "not_a_member")
+    response = user_client.request(method, path, json={"mutations": []})
+
+    assert get_error(response) == (403, "not_a_member")
+
+
+@pytest.mark.parametrize(("method", "path"), MEMBER_ROUTES)
+def test_route_refuses_expired_session(admin_client, clock, method, path):
+    clock.advance_time(timedelta(days=90))
+
+    response = admin_client.request(method, path, json={"mutations": []})
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
+@pytest.mark.parametrize(("method", "path"), MEMBER_ROUTES)
+def test_route_refuses_revoked_session(admin_client, method, path):
+    admin_client.delete("/auth/session")
+
+    response = admin_client.request(method, path, json={"mutations": []})
+
+    assert get_error(response) == (401, "unauthenticated")
 
 
 def test_changing_session_secret_invalidates_tokens(user_client, settings):

@@ -1,15 +1,17 @@
-"""Publishes events from a background thread, so that no write waits for the broker."""
+"""Publishes from a background thread, so that the broker cannot stall a write."""
 
 import asyncio
 import logging
+import threading
 from collections import deque
 from contextlib import suppress
-from threading import Thread
 
 import aiomqtt
+import uvloop
 
 from hoistbook.adapters.mqtt_client import MqttSettings, create_mqtt_client
 
+FLUSH_TIMEOUT_SECONDS = 0.002
 MAX_QUEUED_EVENT_COUNT = 10_000
 RECONNECT_DELAY_SECONDS = 1
 
@@ -29,12 +31,21 @@ class MqttEventPublisher:
         self._close_requested = asyncio.Event()
         # Set by a queued event, a disconnection or a close request.
         self._state_changed = asyncio.Event()
-        self._loop = asyncio.SelectorEventLoop()
-        self._thread = Thread(target=self._run_loop, daemon=True)
+        self._queue_flushed = threading.Event()
+        self._loop = uvloop.new_event_loop()
+        self._thread = threading.Thread(target=self._run_loop, daemon=True)
         self._thread.start()
 
     def publish_event(self, topic: str, payload: bytes) -> None:
+        """Pause briefly, or the caller would keep the GIL and delay the event.
+
+        A backlog or a lost connection causes no pause after the first.
+        """
+        was_idle = self._queue_flushed.is_set()
+        self._queue_flushed.clear()
         self._loop.call_soon_threadsafe(self._enqueue_event, topic, payload)
+        if was_idle:
+            self._queue_flushed.wait(FLUSH_TIMEOUT_SECONDS)
 
     def close(self) -> None:
         self._loop.call_soon_threadsafe(self._request_close)
@@ -73,6 +84,7 @@ class MqttEventPublisher:
                     topic, payload = self._queue.popleft()
                     await client.publish(topic, payload)
                 else:
+                    self._queue_flushed.set()
                     self._state_changed.clear()
                     await self._state_changed.wait()
         finally:

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import delete, func, update
+from sqlalchemy import Connection, delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -36,11 +36,15 @@ def create_device_session(
 
 
 def renew_device_session(
-    session: Session, *, device_session_id: UUID, expires_at: datetime, now: datetime
+    connection: Connection,
+    *,
+    device_session_id: UUID,
+    expires_at: datetime,
+    now: datetime,
 ) -> None:
     """Restart the session's lifetime, with at most one write per `RENEWAL_INTERVAL`."""
     if now + SESSION_LIFETIME - expires_at >= RENEWAL_INTERVAL:
-        session.execute(
+        connection.execute(
             update(DeviceSession)
             .where(DeviceSession.id == device_session_id)
             .values(expires_at=now + SESSION_LIFETIME)

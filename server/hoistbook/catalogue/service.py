@@ -4,7 +4,7 @@ from pydantic import SecretStr
 from sqlalchemy import delete, select
 
 from hoistbook.adapters.parts_catalogue import CatalogueConnection
-from hoistbook.auth.dependencies import AuthenticatedMember
+from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.catalogue.models import CatalogueKey
 from hoistbook.context import ServerContext
 from hoistbook.encryption import DecryptionError, decrypt_secret, encrypt_secret

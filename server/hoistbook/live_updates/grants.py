@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
-from hoistbook.auth.dependencies import AuthenticatedMember
+from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.auth.models import DeviceSession
 from hoistbook.context import ServerContext
 from hoistbook.errors import ApiError

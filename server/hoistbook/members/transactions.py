@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
 
-from hoistbook.auth.dependencies import AuthenticatedMember
+from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.context import ServerContext
 from hoistbook.members.models import Role
 from hoistbook.members.permissions import require_role

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from hoistbook.adapters.push_sender import PushPlatform
-from hoistbook.auth.dependencies import AuthenticatedMember
+from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.auth.models import DeviceSession
 from hoistbook.members.models import Member, MemberStatus, Role
 from hoistbook.members.permissions import includes_role

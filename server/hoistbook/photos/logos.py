@@ -4,7 +4,7 @@ from uuid import uuid5
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from hoistbook.auth.dependencies import AuthenticatedMember
+from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.context import ServerContext
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.models import Role

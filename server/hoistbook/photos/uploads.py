@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from hoistbook.adapters.object_store import ObjectStore
-from hoistbook.auth.dependencies import AuthenticatedMember
+from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.context import ServerContext
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.transactions import open_member_transaction

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from fastapi import Request
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hoistbook.context import ServerContext
@@ -18,14 +18,11 @@ from hoistbook.sync.transaction import ShopTransaction
 
 EXEMPT_ROUTE_NAMES = {
     "create_broker_credentials",
-    # Checked for each mutation instead.
-    "push_mutations",
     "register_push_token",
     "submit_purchase",
     # Completes an accepted photo. New photos and logos need the Pro plan.
     "upload_image",
 }
-PLAN_QUERY = select(Shop.plan).where(Shop.shop_id == bindparam("shop_id"))
 
 
 def find_operator(members: Iterable[Member]) -> Member | None:
@@ -38,8 +35,10 @@ def find_operator(members: Iterable[Member]) -> Member | None:
     return min(admins, key=lambda admin: (admin.created_at, admin.id), default=None)
 
 
-def is_member_read_only(session: Session, *, shop_id: UUID, member_id: UUID) -> bool:
-    if session.connection().scalar(PLAN_QUERY, {"shop_id": shop_id}) == Plan.PRO:
+def is_member_read_only(
+    session: Session, *, shop_id: UUID, plan: Plan, member_id: UUID
+) -> bool:
+    if plan == Plan.PRO:
         return False
     operator = find_operator(session.scalars(select(Member).filter_by(shop_id=shop_id)))
     return operator is None or operator.id != member_id
@@ -53,7 +52,10 @@ def require_route_access(
     if request.method == "GET" or route_name in EXEMPT_ROUTE_NAMES:
         return
     with context.session_factory() as session:
-        if is_member_read_only(session, shop_id=shop_id, member_id=member_id):
+        plan = session.scalars(select(Shop.plan).filter_by(shop_id=shop_id)).one()
+        if is_member_read_only(
+            session, shop_id=shop_id, plan=plan, member_id=member_id
+        ):
             message = f"A read-only member cannot call route_name={route_name}"
             raise ApiError(ErrorCode.MEMBER_READ_ONLY, message)
 

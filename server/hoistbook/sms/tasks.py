@@ -1,5 +1,3 @@
-from collections.abc import Iterable
-
 from sqlalchemy import select
 
 from hoistbook.context import ServerContext
@@ -7,7 +5,6 @@ from hoistbook.shops.models import Shop
 from hoistbook.sms.models import SmsMessage, SmsStatus
 from hoistbook.sms.outbound import send_message
 from hoistbook.sms.reminders import claim_reminder, list_due_reminders
-from hoistbook.sms.schemas import CreateSmsMessage, RetrySmsMessage
 from hoistbook.sync.transaction import open_shop_transaction
 from hoistbook.worker.scans import request_scan
 
@@ -45,9 +42,3 @@ def send_queued_sms(context: ServerContext) -> None:
         ).all()
     for shop_id, message_id in due_messages:
         send_message(context, shop_id=shop_id, message_id=message_id)
-
-
-def request_sms_scan(context: ServerContext, mutations: Iterable[object]) -> None:
-    """Send the messages that the committed `mutations` queued, ahead of schedule."""
-    if any(isinstance(item, CreateSmsMessage | RetrySmsMessage) for item in mutations):
-        request_scan(context, send_queued_sms)

@@ -4,7 +4,7 @@ SQLAlchemy therefore compiles each of them once, and psycopg prepares it once.
 """
 
 from collections.abc import Collection
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 
 from pydantic_core import to_json
@@ -27,14 +27,21 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
-from hoistbook.sync.models import ShopScopedModel
+from hoistbook.jobs.models import Job
+from hoistbook.sync.models import Change, ShopScopedModel
 
 Row = dict[str, Any]
+RowsByModel = dict[type[ShopScopedModel], list[Row]]
+
+# A row of these models replaces the existing row with its key.
+UPSERTED_MODELS = (Change, Job)
 
 
-def match_ids(model: type[ShopScopedModel]) -> ColumnElement[bool]:
-    """Match the rows named by the bound parameters `shop_id` and `ids`."""
-    ids = bindparam("ids", type_=ARRAY(Uuid))
+def match_ids(
+    model: type[ShopScopedModel], parameter_name: str = "ids"
+) -> ColumnElement[bool]:
+    """Match the rows named by the bound parameters `shop_id` and `parameter_name`."""
+    ids = bindparam(parameter_name, type_=ARRAY(Uuid))
     return (model.shop_id == bindparam("shop_id")) & (model.id == any_(ids))
 
 
@@ -43,33 +50,49 @@ def list_insert_columns(model: type[ShopScopedModel]) -> list[Column[Any]]:
     return [item for item in inspect(model).columns if item.identity is None]
 
 
-@cache
 def build_json_insert(model: type[ShopScopedModel]) -> Insert:
-    """Build an insert of the bound parameter `rows`, a JSON array of objects."""
+    """Build an insert of a JSON array of objects, bound under the table's name."""
     columns = list_insert_columns(model)
+    rows_json = bindparam(model.__tablename__, type_=Text)
     rows = (
-        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        func.json_to_recordset(cast(rows_json, JSON))
         .table_valued(*(column(item.name, item.type) for item in columns))
         .render_derived(with_types=True)
     )
-    return insert(model).from_select(columns, select(rows))
+    statement = insert(model).from_select(columns, select(rows))
+    if model not in UPSERTED_MODELS:
+        return statement
+    return statement.on_conflict_do_update(
+        index_elements=[model.shop_id, model.id],
+        set_={
+            item: statement.excluded[item.name]
+            for item in columns
+            if not item.primary_key
+        },
+    )
 
 
-def insert_rows(
-    session: Session, model: type[ShopScopedModel], rows: list[Row]
-) -> None:
-    """Insert `rows` in order. A column that a row omits is null."""
-    if rows:
-        parameters = {"rows": to_json(rows).decode()}
-        session.connection().execute(build_json_insert(model), parameters)
+@lru_cache
+def build_combined_insert(models: frozenset[type[ShopScopedModel]]) -> Insert:
+    first_insert, *other_inserts = map(build_json_insert, models)
+    return first_insert.add_cte(*(statement.cte() for statement in other_inserts))
 
 
-def insert_instances(
-    session: Session,
-    model: type[ShopScopedModel],
-    instances: Collection[ShopScopedModel],
-) -> None:
-    """Insert `instances` in order, without adding them to `session`."""
+def insert_rows(session: Session, rows_by_model: RowsByModel) -> None:
+    """Insert each table's rows in order, in one statement. Omitted columns are null."""
+    models = frozenset(model for model, rows in rows_by_model.items() if rows)
+    if not models:
+        return
+    parameters = {
+        model.__tablename__: to_json(rows_by_model[model]).decode() for model in models
+    }
+    session.connection().execute(build_combined_insert(models), parameters)
+
+
+def convert_to_rows(
+    model: type[ShopScopedModel], instances: Collection[ShopScopedModel]
+) -> list[Row]:
+    """Return the rows of new `instances`, after giving them their column defaults."""
     columns = list_insert_columns(model)
     attribute_dicts = [vars(instance) for instance in instances]
     for item in columns:
@@ -77,5 +100,4 @@ def insert_instances(
             for attributes in attribute_dicts:
                 attributes.setdefault(item.name, item.default.arg)
     names = [item.name for item in columns]
-    rows = [{name: row.get(name) for name in names} for row in attribute_dicts]
-    insert_rows(session, model, rows)
+    return [{name: row.get(name) for name in names} for row in attribute_dicts]

@@ -1,26 +1,13 @@
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy.orm import Session
-
-from hoistbook.sync.bulk_statements import build_json_insert
-from hoistbook.sync.models import Change, SyncedModel
-
-CHANGE_INSERT = build_json_insert(Change)
-CHANGE_UPSERT = CHANGE_INSERT.on_conflict_do_update(
-    index_elements=[Change.shop_id, Change.id],
-    set_={"sync_version": CHANGE_INSERT.excluded.sync_version},
-)
+from hoistbook.sync.bulk_statements import Row
+from hoistbook.sync.models import SyncedModel
 
 
-def log_changes(
-    session: Session, *, sync_version: int, records: Collection[SyncedModel]
-) -> None:
-    if not records:
-        return
-    rows = [
+def build_change_rows(records: Iterable[SyncedModel], sync_version: int) -> list[Row]:
+    return [
         {
             "shop_id": record.shop_id,
             "id": record.id,
@@ -29,7 +16,6 @@ def log_changes(
         }
         for record in records
     ]
-    session.connection().execute(CHANGE_UPSERT, {"rows": to_json(rows).decode()})
 
 
 def group_ids_by_table(changes: Iterable[tuple[str, UUID]]) -> dict[str, list[UUID]]:

@@ -4,6 +4,9 @@ from uuid import UUID
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.models import Role
 
+# With a sync version, the position after every change of that version.
+MAX_RECORD_ID = UUID(int=2**128 - 1)
+
 
 @dataclass(frozen=True)
 class Cursor:
@@ -35,3 +38,16 @@ def decode_cursor(text: str) -> Cursor:
     except ValueError as error:
         message = "since is not a cursor that this server issued"
         raise ApiError(ErrorCode.SYNC_RESET_REQUIRED, message) from error
+
+
+def resolve_cursor(
+    since: str | None, *, epoch: UUID, sync_version: int, role: Role
+) -> Cursor:
+    if not since:
+        return Cursor(epoch, role, sync_version=0, record_id=UUID(int=0))
+    cursor = decode_cursor(since)
+    is_known_version = 0 <= cursor.sync_version <= sync_version
+    if cursor.epoch != epoch or cursor.role != role or not is_known_version:
+        message = "since has another epoch or role, or is ahead of the server"
+        raise ApiError(ErrorCode.SYNC_RESET_REQUIRED, message)
+    return cursor

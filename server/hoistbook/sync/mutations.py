@@ -22,8 +22,8 @@ from hoistbook.photos.schemas import PhotoMutation
 from hoistbook.photos.service import apply_photo_mutation
 from hoistbook.shops.schemas import UpdateShop
 from hoistbook.shops.updates import update_shop
+from hoistbook.sms.mutations import apply_sms_message_mutation
 from hoistbook.sms.schemas import SmsMessageMutation
-from hoistbook.sms.service import apply_sms_message_mutation
 from hoistbook.sync.transaction import ShopTransaction
 from hoistbook.vehicles.schemas import VehicleMutation
 from hoistbook.vehicles.service import apply_vehicle_mutation

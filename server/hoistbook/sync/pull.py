@@ -1,99 +1,95 @@
-"""Reads one page of the change log. The caller provides a single snapshot."""
+"""Reads one page of the change log."""
 
 from dataclasses import replace
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Connection, Text, all_, bindparam, func, select, tuple_
+from sqlalchemy import Connection
 
-from hoistbook.errors import ApiError, ErrorCode
-from hoistbook.members.models import Role
+from hoistbook.auth.authentication import AuthenticatedMember
+from hoistbook.context import ServerContext
+from hoistbook.database import connect_in_autocommit
 from hoistbook.sms.visibility import list_hidden_table_names
-from hoistbook.sync.change_log import group_ids_by_table
-from hoistbook.sync.cursor import Cursor, decode_cursor, encode_cursor
-from hoistbook.sync.models import Change, SyncCounter
-from hoistbook.sync.record_json import load_records_json
+from hoistbook.sync.change_page import ChangePage
+from hoistbook.sync.cursor import MAX_RECORD_ID, Cursor, encode_cursor, resolve_cursor
+from hoistbook.sync.page_cache import PageCache, PageKey
+from hoistbook.sync.pull_queries import ChangeFilter, count_changes, load_page
+from hoistbook.sync.record_json import join_records_json
 from hoistbook.sync.schemas import PullMetadata
 
-COUNTER_QUERY = select(SyncCounter.epoch, SyncCounter.sync_version).where(
-    SyncCounter.shop_id == bindparam("shop_id")
-)
-AFTER_CURSOR_CONDITIONS = (
-    Change.shop_id == bindparam("shop_id"),
-    Change.table_name != all_(bindparam("hidden_table_names", type_=ARRAY(Text))),
-    tuple_(Change.sync_version, Change.id)
-    > tuple_(bindparam("sync_version"), bindparam("record_id")),
-)
-PAGE_QUERY = (
-    select(Change.table_name, Change.id, Change.sync_version)
-    .where(*AFTER_CURSOR_CONDITIONS)
-    .order_by(Change.sync_version, Change.id)
-    .limit(bindparam("limit"))
-)
-COUNT_QUERY = select(func.count()).where(*AFTER_CURSOR_CONDITIONS)
+MAX_CACHED_RECORD_COUNT = 20
 
 
-def read_change_page(
+def build_pull_response(
+    context: ServerContext,
     connection: Connection,
+    member: AuthenticatedMember,
     *,
-    shop_id: UUID,
-    role: Role,
     since: str | None,
     limit: int,
-    now: datetime,
 ) -> str:
     """Return the JSON of a `PullResponse`."""
-    epoch, sync_version = connection.execute(COUNTER_QUERY, {"shop_id": shop_id}).one()
-    cursor = resolve_cursor(since, epoch=epoch, sync_version=sync_version, role=role)
-    changes = connection.execute(
-        PAGE_QUERY, {**build_cursor_parameters(shop_id, cursor), "limit": limit}
-    ).all()
-    if changes:
-        last = changes[-1]
-        cursor = replace(cursor, sync_version=last.sync_version, record_id=last.id)
-    remaining_count = 0
-    if len(changes) == limit:
-        remaining_count = count_remaining_changes(connection, shop_id, cursor, limit)
-    ids_by_table_name = group_ids_by_table(
-        (table_name, record_id) for table_name, record_id, _ in changes
+    cursor = resolve_cursor(
+        since, epoch=member.epoch, sync_version=member.sync_version, role=member.role
     )
-    changes_json = load_records_json(connection, shop_id, ids_by_table_name)
+    page = find_page_in_memory(context.page_cache, member, cursor)
+    if page is None or page.count_records() > limit:
+        page = load_page(connection, build_filter(member.shop_id, cursor), limit)
+
+    if page.count_records() < limit:
+        cursor = Cursor(cursor.epoch, cursor.role, page.sync_version, MAX_RECORD_ID)
+    else:
+        cursor = advance_past_full_page(connection, member.shop_id, cursor, page)
+
+    changes_json = join_records_json(page.tables)
     metadata_json = PullMetadata(
-        cursor=encode_cursor(replace(cursor, remaining_count=remaining_count)),
-        remaining_count=remaining_count,
-        sync_version=sync_version,
-        server_time=now,
+        cursor=encode_cursor(cursor),
+        remaining_count=cursor.remaining_count,
+        sync_version=page.sync_version,
+        server_time=context.adapters.clock(),
     ).model_dump_json()
     return '{"changes":' + changes_json + "," + metadata_json.removeprefix("{")
 
 
-def resolve_cursor(
-    since: str | None, *, epoch: UUID, sync_version: int, role: Role
+def find_page_in_memory(
+    cache: PageCache, member: AuthenticatedMember, cursor: Cursor
+) -> ChangePage | None:
+    """Answer a device that is up to date, or behind by exactly one cached push."""
+    position = (cursor.sync_version, cursor.record_id)
+    if position == (member.sync_version, MAX_RECORD_ID):
+        return ChangePage(member.sync_version, tables=[])
+    page = cache.find_page(PageKey(member.shop_id, member.epoch, member.sync_version))
+    if page is None or position != (member.sync_version - 1, MAX_RECORD_ID):
+        return None
+    hidden_names = list_hidden_table_names(member.role)
+    tables = [table for table in page.tables if table.table_name not in hidden_names]
+    return ChangePage(page.sync_version, tables)
+
+
+def prefetch_page(context: ServerContext, key: PageKey) -> None:
+    """Cache a committed push's page while its event is on the way to devices."""
+    change_filter = ChangeFilter(
+        key.shop_id, key.sync_version - 1, MAX_RECORD_ID, hidden_table_names=[]
+    )
+    with connect_in_autocommit(context.engine) as connection:
+        page = load_page(connection, change_filter, MAX_CACHED_RECORD_COUNT + 1)
+    if page.count_records() <= MAX_CACHED_RECORD_COUNT:
+        context.page_cache.add_page(key, page)
+
+
+def build_filter(shop_id: UUID, cursor: Cursor) -> ChangeFilter:
+    hidden_names = list_hidden_table_names(cursor.role)
+    return ChangeFilter(shop_id, cursor.sync_version, cursor.record_id, hidden_names)
+
+
+def advance_past_full_page(
+    connection: Connection, shop_id: UUID, cursor: Cursor, page: ChangePage
 ) -> Cursor:
-    if not since:
-        return Cursor(epoch, role, sync_version=0, record_id=UUID(int=0))
-    cursor = decode_cursor(since)
-    is_known_version = 0 <= cursor.sync_version <= sync_version
-    if cursor.epoch != epoch or cursor.role != role or not is_known_version:
-        message = "since has another epoch or role, or is ahead of the server"
-        raise ApiError(ErrorCode.SYNC_RESET_REQUIRED, message)
-    return cursor
-
-
-def build_cursor_parameters(shop_id: UUID, cursor: Cursor) -> dict[str, object]:
-    return {
-        "shop_id": shop_id,
-        "sync_version": cursor.sync_version,
-        "record_id": cursor.record_id,
-        "hidden_table_names": list_hidden_table_names(cursor.role),
-    }
-
-
-def count_remaining_changes(
-    connection: Connection, shop_id: UUID, cursor: Cursor, page_size: int
-) -> int:
-    """Count only when the previous count is exhausted, or paging would be quadratic."""
-    if cursor.remaining_count > page_size:
-        return cursor.remaining_count - page_size
-    parameters = build_cursor_parameters(shop_id, cursor)
-    return connection.scalars(COUNT_QUERY, parameters).one()
+    sync_version, record_id = max(
+        (table.last_sync_version, table.last_record_id) for table in page.tables
+    )
+    cursor = replace(cursor, sync_version=sync_version, record_id=record_id)
+    remaining_count = cursor.remaining_count - page.count_records()
+    # Count only when the previous count is exhausted, or paging would be quadratic.
+    if remaining_count <= 0:
+        remaining_count = count_changes(connection, build_filter(shop_id, cursor))
+    return replace(cursor, remaining_count=remaining_count)

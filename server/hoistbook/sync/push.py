@@ -3,18 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-
 from hoistbook.activity.mutations import build_mutation_activity, find_job_version
 from hoistbook.errors import ApiError, ErrorBody
 from hoistbook.shops.write_access import is_member_read_only, require_exempt_mutation
-from hoistbook.sync.bulk_statements import Row, insert_rows, match_ids
-from hoistbook.sync.models import MutationReceipt
+from hoistbook.sync.bulk_statements import Row
 from hoistbook.sync.mutations import Mutation, apply_mutation
+from hoistbook.sync.push_preload import preload_push
 from hoistbook.sync.schemas import InvalidMutation, MutationResult, PushedMutation
 from hoistbook.sync.transaction import ShopTransaction
-
-RECEIPTS_QUERY = select(MutationReceipt).where(match_ids(MutationReceipt))
 
 
 def apply_mutations(
@@ -24,9 +20,6 @@ def apply_mutations(
     valid_mutations = [
         mutation for mutation in mutations if not isinstance(mutation, InvalidMutation)
     ]
-    preload_referenced_records(transaction, valid_mutations)
-    # A member removed while waiting for the lock fails the whole request.
-    transaction.get_actor()
     results_by_id = apply_valid_mutations(transaction, valid_mutations)
     return [
         MutationResult(
@@ -40,38 +33,25 @@ def apply_mutations(
     ]
 
 
-def preload_referenced_records(
-    transaction: ShopTransaction, mutations: Sequence[Mutation]
-) -> None:
-    """Load the actor, each mutation's record, and every record that a field names."""
-    values: list[object] = [transaction.actor_id]
-    for mutation in mutations:
-        values.append(mutation.record_id)
-        if fields := getattr(mutation, "fields", None):
-            values += vars(fields).values()
-    transaction.cache.preload_records(
-        [value for value in values if isinstance(value, UUID)]
-    )
-
-
 def apply_valid_mutations(
     transaction: ShopTransaction, mutations: Sequence[Mutation]
 ) -> dict[UUID, MutationResult]:
-    stored_receipts = load_receipts(
-        transaction, [mutation.id for mutation in mutations]
-    )
+    state = preload_push(transaction, mutations)
+    # A member removed while waiting for the lock fails the whole request.
+    actor = transaction.get_actor()
     is_read_only = is_member_read_only(
         transaction.session,
         shop_id=transaction.shop_id,
-        member_id=transaction.get_actor().id,
+        plan=state.plan,
+        member_id=actor.id,
     )
-    new_receipts: dict[UUID, Row] = {}
+    stored_receipts = state.receipts_by_mutation_id
+    new_receipts = transaction.new_receipts
     for mutation in mutations:
         if mutation.id not in stored_receipts and mutation.id not in new_receipts:
             new_receipts[mutation.id] = attempt_mutation(
                 transaction, mutation, is_read_only=is_read_only
             )
-    insert_rows(transaction.session, MutationReceipt, list(new_receipts.values()))
     return {
         mutation_id: convert_receipt_to_result(receipt)
         for mutation_id, receipt in (stored_receipts | new_receipts).items()
@@ -100,15 +80,6 @@ def attempt_mutation(
     if find_job_version(transaction, mutation.record_id) != previous_job_version:
         receipt.update(build_mutation_activity(transaction, mutation))
     return receipt
-
-
-def load_receipts(
-    transaction: ShopTransaction, mutation_ids: list[UUID]
-) -> dict[UUID, Row]:
-    receipts = transaction.session.connection().execute(
-        RECEIPTS_QUERY, {"shop_id": transaction.shop_id, "ids": mutation_ids}
-    )
-    return {receipt["id"]: dict(receipt) for receipt in receipts.mappings()}
 
 
 def convert_receipt_to_result(receipt: Row) -> MutationResult:

@@ -1,13 +1,13 @@
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import event, select
 from sqlalchemy.orm import ORMExecuteState, Session
 
-from hoistbook.jobs.models import JobLine
-from hoistbook.sync.bulk_statements import insert_instances, match_ids
+from hoistbook.jobs.models import Job, JobLine
+from hoistbook.sync.bulk_statements import RowsByModel, convert_to_rows, match_ids
 from hoistbook.sync.change_log import group_ids_by_table
 from hoistbook.sync.models import Change, SyncedModel
 from hoistbook.sync.records import MODELS_BY_TABLE_NAME
@@ -41,19 +41,29 @@ class RecordCache:
         unknown_ids = list(set(record_ids) - self._records.keys())
         if not unknown_ids:
             return
-        self._records.update(dict.fromkeys(unknown_ids))
         changes = self._session.connection().execute(
             TABLE_NAMES_QUERY, {"shop_id": self._shop_id, "ids": unknown_ids}
         )
-        records: list[SyncedModel] = []
-        for table_name, ids in group_ids_by_table(changes).items():
+        self.complete_preload(unknown_ids, changes=changes, loaded_records=[])
+
+    def complete_preload(
+        self,
+        record_ids: Collection[UUID],
+        *,
+        changes: Iterable[tuple[str, UUID]],
+        loaded_records: Collection[SyncedModel],
+    ) -> None:
+        """`changes` has the table name and id of each of `record_ids` that exists."""
+        records = {record.id: record for record in loaded_records}
+        unloaded_changes = [change for change in changes if change[1] not in records]
+        for table_name, ids in group_ids_by_table(unloaded_changes).items():
+            query = QUERIES_BY_TABLE_NAME[table_name]
             parameters = {"shop_id": self._shop_id, "ids": ids}
-            records += self._session.scalars(
-                QUERIES_BY_TABLE_NAME[table_name], parameters
-            )
-        self._records.update({record.id: record for record in records})
+            for record in self._session.scalars(query, parameters):
+                records[record.id] = record
+        self._records.update(dict.fromkeys(record_ids) | records)
         self.preload_records(
-            [record.job_id for record in records if isinstance(record, JobLine)]
+            [line.job_id for line in records.values() if isinstance(line, JobLine)]
         )
 
     def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
@@ -74,12 +84,16 @@ class RecordCache:
         self._new_records[type(record)].append(record)
         self._records[record.id] = record
 
-    def flush_records(self) -> None:
-        """Write every change. It must follow the last change to a new record."""
-        self._session.flush()
-        for model, records in self._new_records.items():
-            insert_instances(self._session, model, records)
-        self._new_records.clear()
+    def take_unflushed_rows(self) -> RowsByModel:
+        """Return the new records and changed jobs, which the caller must then write."""
+        for record in self._session.dirty:
+            if isinstance(record, Job):
+                self._session.expunge(record)
+                self._new_records[Job].append(record)
+        return {
+            model: convert_to_rows(model, records)
+            for model, records in self._new_records.items()
+        }
 
     def _move_new_records_to_session(self, _: ORMExecuteState) -> None:
         for records in self._new_records.values():

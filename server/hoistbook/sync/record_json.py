@@ -4,18 +4,29 @@ The record schemas decide the keys. Each field must be a column of the same name
 and a JSONB column is sent as it is stored.
 """
 
-from collections.abc import Mapping
+from collections.abc import Iterable
 from typing import Any, get_args
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Numeric, Select, Text, func, select
-from sqlalchemy.engine import Connection
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Numeric,
+    Subquery,
+    Text,
+    case,
+    func,
+    select,
+)
 
-from hoistbook.sync.bulk_statements import match_ids
+from hoistbook.database import inline_constant
+from hoistbook.sync.change_page import TableChanges
 from hoistbook.sync.records import MODELS_BY_TABLE_NAME, ChangedRecords
 
 # The format of `format_timestamp`. Every connection's time zone is UTC.
-TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+TIMESTAMP_FORMAT = inline_constant('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+KEYS_BY_TABLE_NAME = {
+    table_name: field.alias for table_name, field in ChangedRecords.model_fields.items()
+}
 
 
 def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -26,31 +37,36 @@ def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     return column
 
 
-def build_json_query(table_name: str) -> Select[str | None]:
-    """Select the records that `match_ids` names, as comma-separated JSON objects."""
+def select_table_json(table_name: str, changes: Subquery) -> ColumnElement[str]:
     model = MODELS_BY_TABLE_NAME[table_name]
     [schema] = get_args(ChangedRecords.model_fields[table_name].annotation)
     columns = [
         format_column(model.__table__.columns[name]).label(field.alias)
         for name, field in schema.model_fields.items()
     ]
-    records = select(*columns).where(match_ids(model)).subquery()
-    record_json = func.row_to_json(records.table_valued()).cast(Text)
-    return select(func.string_agg(record_json, ","))
+    record = (
+        select(*columns)
+        .where(model.shop_id == changes.c.shop_id, model.id == changes.c.id)
+        .correlate(changes)
+        .subquery()
+    )
+    return select(func.row_to_json(record.table_valued()).cast(Text)).scalar_subquery()
 
 
-QUERIES_BY_TABLE_NAME = {name: build_json_query(name) for name in MODELS_BY_TABLE_NAME}
+def select_record_json(changes: Subquery) -> ColumnElement[str]:
+    """Select the JSON of the record that each row of `changes` names."""
+    branches = [
+        (inline_constant(table_name), select_table_json(table_name, changes))
+        for table_name in MODELS_BY_TABLE_NAME
+    ]
+    return case(*branches, value=changes.c.table_name)
 
 
-def load_records_json(
-    connection: Connection, shop_id: UUID, ids_by_table_name: Mapping[str, list[UUID]]
-) -> str:
+def join_records_json(tables: Iterable[TableChanges]) -> str:
     """Return the JSON of a `ChangedRecords`."""
-    members = []
-    for table_name, field in ChangedRecords.model_fields.items():
-        records_json = None
-        if ids := ids_by_table_name.get(table_name):
-            query = QUERIES_BY_TABLE_NAME[table_name]
-            records_json = connection.scalar(query, {"shop_id": shop_id, "ids": ids})
-        members.append(f'"{field.alias}":[{records_json or ""}]')
+    json_by_table_name = {table.table_name: table.records_json for table in tables}
+    members = [
+        f'"{key}":[{json_by_table_name.get(table_name, "")}]'
+        for table_name, key in KEYS_BY_TABLE_NAME.items()
+    ]
     return "{" + ",".join(members) + "}"

@@ -1,24 +1,28 @@
+"""These routes authenticate inside the endpoint instead of through `CurrentMember`,
+whose extra switch to a worker thread would delay every live update.
+"""
+
 from collections.abc import Iterable
 from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from hoistbook.auth.dependencies import CurrentMember
+from hoistbook.auth.authentication import authenticate_member
+from hoistbook.auth.dependencies import TokenClaims
+from hoistbook.database import connect_in_autocommit
 from hoistbook.dependencies import Context
 from hoistbook.errors import ErrorCode
 from hoistbook.members.sync_status import record_member_sync
-from hoistbook.sms.tasks import request_sms_scan
-from hoistbook.sync.models import SyncCounter
-from hoistbook.sync.pull import read_change_page, resolve_cursor
+from hoistbook.sync.pull import build_pull_response
 from hoistbook.sync.push import apply_mutations
+from hoistbook.sync.push_transaction import open_push_transaction
 from hoistbook.sync.schemas import (
     MutationResult,
     PullResponse,
     PushRequest,
     PushResponse,
 )
-from hoistbook.sync.transaction import open_shop_transaction
 
 JSON_MEDIA_TYPE = "application/json"
 MAX_PAGE_SIZE = 2000
@@ -45,7 +49,7 @@ def get_push_status(results: Iterable[MutationResult]) -> HTTPStatus:
 )
 def push_mutations(
     context: Context,
-    member: CurrentMember,
+    claims: TokenClaims,
     body: PushRequest,
     since: str | None = None,
 ) -> Response:
@@ -53,19 +57,8 @@ def push_mutations(
 
     If the cursor `since` requires a reset, nothing is applied.
     """
-    with open_shop_transaction(
-        context, shop_id=member.shop_id, actor_id=member.id
-    ) as transaction:
-        if since:
-            counter = transaction.session.get_one(SyncCounter, member.shop_id)
-            resolve_cursor(
-                since,
-                epoch=counter.epoch,
-                sync_version=counter.sync_version,
-                role=member.role,
-            )
+    with open_push_transaction(context, claims, since=since) as transaction:
         results = apply_mutations(transaction, body.mutations)
-    request_sms_scan(context, body.mutations)
     return Response(
         PushResponse(results=results).model_dump_json(),
         status_code=get_push_status(results),
@@ -76,23 +69,16 @@ def push_mutations(
 @router.get("/pull", response_model=PullResponse)
 def pull_changes(
     context: Context,
-    member: CurrentMember,
+    claims: TokenClaims,
     since: str | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> Response:
     """Return the records changed after the cursor `since`, or all without one."""
-    record_member_sync(context, member)
-    # Commit although nothing is written: a rollback discards prepared statements.
-    with context.session_factory.begin() as session:
-        connection = session.connection(
-            execution_options={"isolation_level": "REPEATABLE READ"}
+    now = context.adapters.clock()
+    with connect_in_autocommit(context.engine) as connection:
+        member = authenticate_member(connection, claims, now)
+        record_member_sync(connection, member, now)
+        body = build_pull_response(
+            context, connection, member, since=since, limit=limit
         )
-        page_json = read_change_page(
-            connection,
-            shop_id=member.shop_id,
-            role=member.role,
-            since=since,
-            limit=limit,
-            now=context.adapters.clock(),
-        )
-    return Response(page_json, media_type=JSON_MEDIA_TYPE)
+    return Response(body, media_type=JSON_MEDIA_TYPE)

@@ -16,19 +16,20 @@ from hoistbook.live_updates.service import publish_changes
 from hoistbook.members.models import Member, MemberStatus
 from hoistbook.schemas import format_timestamp
 from hoistbook.shops.models import Shop
-from hoistbook.sync.change_log import log_changes
-from hoistbook.sync.models import SyncCounter, SyncedModel
+from hoistbook.sync.bulk_statements import Row, insert_rows
+from hoistbook.sync.change_log import build_change_rows
+from hoistbook.sync.models import Change, MutationReceipt, SyncCounter, SyncedModel
 from hoistbook.sync.record_cache import RecordCache
 from hoistbook.worker.scans import Scan, request_scan
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 
-COUNTER_UPDATE = (
+COUNTER_INCREMENT = (
     update(SyncCounter)
-    .where(SyncCounter.shop_id == bindparam("locked_shop_id"))
     .values(sync_version=SyncCounter.sync_version + 1)
     .returning(SyncCounter.sync_version)
 )
+SHOP_LOCK = COUNTER_INCREMENT.where(SyncCounter.shop_id == bindparam("locked_shop_id"))
 
 
 class ShopTransaction:
@@ -56,6 +57,7 @@ class ShopTransaction:
         self.changed_at = now
         self.cache = RecordCache(session, shop_id)
         self.changed_records: dict[UUID, SyncedModel] = {}
+        self.new_receipts: dict[UUID, Row] = {}
         self.scans_after_commit: set[Scan] = set()
 
     def get_shop(self) -> Shop:
@@ -126,14 +128,39 @@ class ShopTransaction:
         if isinstance(record, JobLine):
             self.mark_changed(self.get_record(Job, record.job_id, include_deleted=True))
 
+    def flush_changes(self) -> None:
+        """Write the records, receipts and change log. No change may follow it."""
+        rows_by_model = self.cache.take_unflushed_rows()
+        self.session.flush()
+        rows_by_model[MutationReceipt] = list(self.new_receipts.values())
+        rows_by_model[Change] = build_change_rows(
+            self.changed_records.values(), self.sync_version
+        )
+        insert_rows(self.session, rows_by_model)
+
 
 def increment_sync_version(session: Session, shop_id: UUID) -> int:
     """Take the shop's row lock, which makes sync versions commit in order."""
     parameters = {"locked_shop_id": shop_id}
-    sync_version = session.connection().scalar(COUNTER_UPDATE, parameters)
+    sync_version = session.connection().scalar(SHOP_LOCK, parameters)
     if sync_version is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"shop_id={shop_id} does not exist")
     return sync_version
+
+
+def commit_shop_transaction(
+    context: ServerContext, transaction: ShopTransaction
+) -> None:
+    transaction.flush_changes()
+    transaction.session.commit()
+    publish_changes(
+        context.adapters.event_publisher,
+        shop_id=transaction.shop_id,
+        sync_version=transaction.sync_version,
+        records=transaction.changed_records.values(),
+    )
+    for scan in transaction.scans_after_commit:
+        request_scan(context, scan)
 
 
 @contextmanager
@@ -149,7 +176,7 @@ def open_shop_transaction(
     `actor_id` is a member id, or None for a change that the server makes itself.
     Make no network call inside the block: all of the shop's writes wait for it.
     """
-    with context.session_factory.begin() as session:
+    with context.session_factory() as session:
         if is_new_shop:
             session.add(SyncCounter(shop_id=shop_id))
             session.flush()
@@ -161,14 +188,4 @@ def open_shop_transaction(
             now=context.adapters.clock(),
         )
         yield transaction
-        transaction.cache.flush_records()
-        records = transaction.changed_records.values()
-        log_changes(session, sync_version=transaction.sync_version, records=records)
-    publish_changes(
-        context.adapters.event_publisher,
-        shop_id=shop_id,
-        sync_version=transaction.sync_version,
-        records=records,
-    )
-    for scan in transaction.scans_after_commit:
-        request_scan(context, scan)
+        commit_shop_transaction(context, transaction)

@@ -39,10 +39,15 @@ def database_url(postgres):
 
 
 @pytest.fixture
-def session_factory(database_url):
+def engine(database_url):
     engine = create_database_engine(database_url)
-    yield create_session_factory(engine)
+    yield engine
     engine.dispose()
+
+
+@pytest.fixture
+def session_factory(engine):
+    return create_session_factory(engine)
 
 
 @pytest.fixture
