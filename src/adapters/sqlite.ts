@@ -1,14 +1,64 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from "expo-sqlite";
 
-import type { Sqlite } from "../types/adapters";
+import type { Sqlite, SqliteConnection, SqlValue } from "../types/adapters";
+
+export const MAX_PREPARED_STATEMENT_COUNT = 100;
+
+/**
+ * Keeps recently used statements prepared, which saves two native calls for each query.
+ * `SqliteDriver` runs one query at a time, and closing finalises every statement.
+ */
+class CachingConnection implements SqliteConnection {
+  /** Ordered from the least to the most recently used. */
+  private readonly statementsBySql = new Map<string, SQLiteStatement>();
+
+  constructor(private readonly database: SQLiteDatabase) {}
+
+  readonly executeQuery = async (
+    sql: string,
+    parameters: SqlValue[],
+  ): Promise<Record<string, unknown>[]> => {
+    const statement = await this.prepareStatement(sql);
+    try {
+      const result =
+        await statement.executeAsync<Record<string, unknown>>(parameters);
+      return await result.getAllAsync();
+    } catch (error) {
+      // Finalising repeats a statement's error, which must not reach a later query.
+      await this.discardStatement(sql);
+      throw error;
+    }
+  };
+
+  readonly close = (): Promise<void> => this.database.closeAsync();
+
+  private async prepareStatement(sql: string): Promise<SQLiteStatement> {
+    const statement =
+      this.statementsBySql.get(sql) ?? (await this.database.prepareAsync(sql));
+    this.statementsBySql.delete(sql);
+    this.statementsBySql.set(sql, statement);
+    const [oldestSql] = this.statementsBySql.keys();
+    if (oldestSql && this.statementsBySql.size > MAX_PREPARED_STATEMENT_COUNT) {
+      await this.discardStatement(oldestSql);
+    }
+    return statement;
+  }
+
+  private async discardStatement(sql: string): Promise<void> {
+    const statement = this.statementsBySql.get(sql);
+    this.statementsBySql.delete(sql);
+    await statement?.finalizeAsync();
+  }
+}
 
 export const sqlite: Sqlite = {
   async openDatabase(name) {
-    const database = await openDatabaseAsync(name);
-    return {
-      executeQuery: (sql, parameters) => database.getAllAsync(sql, parameters),
-      close: () => database.closeAsync(),
-    };
+    return new CachingConnection(await openDatabaseAsync(name));
   },
 
   async deleteDatabase(name) {
