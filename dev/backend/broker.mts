@@ -77,5 +77,9 @@ new WebSocketServer({
   host: process.env.MQTT_WEBSOCKET_HOST ?? "127.0.0.1",
   port: Number(process.env.MQTT_WEBSOCKET_PORT),
 }).on("connection", (socket, request) => {
-  broker.handle(createWebSocketStream(socket), request);
+  const stream = createWebSocketStream(socket);
+  // aedes writes each field of a packet separately. Like Mosquitto, send them as one frame.
+  stream._writev = (chunks, callback) =>
+    socket.send(Buffer.concat(chunks.map(({ chunk }) => chunk)), callback);
+  broker.handle(stream, request);
 });
