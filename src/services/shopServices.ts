@@ -11,6 +11,7 @@ import type { ScopedStore } from "./ScopedStore";
 import { createUserStore, getDatabaseName } from "./shopStorage";
 import { LocalReplica } from "./sync/LocalReplica";
 import { MutationQueue } from "./sync/MutationQueue";
+import { PullCheckpoint } from "./sync/PullCheckpoint";
 import { ServerClock } from "./sync/ServerClock";
 import { SyncEngine } from "./sync/SyncEngine";
 
@@ -54,7 +55,7 @@ export async function openShopServices(
   const database = await openDatabase(connection, device.generateUuid);
   const replica = new LocalReplica({
     database,
-    store,
+    checkpoint: await PullCheckpoint.load(database, store),
     queue,
     clock,
     device,

@@ -16,16 +16,15 @@ import {
   type DatabaseSchema,
   type RejectedMutation,
   SYNCED_TABLE_NAMES,
-  type SyncState,
 } from "../database/schema";
 import {
   clearSyncedRecords,
   loadRecords,
   replaceRows,
 } from "../database/syncedRecords";
-import type { ScopedStore } from "../ScopedStore";
 import { deriveRetryId } from "./deriveRetryId";
 import type { MutationQueue } from "./MutationQueue";
+import type { PullCheckpoint } from "./PullCheckpoint";
 import {
   getJobId,
   rebuildAllRecords,
@@ -34,14 +33,14 @@ import {
 } from "./rebuildRecords";
 import { getMutationTarget } from "./replay";
 import type { Author } from "./replay/recordFields";
-import { requireWriteAccess } from "./requireWriteAccess";
 import type { ServerClock } from "./ServerClock";
+import { WriteAccessGuard } from "./WriteAccessGuard";
 
 export type TableName = keyof DatabaseSchema;
 
 interface ReplicaDependencies {
   database: Database;
-  store: ScopedStore;
+  checkpoint: PullCheckpoint;
   queue: MutationQueue;
   clock: ServerClock;
   device: Device;
@@ -57,14 +56,18 @@ export class LocalReplica {
   /** Emits each page that is pulled after the initial sync. */
   readonly pulledRecords = new EventChannel<ChangedRecords>();
   private readonly enqueueMutex = new Mutex();
+  private readonly accessGuard: WriteAccessGuard;
 
-  constructor(private readonly dependencies: ReplicaDependencies) {}
+  constructor(private readonly dependencies: ReplicaDependencies) {
+    const { database, author } = dependencies;
+    this.accessGuard = new WriteAccessGuard(database, author.memberId);
+    this.tableChanges.addListener(this.accessGuard.handleTableChanges);
+  }
 
   /** Saves a user's change. It is durable and visible once this resolves. */
   enqueueMutations(...inputs: MutationInput[]): Promise<void> {
     return this.enqueueMutex.runExclusive(async () => {
-      const { database, author } = this.dependencies;
-      await requireWriteAccess(database, author.memberId, inputs);
+      await this.accessGuard.requireWriteAccess(inputs);
       const mutations = await Promise.all(
         inputs.map((input) => this.createMutation(input)),
       );
@@ -134,9 +137,8 @@ export class LocalReplica {
       );
   }
 
-  async loadCursor(): Promise<string | null> {
-    const { databaseId } = await this.loadSyncState();
-    return this.dependencies.store.getValue<string>(`cursor/${databaseId}`);
+  getCursor(): string | null {
+    return this.dependencies.checkpoint.cursor;
   }
 
   async applyPage({
@@ -144,8 +146,8 @@ export class LocalReplica {
     cursor,
     remainingCount,
   }: PullResponse): Promise<void> {
-    const { database, store, queue, author } = this.dependencies;
-    const { databaseId, isInitialSyncComplete } = await this.loadSyncState();
+    const { database, checkpoint, queue, author } = this.dependencies;
+    const { isInitialSyncComplete } = checkpoint;
     const tableNames = SYNCED_TABLE_NAMES.filter(
       (name) => changes[name].length > 0,
     );
@@ -157,25 +159,24 @@ export class LocalReplica {
         );
       if (isInitialSyncComplete) this.pulledRecords.emitEvent(changes);
       this.tableChanges.emitEvent(tableNames);
-      // Persist the cursor after the page commits; reapplying a page is idempotent.
-      await store.setValue(`cursor/${databaseId}`, cursor);
     }
+    // Persist the cursor after the page commits; reapplying a page is idempotent.
+    if (cursor !== checkpoint.cursor) await checkpoint.saveCursor(cursor);
     if (remainingCount === 0 && !isInitialSyncComplete) {
-      await database
-        .updateTable("syncState")
-        .set({ isInitialSyncComplete: true })
-        .execute();
+      await checkpoint.markInitialSyncComplete();
       this.tableChanges.emitEvent(["syncState"]);
     }
   }
 
   /** Discards the server's records and the cursor, and keeps the queue. */
   async resetRecords(): Promise<void> {
-    const { database, queue, author, device } = this.dependencies;
+    const { database, checkpoint, queue, author, device } = this.dependencies;
+    const databaseId = device.generateUuid();
     await database.transaction().execute(async (transaction) => {
-      await clearSyncedRecords(transaction, device.generateUuid());
+      await clearSyncedRecords(transaction, databaseId);
       await rebuildAllRecords({ transaction, queue, author });
     });
+    checkpoint.resetState(databaseId);
     this.tableChanges.emitEvent([
       ...SYNCED_TABLE_NAMES,
       "serverCopies",
@@ -183,31 +184,29 @@ export class LocalReplica {
     ]);
   }
 
-  private loadSyncState(): Promise<SyncState> {
-    return this.dependencies.database
-      .selectFrom("syncState")
-      .selectAll()
-      .executeTakeFirstOrThrow();
-  }
-
-  /** An edit is timestamped later than the value it replaces, whatever the clock says. */
   private async createMutation(
     input: MutationInput | Mutation,
   ): Promise<Mutation> {
-    const { clock, device, queue } = this.dependencies;
-    // During a reset, the record is absent but can still have queued edits.
-    const previous =
-      (await this.findTargetRecord(input)) ??
-      queue
-        .listMutations()
-        .findLast(({ recordId }) => recordId === input.recordId);
-    const earliestTimeMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+    const { clock, device } = this.dependencies;
+    const earliestTimeMs = await this.getEarliestTimeMs(input);
     const updatedAt = new Date(
       Math.max(clock.getTimeMs(), earliestTimeMs),
     ).toISOString();
     // Only a rejected mutation that is being retried has an id already.
     const id = "id" in input ? deriveRetryId(input.id) : device.generateUuid();
     return { ...input, id, updatedAt };
+  }
+
+  /** An edit is timestamped later than the value it replaces, whatever the clock says. */
+  private async getEarliestTimeMs(input: MutationInput): Promise<number> {
+    if (input.type.endsWith(".create")) return 0;
+    // During a reset, the record is absent but can still have queued edits.
+    const previous =
+      (await this.findTargetRecord(input)) ??
+      this.dependencies.queue
+        .listMutations()
+        .findLast(({ recordId }) => recordId === input.recordId);
+    return previous ? Date.parse(previous.updatedAt) + 1 : 0;
   }
 
   private async findTargetRecord(

@@ -150,8 +150,7 @@ export class SyncEngine {
     // A reset replaces the map, which discards the receipts of a request in flight.
     const { acceptedVersions } = this;
     // The batch omits accepted mutations, so a restored server must refuse it.
-    const cursor =
-      acceptedVersions.size > 0 ? await replica.loadCursor() : null;
+    const cursor = acceptedVersions.size > 0 ? replica.getCursor() : null;
     const results = await pushBatchPrefix(batch, (mutations) =>
       pushMutations(http, mutations, cursor),
     );
@@ -173,7 +172,7 @@ export class SyncEngine {
     const { replica } = this.dependencies;
     const wasOffline = this.status.connection === "offline";
     try {
-      await this.pullPages(await replica.loadCursor());
+      await this.pullPages(replica.getCursor());
     } catch (error) {
       if (!hasFailureCode(error, "sync_reset_required")) throw error;
       // A restored server may have lost accepted mutations, so send them again.

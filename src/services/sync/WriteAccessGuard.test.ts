@@ -1,4 +1,6 @@
 import { buildJobCard } from "../../../test/builders/jobs";
+import { buildShop } from "../../../test/builders/shops";
+import { flushSync } from "../../../test/clock";
 import { createTestDevice } from "../../../test/createTestDevice";
 import { createShopServer } from "../../../test/server/createShopServer";
 import type { MutationInput, Role } from "../../types/api";
@@ -24,6 +26,19 @@ test("rejects a read-only member's change", async () => {
   await expect(enqueueInFreeShop("mechanic", JOB_UPDATE)).rejects.toMatchObject(
     { code: "member_read_only" },
   );
+});
+
+test("rejects a change after a downgrade that follows an accepted change", async () => {
+  const server = createShopServer({ records });
+  const { services } = await createTestDevice(server, "mechanic");
+  await services.replica.enqueueMutations(JOB_UPDATE);
+
+  server.records.saveRecord("shops", buildShop({ plan: "free" }));
+  await flushSync();
+
+  await expect(
+    services.replica.enqueueMutations(JOB_UPDATE),
+  ).rejects.toMatchObject({ code: "member_read_only" });
 });
 
 test("accepts the operator's change", async () => {

@@ -77,15 +77,13 @@ export async function savePulledRecords(
 ): Promise<void> {
   const { transaction } = context;
   for (const tableName of SYNCED_TABLE_NAMES) {
-    const records = changes[tableName];
-    if (records.length === 0) continue;
-    await saveRecords(transaction, tableName, records);
-    const outdatedCopies = await deleteServerCopies(
-      transaction,
-      records.map(({ id }) => id),
-    );
-    await rebuildRecords(context, outdatedCopies);
+    await saveRecords(transaction, tableName, changes[tableName]);
   }
+  const recordIds = SYNCED_TABLE_NAMES.flatMap((tableName) =>
+    changes[tableName].map(({ id }) => id),
+  );
+  const outdatedCopies = await deleteServerCopies(transaction, recordIds);
+  await rebuildRecords(context, outdatedCopies);
 }
 
 async function rebuildTableRecords(
