@@ -1,8 +1,9 @@
 import { setStringAsync } from "expo-clipboard";
-import { randomUUID } from "expo-crypto";
+import { getRandomValues } from "expo-crypto";
 import { openURL } from "expo-linking";
 import { getCalendars, getLocales, Weekday } from "expo-localization";
 import { AppState } from "react-native";
+import { v7 as uuidV7 } from "uuid";
 
 import type { Device } from "../types/adapters";
 
@@ -15,7 +16,7 @@ export function createDevice(): Device {
     timeZone: calendar.timeZone ?? "UTC",
     firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     getTimeMs: () => Date.now(),
-    generateUuid: () => randomUUID(),
+    generateUuid: () => uuidV7({ random: getRandomValues(new Uint8Array(16)) }),
     onForeground(listener) {
       const subscription = AppState.addEventListener("change", (state) => {
         if (state === "active") listener();

@@ -93,6 +93,7 @@ export interface Device {
   /** The first day of the week, from 0 for Sunday. */
   firstWeekday: number;
   getTimeMs(): number;
+  /** Time-ordered, so that inserting a page of records touches few index pages. */
   generateUuid(): string;
   onForeground(listener: () => void): Unsubscribe;
   openUrl(url: string): Promise<void>;

@@ -13,6 +13,7 @@ import { SqliteDriver } from "./SqliteDriver";
 import { clearSyncedRecords } from "./syncedRecords";
 
 const CACHE_SIZE_KIB = 32_768;
+const CHECKPOINT_PAGE_COUNT = 4000;
 
 /** Wraps `connection` in Kysely and applies any outstanding migrations. */
 export async function openDatabase(
@@ -31,8 +32,12 @@ export async function openDatabase(
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   // A commit must survive power loss, because the cursor saved after it will.
   await sql`PRAGMA synchronous = FULL`.execute(database);
-  // Random ids spread a pulled page over more index pages than the default 2 MB holds.
+  // A pulled page touches more index pages than the default 2 MB holds.
   await sql`PRAGMA cache_size = ${sql.lit(-CACHE_SIZE_KIB)}`.execute(database);
+  // The default of 1,000 would checkpoint after every page of a first sync.
+  await sql`PRAGMA wal_autocheckpoint = ${sql.lit(CHECKPOINT_PAGE_COUNT)}`.execute(
+    database,
+  );
   await database
     .transaction()
     .execute((transaction) =>
