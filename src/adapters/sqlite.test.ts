@@ -16,12 +16,18 @@ async function openConnection() {
         if (sql === FAILING_SQL) throw new Error("disk I/O error");
         return { getAllAsync: async () => [{ value: parameters[0] }] };
       },
-      finalizeAsync: async () => finalisedSql.push(sql),
+      async finalizeAsync() {
+        finalisedSql.push(sql);
+        if (sql === FAILING_SQL) throw new Error("Error finalizing statement");
+      },
     };
   }
   jest
     .mocked(openDatabaseAsync)
-    .mockResolvedValue({ prepareAsync } as unknown as SQLiteDatabase);
+    .mockResolvedValue({
+      prepareAsync,
+      closeAsync: jest.fn(),
+    } as unknown as SQLiteDatabase);
   const connection = await sqlite.openDatabase("test.db");
   return { connection, preparedSql, finalisedSql };
 }
@@ -62,4 +68,21 @@ test("finalises a statement that fails", async () => {
   await expect(connection.executeQuery(FAILING_SQL, [])).rejects.toThrow();
 
   expect(finalisedSql).toEqual([FAILING_SQL]);
+});
+
+test("rejects with the query's error although finalising also fails", async () => {
+  const { connection } = await openConnection();
+
+  await expect(connection.executeQuery(FAILING_SQL, [])).rejects.toThrow(
+    "disk I/O error",
+  );
+});
+
+test("finalises its statements on closing", async () => {
+  const { connection, finalisedSql } = await openConnection();
+  await connection.executeQuery("SELECT 1", []);
+
+  await connection.close();
+
+  expect(finalisedSql).toEqual(["SELECT 1"]);
 });

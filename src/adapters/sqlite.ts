@@ -11,7 +11,8 @@ export const MAX_PREPARED_STATEMENT_COUNT = 100;
 
 /**
  * Keeps recently used statements prepared, which saves two native calls for each query.
- * `SqliteDriver` runs one query at a time, and closing finalises every statement.
+ * Reuse is safe because `SqliteDriver` runs one query at a time, and SQLite replans a
+ * statement after a schema change.
  */
 class CachingConnection implements SqliteConnection {
   /** Ordered from the least to the most recently used. */
@@ -29,13 +30,19 @@ class CachingConnection implements SqliteConnection {
         await statement.executeAsync<Record<string, unknown>>(parameters);
       return await result.getAllAsync();
     } catch (error) {
-      // Finalising repeats a statement's error, which must not reach a later query.
-      await this.discardStatement(sql);
+      // Finalising a failed statement rejects, so it cannot wait for an eviction.
+      await this.discardStatement(sql).catch(() => {});
       throw error;
     }
   };
 
-  readonly close = (): Promise<void> => this.database.closeAsync();
+  readonly close = async (): Promise<void> => {
+    // closeAsync finalises nothing while another handle shares the native connection.
+    for (const sql of [...this.statementsBySql.keys()]) {
+      await this.discardStatement(sql);
+    }
+    await this.database.closeAsync();
+  };
 
   private async prepareStatement(sql: string): Promise<SQLiteStatement> {
     const statement =
