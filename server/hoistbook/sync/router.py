@@ -5,14 +5,15 @@ whose extra switch to a worker thread would delay every live update.
 from collections.abc import Iterable
 from http import HTTPStatus
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Header, Query, Response
 
 from hoistbook.auth.authentication import authenticate_member
 from hoistbook.auth.dependencies import TokenClaims
 from hoistbook.database import connect_in_autocommit
 from hoistbook.dependencies import Context
-from hoistbook.errors import ErrorCode
+from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.members.sync_status import record_member_sync
 from hoistbook.sync.pull import build_pull_response
 from hoistbook.sync.push import apply_mutations
@@ -27,7 +28,19 @@ from hoistbook.sync.schemas import (
 JSON_MEDIA_TYPE = "application/json"
 MAX_PAGE_SIZE = 2000
 
+ExpectedMemberId = Annotated[
+    UUID | None,
+    Header(alias="X-Member-ID", description="The member whose data the device holds."),
+]
+
 router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+def require_expected_member(member_id: UUID | None, expected_id: UUID | None) -> None:
+    """Refuse a device that was offline while its user moved to another shop."""
+    if expected_id and member_id != expected_id:
+        message = f"X-Member-ID={expected_id} is not the caller's active membership"
+        raise ApiError(ErrorCode.NOT_A_MEMBER, message)
 
 
 def get_push_status(results: Iterable[MutationResult]) -> HTTPStatus:
@@ -52,12 +65,14 @@ def push_mutations(
     claims: TokenClaims,
     body: PushRequest,
     since: str | None = None,
+    expected_member_id: ExpectedMemberId = None,
 ) -> Response:
     """Apply queued mutations in order. A rejected one does not affect the others.
 
     If the cursor `since` requires a reset, nothing is applied.
     """
     with open_push_transaction(context, claims, since=since) as transaction:
+        require_expected_member(transaction.actor_id, expected_member_id)
         results = apply_mutations(transaction, body.mutations)
     return Response(
         PushResponse(results=results).model_dump_json(),
@@ -72,11 +87,13 @@ def pull_changes(
     claims: TokenClaims,
     since: str | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
+    expected_member_id: ExpectedMemberId = None,
 ) -> Response:
     """Return the records changed after the cursor `since`, or all without one."""
     now = context.adapters.clock()
     with connect_in_autocommit(context.engine) as connection:
         member = authenticate_member(connection, claims, now)
+        require_expected_member(member.id, expected_member_id)
         record_member_sync(connection, member, now)
         body = build_pull_response(
             context, connection, member, since=since, limit=limit

@@ -1,3 +1,5 @@
+import type { RawAxiosRequestHeaders } from "axios";
+
 import type {
   BrokerCredentials,
   Mutation,
@@ -14,16 +16,22 @@ function isPushResponse(body: unknown): body is PushResponse {
   return typeof body === "object" && body !== null && "results" in body;
 }
 
+/** The server answers `not_a_member` if the user has since moved to another shop. */
+function buildMemberHeaders(memberId?: string): RawAxiosRequestHeaders {
+  return { "X-Member-ID": memberId };
+}
+
 export async function pushMutations(
   http: HttpClient,
   mutations: Mutation[],
   cursor: string | null = null,
+  memberId?: string,
 ): Promise<MutationResult[]> {
   try {
     const { data } = await http.post<PushResponse>(
       "/sync/push",
       { mutations },
-      { params: { since: cursor } },
+      { params: { since: cursor }, headers: buildMemberHeaders(memberId) },
     );
     return data.results;
   } catch (error) {
@@ -41,9 +49,11 @@ export async function pushMutations(
 export async function fetchChangePage(
   http: HttpClient,
   cursor: string | null,
+  memberId?: string,
 ): Promise<PullResponse> {
   const { data } = await http.get<PullResponse>("/sync/pull", {
     params: { since: cursor },
+    headers: buildMemberHeaders(memberId),
   });
   return data;
 }

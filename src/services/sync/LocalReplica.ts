@@ -64,6 +64,10 @@ export class LocalReplica {
     this.tableChanges.addListener(this.accessGuard.handleTableChanges);
   }
 
+  get memberId(): string {
+    return this.dependencies.author.memberId;
+  }
+
   /** Saves a user's change. It is durable and visible once this resolves. */
   enqueueMutations(...inputs: MutationInput[]): Promise<void> {
     return this.enqueueMutex.runExclusive(async () => {

@@ -225,3 +225,20 @@ test("a page that fails to apply is not skipped by the prefetched page", async (
 
   expect(await listPartLines(device.services, job.id)).toHaveLength(3);
 });
+
+test.each(["/sync/push", "/sync/pull"])(
+  "a request to %s names the member whose data the device holds",
+  async (path) => {
+    const { http, memberId } = device.services;
+    const sentMemberIds: unknown[] = [];
+    http.interceptors.request.use((request) => {
+      if (request.url === path)
+        sentMemberIds.push(request.headers.get("X-Member-ID"));
+      return request;
+    });
+
+    await editQuantity("2");
+
+    expect(sentMemberIds).toEqual([memberId]);
+  },
+);

@@ -152,7 +152,7 @@ export class SyncEngine {
     // The batch omits accepted mutations, so a restored server must refuse it.
     const cursor = acceptedVersions.size > 0 ? replica.getCursor() : null;
     const results = await pushBatchPrefix(batch, (mutations) =>
-      pushMutations(http, mutations, cursor),
+      pushMutations(http, mutations, cursor, replica.memberId),
     );
     for (const { mutationId, syncVersion, error } of results) {
       if (mutationId && !error) acceptedVersions.set(mutationId, syncVersion);
@@ -207,9 +207,9 @@ export class SyncEngine {
   }
 
   private async fetchPage(cursor: string | null): Promise<PullResponse> {
-    const { adapters, http, clock } = this.dependencies;
+    const { adapters, http, clock, replica } = this.dependencies;
     const deviceTimeAtRequestMs = adapters.device.getTimeMs();
-    const page = await fetchChangePage(http, cursor);
+    const page = await fetchChangePage(http, cursor, replica.memberId);
     await clock.observeServerTime(page.serverTime, deviceTimeAtRequestMs);
     return page;
   }
