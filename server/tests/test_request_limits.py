@@ -14,6 +14,7 @@ from hoistbook.error_handlers import MAX_VALIDATION_MESSAGE_LENGTH
 from hoistbook.invoices.emails import MAX_PDF_BYTE_COUNT
 from hoistbook.photos.images import MAX_BYTE_COUNT as MAX_IMAGE_BYTE_COUNT
 from hoistbook.shops.models import Plan
+from hoistbook.sync.router import MAX_PAGE_SIZE
 from hoistbook.sync.schemas import MAX_PUSH_MUTATION_COUNT
 from tests.support.builders.customers import build_create_customer
 from tests.support.builders.photos import build_image
@@ -96,6 +97,21 @@ def test_largest_app_batch_is_accepted(admin_client):
     assert len(content) > MAX_APP_BATCH_BYTE_COUNT
 
     assert set(get_error_codes(post_push(admin_client, content))) == {None}
+
+
+def test_batch_over_limit_is_refused(admin_client):
+    mutations = [build_create_customer()] * (MAX_PUSH_MUTATION_COUNT + 1)
+
+    response = push_mutations(admin_client, mutations)
+
+    assert get_error(response) == (422, "invalid_request")
+    assert f"at most {MAX_PUSH_MUTATION_COUNT}" in response.json()["message"]
+
+
+def test_page_over_limit_is_refused(admin_client):
+    response = admin_client.get("/sync/pull", params={"limit": MAX_PAGE_SIZE + 1})
+
+    assert get_error(response) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize(("name", "max_length"), [("name", 200), ("address", 5000)])

@@ -4,12 +4,15 @@ from dataclasses import replace
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, update
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from hoistbook.shops.models import Plan
 from hoistbook.sync.change_page import ChangePage
+from hoistbook.sync.cursor import decode_cursor, encode_cursor
+from hoistbook.sync.models import SyncCounter
 from hoistbook.sync.page_cache import MAX_PAGE_COUNT, PageCache, PageKey
-from hoistbook.sync.pull import MAX_CACHED_RECORD_COUNT
+from hoistbook.sync.page_prefetch import MAX_CACHED_RECORD_COUNT
 from tests.support.builders.customers import build_create_customer
 from tests.support.builders.parts import build_create_part_line
 from tests.support.shops import set_shop_fields
@@ -18,15 +21,18 @@ from tests.support.sync import commit_mutations, pull_page
 
 
 @pytest.fixture
-def executed_statements(engine):
-    statements = []
+def failing_prefetch(engine, event_publisher):
+    """Fail the first statement after each event that a push publishes."""
+    events = event_publisher.capture_events()
 
-    def append_statement(connection, cursor, statement, *_):
-        statements.append(statement)
+    def fail_after_event(*_):
+        if events:
+            events.clear()
+            raise PoolTimeoutError
 
-    event.listen(engine, "before_cursor_execute", append_statement)
-    yield statements
-    event.remove(engine, "before_cursor_execute", append_statement)
+    event.listen(engine, "before_cursor_execute", fail_after_event)
+    yield
+    event.remove(engine, "before_cursor_execute", fail_after_event)
 
 
 def push_customers(client, customer_count):
@@ -96,6 +102,58 @@ def test_shops_at_same_sync_version_get_own_pages(admin_client, other_shop_clien
     [customer] = pull_page(admin_client, since=cursor).changes.customers
 
     assert customer.shop_id == admin_client.shop_id
+
+
+def test_cached_page_respects_limit(admin_client):
+    cursor = pull_page(admin_client).cursor
+    push_customers(admin_client, 3)
+
+    page = pull_page(admin_client, since=cursor, limit=2)
+
+    assert (len(page.changes.customers), page.remaining_count) == (2, 1)
+
+
+def test_cursor_inside_previous_push_gets_rest_of_it(admin_client):
+    cursor = pull_page(admin_client).cursor
+    push_customers(admin_client, 2)
+    cursor = pull_page(admin_client, since=cursor, limit=1).cursor
+    push_customers(admin_client, 1)
+
+    assert len(pull_page(admin_client, since=cursor).changes.customers) == 2
+
+
+def test_stored_cursor_that_names_last_record_gets_next_push(admin_client):
+    push_customers(admin_client, 1)
+    page = pull_page(admin_client)
+    cursor = replace(decode_cursor(page.cursor), record_id=page.changes.customers[0].id)
+    mutation = build_create_customer()
+    commit_mutations(admin_client, [mutation])
+
+    [customer] = pull_page(admin_client, since=encode_cursor(cursor)).changes.customers
+
+    assert customer.id == mutation["recordId"]
+
+
+def test_page_of_previous_epoch_is_not_used_for_reused_version(admin_client, engine):
+    sync_version = pull_page(admin_client).sync_version
+    push_customers(admin_client, 1)
+    with engine.begin() as connection:
+        counter = update(SyncCounter).filter_by(shop_id=admin_client.shop_id)
+        connection.execute(counter.values(epoch=uuid4(), sync_version=sync_version))
+    cursor = pull_page(admin_client).cursor
+    set_shop_fields(admin_client, plan=Plan.PRO)
+
+    assert len(pull_page(admin_client, since=cursor).changes.shops) == 1
+
+
+def test_push_is_accepted_and_pulled_after_failed_prefetch(
+    admin_client, failing_prefetch
+):
+    cursor = pull_page(admin_client).cursor
+
+    push_customers(admin_client, 1)
+
+    assert len(pull_page(admin_client, since=cursor).changes.customers) == 1
 
 
 def test_full_cache_evicts_oldest_page():

@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
+from datetime import timedelta
 from uuid import UUID
 
 import pytest
@@ -138,3 +139,12 @@ def test_timestamp_with_large_offset_is_pulled_in_utc(admin_client):
     customer = commit_mutation(admin_client, mutation)
 
     assert customer.created_at.isoformat() == "2020-01-01T01:00:00+00:00"
+
+
+def test_pull_renews_device_session(admin_client, clock):
+    clock.advance_time(timedelta(days=89))
+    pull_page(admin_client)
+
+    clock.advance_time(timedelta(days=89))
+
+    assert admin_client.get("/sync/pull").status_code == 200

@@ -1,11 +1,14 @@
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
 
 from hoistbook.jobs.models import Job, JobStatus
+from hoistbook.sync.cursor import decode_cursor, encode_cursor
 from tests.support.builders.customers import build_create_customer
 from tests.support.builders.mutations import build_mutation
 from tests.support.builders.notes import build_create_note
+from tests.support.errors import get_error
 from tests.support.shops import set_record_fields
 from tests.support.sync import (
     commit_mutation,
@@ -109,3 +112,14 @@ def test_status_409_takes_precedence_over_403(mechanic_client, invoiced_job):
 
     assert response.status_code == 409
     assert get_error_codes(response) == ["forbidden", "job_invoiced"]
+
+
+def test_cursor_one_version_ahead_requires_reset(admin_client):
+    cursor = decode_cursor(pull_page(admin_client).cursor)
+    since = encode_cursor(replace(cursor, sync_version=cursor.sync_version + 1))
+
+    response = admin_client.post(
+        "/sync/push", params={"since": since}, json={"mutations": []}
+    )
+
+    assert get_error(response) == (410, "sync_reset_required")

@@ -66,6 +66,11 @@ def build_ended_session_error(connection: Connection, *, user_id: UUID) -> ApiEr
     return ApiError(ErrorCode.UNAUTHENTICATED, "The session is expired or revoked")
 
 
+def build_not_a_member_error(*, user_id: UUID) -> ApiError:
+    message = f"user_id={user_id} is not an active member of a shop"
+    return ApiError(ErrorCode.NOT_A_MEMBER, message)
+
+
 def authenticate_user(
     connection: Connection, claims: SessionClaims, now: datetime
 ) -> AuthenticatedUser:
@@ -99,6 +104,5 @@ def authenticate_member(
 ) -> AuthenticatedMember:
     user = authenticate_user(connection, claims, now)
     if user.member is None:
-        message = f"user_id={user.id} is not an active member of a shop"
-        raise ApiError(ErrorCode.NOT_A_MEMBER, message)
+        raise build_not_a_member_error(user_id=user.id)
     return user.member

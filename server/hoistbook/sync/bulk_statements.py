@@ -1,4 +1,4 @@
-"""Statements for any number of rows, whose text does not depend on that number.
+"""Inserts of any number of rows, whose text does not depend on that number.
 
 SQLAlchemy therefore compiles each of them once, and psycopg prepares it once.
 """
@@ -9,14 +9,10 @@ from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     JSON,
     Column,
     ColumnDefault,
-    ColumnElement,
     Text,
-    Uuid,
-    any_,
     bindparam,
     cast,
     column,
@@ -33,16 +29,8 @@ from hoistbook.sync.models import Change, ShopScopedModel
 Row = dict[str, Any]
 RowsByModel = dict[type[ShopScopedModel], list[Row]]
 
-# A row of these models replaces the existing row with its key.
+# A row of these models replaces every column of the existing row with its key.
 UPSERTED_MODELS = (Change, Job)
-
-
-def match_ids(
-    model: type[ShopScopedModel], parameter_name: str = "ids"
-) -> ColumnElement[bool]:
-    """Match the rows named by the bound parameters `shop_id` and `parameter_name`."""
-    ids = bindparam(parameter_name, type_=ARRAY(Uuid))
-    return (model.shop_id == bindparam("shop_id")) & (model.id == any_(ids))
 
 
 @cache
@@ -74,6 +62,7 @@ def build_json_insert(model: type[ShopScopedModel]) -> Insert:
 
 @lru_cache
 def build_combined_insert(models: frozenset[type[ShopScopedModel]]) -> Insert:
+    """Attach all but one insert as a CTE, so that they share a round trip."""
     first_insert, *other_inserts = map(build_json_insert, models)
     return first_insert.add_cte(*(statement.cte() for statement in other_inserts))
 
@@ -89,11 +78,12 @@ def insert_rows(session: Session, rows_by_model: RowsByModel) -> None:
     session.connection().execute(build_combined_insert(models), parameters)
 
 
-def convert_to_rows(
+def convert_new_instances_to_rows(
     model: type[ShopScopedModel], instances: Collection[ShopScopedModel]
 ) -> list[Row]:
-    """Return the rows of new `instances`, after giving them their column defaults."""
+    """Also give `instances` their column defaults, as a flush would."""
     columns = list_insert_columns(model)
+    # ORM attribute access is too slow for a large batch.
     attribute_dicts = [vars(instance) for instance in instances]
     for item in columns:
         if isinstance(item.default, ColumnDefault):
@@ -101,3 +91,9 @@ def convert_to_rows(
                 attributes.setdefault(item.name, item.default.arg)
     names = [item.name for item in columns]
     return [{name: row.get(name) for name in names} for row in attribute_dicts]
+
+
+def convert_stored_instance_to_row(instance: ShopScopedModel) -> Row:
+    """Read through the ORM, so that an unloaded column is loaded instead of nulled."""
+    columns = list_insert_columns(type(instance))
+    return {item.name: getattr(instance, item.name) for item in columns}

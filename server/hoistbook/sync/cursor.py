@@ -19,6 +19,9 @@ class Cursor:
     # A lower bound on the number of changes after this position.
     remaining_count: int = 0
 
+    def is_at_end_of(self, sync_version: int) -> bool:
+        return self.sync_version == sync_version and self.record_id == MAX_RECORD_ID
+
 
 def encode_cursor(cursor: Cursor) -> str:
     position = f"{cursor.sync_version}.{cursor.record_id}"
@@ -43,6 +46,7 @@ def decode_cursor(text: str) -> Cursor:
 def resolve_cursor(
     since: str | None, *, epoch: UUID, sync_version: int, role: Role
 ) -> Cursor:
+    """Decode `since`, and require a reset unless it fits the shop's committed state."""
     if not since:
         return Cursor(epoch, role, sync_version=0, record_id=UUID(int=0))
     cursor = decode_cursor(since)

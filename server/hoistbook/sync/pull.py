@@ -7,16 +7,13 @@ from sqlalchemy import Connection
 
 from hoistbook.auth.authentication import AuthenticatedMember
 from hoistbook.context import ServerContext
-from hoistbook.database import connect_in_autocommit
 from hoistbook.sms.visibility import list_hidden_table_names
 from hoistbook.sync.change_page import ChangePage
 from hoistbook.sync.cursor import MAX_RECORD_ID, Cursor, encode_cursor, resolve_cursor
-from hoistbook.sync.page_cache import PageCache, PageKey
+from hoistbook.sync.page_prefetch import find_page_in_memory
 from hoistbook.sync.pull_queries import ChangeFilter, count_changes, load_page
 from hoistbook.sync.record_json import join_records_json
 from hoistbook.sync.schemas import PullMetadata
-
-MAX_CACHED_RECORD_COUNT = 20
 
 
 def build_pull_response(
@@ -36,6 +33,7 @@ def build_pull_response(
         page = load_page(connection, build_filter(member.shop_id, cursor), limit)
 
     if page.count_records() < limit:
+        # Every up-to-date device gets this position, so one cached page fits them all.
         cursor = Cursor(cursor.epoch, cursor.role, page.sync_version, MAX_RECORD_ID)
     else:
         cursor = advance_past_full_page(connection, member.shop_id, cursor, page)
@@ -48,32 +46,6 @@ def build_pull_response(
         server_time=context.adapters.clock(),
     ).model_dump_json()
     return '{"changes":' + changes_json + "," + metadata_json.removeprefix("{")
-
-
-def find_page_in_memory(
-    cache: PageCache, member: AuthenticatedMember, cursor: Cursor
-) -> ChangePage | None:
-    """Answer a device that is up to date, or behind by exactly one cached push."""
-    position = (cursor.sync_version, cursor.record_id)
-    if position == (member.sync_version, MAX_RECORD_ID):
-        return ChangePage(member.sync_version, tables=[])
-    page = cache.find_page(PageKey(member.shop_id, member.epoch, member.sync_version))
-    if page is None or position != (member.sync_version - 1, MAX_RECORD_ID):
-        return None
-    hidden_names = list_hidden_table_names(member.role)
-    tables = [table for table in page.tables if table.table_name not in hidden_names]
-    return ChangePage(page.sync_version, tables)
-
-
-def prefetch_page(context: ServerContext, key: PageKey) -> None:
-    """Cache a committed push's page while its event is on the way to devices."""
-    change_filter = ChangeFilter(
-        key.shop_id, key.sync_version - 1, MAX_RECORD_ID, hidden_table_names=[]
-    )
-    with connect_in_autocommit(context.engine) as connection:
-        page = load_page(connection, change_filter, MAX_CACHED_RECORD_COUNT + 1)
-    if page.count_records() <= MAX_CACHED_RECORD_COUNT:
-        context.page_cache.add_page(key, page)
 
 
 def build_filter(shop_id: UUID, cursor: Cursor) -> ChangeFilter:

@@ -1,13 +1,11 @@
 """A page is one statement, so it has one snapshot and costs one round trip."""
 
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     BigInteger,
-    ColumnElement,
     Connection,
     Text,
     Uuid,
@@ -19,11 +17,12 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.types import TypeEngine
 
 from hoistbook.database import inline_constant
+from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.sync.change_page import ChangePage, TableChanges
 from hoistbook.sync.models import Change, SyncCounter
+from hoistbook.sync.query_expressions import bind_opaque_parameter
 from hoistbook.sync.record_json import select_record_json
 
 
@@ -35,14 +34,6 @@ class ChangeFilter:
     sync_version: int
     record_id: UUID
     hidden_table_names: list[str]
-
-
-def bind_opaque_parameter(name: str, type_: TypeEngine[Any]) -> ColumnElement[Any]:
-    """Hide a value from PostgreSQL's planner, so that it reuses one prepared plan.
-
-    Planning `PAGE_QUERY` takes several times as long as executing a small page.
-    """
-    return select(bindparam(name, type_=type_)).scalar_subquery()
 
 
 SHOP_ID = bind_opaque_parameter("shop_id", Uuid())
@@ -62,17 +53,20 @@ PAGE_CHANGES = (
     .limit(bind_opaque_parameter("limit", BigInteger()))
     .subquery("page_changes")
 )
-IDS_FROM_LAST = aggregate_order_by(
+IDS_IN_REVERSE_ORDER = aggregate_order_by(
     PAGE_CHANGES.c.id, PAGE_CHANGES.c.sync_version.desc(), PAGE_CHANGES.c.id.desc()
 )
 RECORDS_JSON = func.string_agg(select_record_json(PAGE_CHANGES), inline_constant(","))
+# Its columns are the fields of `TableChanges`, in order.
 PAGE_TABLES = (
     select(
         PAGE_CHANGES.c.table_name,
         RECORDS_JSON.label("records_json"),
         func.count().label("record_count"),
         func.max(PAGE_CHANGES.c.sync_version).label("last_sync_version"),
-        func.array_agg(IDS_FROM_LAST, type_=ARRAY(Uuid))[1].label("last_record_id"),
+        func.array_agg(IDS_IN_REVERSE_ORDER, type_=ARRAY(Uuid))[1].label(
+            "last_record_id"
+        ),
     )
     .group_by(PAGE_CHANGES.c.table_name)
     .subquery("page_tables")
@@ -90,6 +84,9 @@ def load_page(
     connection: Connection, change_filter: ChangeFilter, limit: int
 ) -> ChangePage:
     rows = connection.execute(PAGE_QUERY, {**vars(change_filter), "limit": limit}).all()
+    if not rows:
+        message = f"shop_id={change_filter.shop_id} was deleted during the request"
+        raise ApiError(ErrorCode.NOT_A_MEMBER, message)
     tables = [TableChanges(*row[1:]) for row in rows if row.table_name]
     return ChangePage(rows[0].sync_version, tables)
 

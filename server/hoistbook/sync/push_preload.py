@@ -1,22 +1,28 @@
-"""Loads what a push needs before its first mutation, usually in one statement."""
+"""Loads what a push needs before its first mutation, usually in one statement.
+
+It cannot be part of the statement that locks the shop, whose snapshot predates any
+write that it waited for.
+"""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, true
 
 from hoistbook.jobs.models import Job
 from hoistbook.members.models import Member
 from hoistbook.shops.models import Plan, Shop
-from hoistbook.sync.bulk_statements import Row, match_ids
+from hoistbook.sync.bulk_statements import Row
 from hoistbook.sync.models import Change, MutationReceipt
 from hoistbook.sync.mutations import Mutation
+from hoistbook.sync.query_expressions import build_key_lookup, match_ids
 from hoistbook.sync.transaction import ShopTransaction
 
 RECEIPTS_QUERY = select(MutationReceipt).where(
     match_ids(MutationReceipt, "mutation_ids")
 )
+REFERENCED_JOB = build_key_lookup(Job, Change.id)
 # One row for each of `ids` that exists, or a single row with a null `Change.id`.
 PRELOAD_QUERY = (
     select(
@@ -25,12 +31,12 @@ PRELOAD_QUERY = (
         RECEIPTS_QUERY.exists().label("has_receipts"),
         Change.table_name,
         Change.id.label("record_id"),
-        Job,
+        REFERENCED_JOB,
     )
     .select_from(Member)
     .join(Shop, Shop.shop_id == Member.shop_id)
     .outerjoin(Change, match_ids(Change))
-    .outerjoin(Job, (Job.shop_id == Change.shop_id) & (Job.id == Change.id))
+    .outerjoin(REFERENCED_JOB, true())
     .where(Member.shop_id == bindparam("shop_id"), Member.id == bindparam("actor_id"))
 )
 

@@ -3,20 +3,33 @@ from collections.abc import Collection, Iterable
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import event, select
+from sqlalchemy import ARRAY, Select, Uuid, bindparam, event, func, select, true
 from sqlalchemy.orm import ORMExecuteState, Session
 
 from hoistbook.jobs.models import Job, JobLine
-from hoistbook.sync.bulk_statements import RowsByModel, convert_to_rows, match_ids
+from hoistbook.sync.bulk_statements import (
+    RowsByModel,
+    convert_new_instances_to_rows,
+    convert_stored_instance_to_row,
+)
 from hoistbook.sync.change_log import group_ids_by_table
 from hoistbook.sync.models import Change, SyncedModel
+from hoistbook.sync.query_expressions import build_key_lookup, match_ids
 from hoistbook.sync.records import MODELS_BY_TABLE_NAME
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 
+
+def select_records_by_id(model: type[SyncedModel]) -> Select[SyncedModel]:
+    ids = bindparam("ids", type_=ARRAY(Uuid))
+    id_rows = func.unnest(ids).table_valued("id").render_derived()
+    record = build_key_lookup(model, id_rows.c.id)
+    return select(record).join_from(id_rows, record, true())
+
+
 TABLE_NAMES_QUERY = select(Change.table_name, Change.id).where(match_ids(Change))
 QUERIES_BY_TABLE_NAME = {
-    table_name: select(model).where(match_ids(model))
+    table_name: select_records_by_id(model)
     for table_name, model in MODELS_BY_TABLE_NAME.items()
 }
 
@@ -53,9 +66,16 @@ class RecordCache:
         changes: Iterable[tuple[str, UUID]],
         loaded_records: Collection[SyncedModel],
     ) -> None:
-        """`changes` has the table name and id of each of `record_ids` that exists."""
+        """Cache `loaded_records`, then load the rest of `record_ids` and their jobs.
+
+        `changes` has the table name and id of each of `record_ids` that exists.
+        """
         records = {record.id: record for record in loaded_records}
-        unloaded_changes = [change for change in changes if change[1] not in records]
+        unloaded_changes = [
+            (table_name, record_id)
+            for table_name, record_id in changes
+            if record_id not in records
+        ]
         for table_name, ids in group_ids_by_table(unloaded_changes).items():
             query = QUERIES_BY_TABLE_NAME[table_name]
             parameters = {"shop_id": self._shop_id, "ids": ids}
@@ -85,15 +105,21 @@ class RecordCache:
         self._records[record.id] = record
 
     def take_unflushed_rows(self) -> RowsByModel:
-        """Return the new records and changed jobs, which the caller must then write."""
-        for record in self._session.dirty:
-            if isinstance(record, Job):
-                self._session.expunge(record)
-                self._new_records[Job].append(record)
-        return {
-            model: convert_to_rows(model, records)
+        """Return the new records and changed jobs, which the caller must then write.
+
+        Every change of a line also changes its job. Taking jobs out of the session's
+        flush lets them share a statement with the new lines.
+        """
+        changed_jobs = [item for item in self._session.dirty if isinstance(item, Job)]
+        job_rows = [convert_stored_instance_to_row(job) for job in changed_jobs]
+        for job in changed_jobs:
+            self._session.expunge(job)
+        rows_by_model: RowsByModel = {
+            model: convert_new_instances_to_rows(model, records)
             for model, records in self._new_records.items()
         }
+        rows_by_model.setdefault(Job, []).extend(job_rows)
+        return rows_by_model
 
     def _move_new_records_to_session(self, _: ORMExecuteState) -> None:
         for records in self._new_records.values():
