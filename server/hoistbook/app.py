@@ -8,6 +8,7 @@ from starlette.types import Lifespan
 
 from hoistbook.adapters import Adapters
 from hoistbook.body_limits import BodyLimitMiddleware
+from hoistbook.cache_control import NoStoreMiddleware
 from hoistbook.context import create_context
 from hoistbook.error_handlers import register_error_handlers
 from hoistbook.request_logging import RequestLoggingMiddleware
@@ -48,6 +49,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = context
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(app)
     return app
