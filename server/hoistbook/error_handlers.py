@@ -40,6 +40,8 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_api_error(
         _: Request, error: ApiError | BodyTooLargeError
     ) -> JSONResponse:
+        if error.body.code == ErrorCode.SERVICE_UNAVAILABLE:
+            logger.error("Service request failed: %s", error)
         return create_error_response(error.body)
 
     @app.exception_handler(RequestValidationError)

@@ -14,6 +14,7 @@ import httpx2
 import psycopg
 from sqlalchemy.exc import DBAPIError
 
+from hoistbook.errors import ApiError
 from hoistbook.schemas import format_timestamp
 from hoistbook.settings import EnvironmentSettings
 
@@ -88,6 +89,8 @@ def describe_exception(error: BaseException) -> str:
         return describe_exception(error.orig)
     module_name = type(error).__module__
     type_name = f"{module_name}.{type(error).__qualname__}"
+    if isinstance(error, ApiError) and error.__cause__:
+        return f"{type_name}: {error}; cause={describe_exception(error.__cause__)}"
     if isinstance(error, httpx2.HTTPStatusError):
         return f"{type_name}: status={error.response.status_code}"
     if isinstance(error, psycopg.Error) and error.sqlstate:

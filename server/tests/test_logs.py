@@ -37,6 +37,11 @@ def cast_name_to_integer(context):
         session.execute(text("SELECT CAST(:name AS integer)"), {"name": CUSTOMER_NAME})
 
 
+def raise_service_unavailable():
+    cause = httpx2.ConnectError(f"https://store.invalid/{CUSTOMER_NAME}")
+    raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The store failed") from cause
+
+
 def test_request_entry_has_route_and_status(anonymous_client, log_stream):
     anonymous_client.get("/sync/pull")
 
@@ -93,6 +98,17 @@ def test_own_exception_argument_keeps_its_message(log_stream):
     logger.warning("%s", ApiError(ErrorCode.SERVICE_UNAVAILABLE, "status=503"))
 
     assert "status=503" in get_first_entry(log_stream)["message"]
+
+
+def test_unavailable_service_is_logged_with_redacted_cause(
+    app, anonymous_client, log_stream
+):
+    app.get("/unavailable")(raise_service_unavailable)
+
+    anonymous_client.get("/unavailable")
+
+    message = get_first_entry(log_stream)["message"]
+    assert message.endswith("The store failed; cause=httpx2.ConnectError")
 
 
 def test_http_error_is_reduced_to_its_status():

@@ -1,4 +1,3 @@
-import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -9,8 +8,6 @@ from pydantic import SecretStr
 
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.settings import EnvironmentSettings
-
-logger = logging.getLogger(__name__)
 
 CLIENT_CONFIG = Config(
     signature_version="s3v4",
@@ -37,7 +34,6 @@ def convert_s3_errors() -> Iterator[None]:
     try:
         yield
     except (BotoCoreError, ClientError) as error:
-        logger.error("Object store request failed: %s", error)
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "Object store error") from error
 
 
