@@ -64,7 +64,9 @@ export const fileStore: FileStore = {
   },
   async createFormPart(uri) {
     const { name, type } = new File(uri);
+    // Android detects no type for a non-ASCII `name`, and refuses a part without one.
+    const contentType = type || "application/octet-stream";
     // React Native's XMLHttpRequest streams a part of this shape from disk.
-    return { uri, name, type } as unknown as Blob;
+    return { uri, name, type: contentType } as unknown as Blob;
   },
 };
