@@ -28,7 +28,10 @@ const baseConfig = {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
       "android.permission.WRITE_EXTERNAL_STORAGE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon-foreground.png",
@@ -37,6 +40,10 @@ const baseConfig = {
     },
   },
   plugins: [
+    [
+      "./plugins/withAndroidAccentColor",
+      { light: BRAND_COLOR, dark: "#5CC4F2" },
+    ],
     "@react-native-community/datetimepicker",
     "expo-apple-authentication",
     [

@@ -9,7 +9,7 @@ import { resolveTimeZoneName } from "../domain/timeZoneAliases";
 import type { DateTimePickerProps } from "../types/adapters";
 
 const DISPLAY_FORMATS = {
-  date: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
+  date: { day: "numeric", month: "short", year: "numeric" },
   time: { hour: "numeric", minute: "2-digit" },
 } as const;
 
