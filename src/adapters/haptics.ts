@@ -12,7 +12,6 @@ const EFFECTS = {
   selection: () => selectionAsync(),
   impact: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
-  error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
 export const haptics: Haptics = {

@@ -80,7 +80,7 @@ export interface LiveUpdates {
 }
 
 export interface Haptics {
-  playFeedback(kind: "selection" | "impact" | "success" | "error"): void;
+  playFeedback(kind: "selection" | "impact" | "success"): void;
 }
 
 export interface Device {
