@@ -1,17 +1,17 @@
 import { App } from "../App";
-import { StorePromptController } from "./billing/StorePromptController";
 import { StoreSheet } from "./billing/StoreSheet";
 import { createDevAdapters } from "./createDevAdapters";
+import type { TestLogin } from "./DevApiClient";
+import { PromptController } from "./PromptController";
 import { PushOverlay } from "./push/PushOverlay";
 import { PushOverlayEvents } from "./push/PushOverlayEvents";
 import { LoginPicker } from "./signIn/LoginPicker";
-import { LoginPromptStore } from "./signIn/LoginPromptStore";
 
-const loginPromptStore = new LoginPromptStore();
-const storePromptController = new StorePromptController();
+const loginPromptController = new PromptController<TestLogin>();
+const storePromptController = new PromptController<string>();
 const pushOverlayEvents = new PushOverlayEvents();
 const adapters = createDevAdapters(
-  loginPromptStore,
+  loginPromptController,
   storePromptController,
   pushOverlayEvents,
 );
@@ -20,7 +20,7 @@ export function DevApp() {
   return (
     <>
       <App adapters={adapters} />
-      <LoginPicker store={loginPromptStore} />
+      <LoginPicker controller={loginPromptController} />
       <StoreSheet controller={storePromptController} />
       <PushOverlay events={pushOverlayEvents} />
     </>

@@ -10,8 +10,8 @@ import type {
   StorePurchase,
 } from "../src/types/billing";
 import { EventChannel } from "../src/utils/EventChannel";
-import type { StorePromptController } from "./billing/StorePromptController";
 import type { DevApiClient, SubscriptionUpdate } from "./DevApiClient";
+import type { PromptController } from "./PromptController";
 
 export const PRO_OFFER: PlanOffer = {
   displayPrice: "$49.00",
@@ -43,7 +43,7 @@ export class FakeBilling implements Billing {
 
   constructor(
     private readonly devApi: DevApiClient,
-    private readonly promptController: StorePromptController,
+    private readonly promptController: PromptController<string>,
   ) {}
 
   async getOffer(): Promise<PlanOffer> {
@@ -58,7 +58,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchase(): Promise<PurchaseResult> {
-    const outcome = await this.promptController.requestSelection(
+    const outcome = await this.requestSelection(
       "Test store",
       PURCHASE_OUTCOMES,
     );
@@ -82,11 +82,21 @@ export class FakeBilling implements Billing {
   async finishPurchase(): Promise<void> {}
 
   async openManagementPage(_store: Store, shopId: string): Promise<void> {
-    const update = await this.promptController.requestSelection(
+    const update = await this.requestSelection(
       "Test subscription",
       SUBSCRIPTION_UPDATES,
     );
     if (update) await this.devApi.updateSubscription(shopId, update);
+  }
+
+  /** Resolves to undefined if the user cancels. */
+  private async requestSelection<Value>(
+    title: string,
+    valuesByLabel: Record<string, Value>,
+  ): Promise<Value | undefined> {
+    const labels = Object.keys(valuesByLabel);
+    const label = await this.promptController.requestSelection(title, labels);
+    return label === null ? undefined : valuesByLabel[label];
   }
 
   private async approvePurchase(): Promise<void> {

@@ -1,23 +1,20 @@
-import { useSyncExternalStore } from "react";
 import { Image, Pressable, StyleSheet, Text, View } from "react-native";
 
 import { fonts } from "../../src/theme/tokens";
 import { formatOffer } from "../../src/utils/formatOffer";
 import { PRO_OFFER } from "../FakeBilling";
+import { type PromptController, usePrompt } from "../PromptController";
 import { SystemSheet } from "../SystemSheet";
 import { useSystemColors } from "../useSystemColors";
-import type { StorePromptController } from "./StorePromptController";
 
+/** Shows a button for each option. The first is the main action. */
 export function StoreSheet({
   controller,
 }: {
-  controller: StorePromptController;
+  controller: PromptController<string>;
 }) {
   const colors = useSystemColors();
-  const prompt = useSyncExternalStore(
-    controller.changes.addListener,
-    controller.getPrompt,
-  );
+  const prompt = usePrompt(controller);
   if (!prompt) return null;
 
   return (
@@ -38,7 +35,7 @@ export function StoreSheet({
         </View>
       </View>
       <View style={styles.buttons}>
-        {prompt.labels.map((label, index) => (
+        {prompt.options.map((label, index) => (
           <Pressable
             key={label}
             role="button"

@@ -2,6 +2,8 @@ import { networkInterfaces } from "node:os";
 
 import { isPortListening } from "../backend/ports";
 
+export const DEFAULT_API_PORT = 8410;
+
 export function getDatabaseUrl(): string {
   return process.env.DATABASE_URL || "postgresql://localhost/hoistbook_dev";
 }

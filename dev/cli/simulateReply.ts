@@ -1,6 +1,7 @@
 import { normalisePhoneNumber } from "../../src/domain/phoneNumber";
 import { LOOPBACK_HOST } from "../backend/ports";
 import { simulateSmsReply } from "../backend/simulateSmsReply";
+import { DEFAULT_API_PORT } from "./environment";
 import { runCommand } from "./runCommand";
 
 const DEMO_SHOP_COUNTRY = "AU";
@@ -14,7 +15,7 @@ runCommand(async () => {
     );
   }
   const host = process.env.HOISTBOOK_LAN_ADDRESS || LOOPBACK_HOST;
-  const port = process.env.HOISTBOOK_API_PORT || 8410;
+  const port = process.env.HOISTBOOK_API_PORT || DEFAULT_API_PORT;
   await simulateSmsReply(`http://${host}:${port}`, { customerPhone, body });
   console.log(`Stored a reply from ${customerPhone}.`);
 });

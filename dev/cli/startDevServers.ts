@@ -7,7 +7,12 @@ import { startPdfServer } from "../backend/pdfServer";
 import { LOOPBACK_HOST } from "../backend/ports";
 import { ProcessGroup } from "../backend/ProcessGroup";
 import { startBackend } from "../backend/startBackend";
-import { findLanAddress, getDatabaseUrl, readFreePort } from "./environment";
+import {
+  DEFAULT_API_PORT,
+  findLanAddress,
+  getDatabaseUrl,
+  readFreePort,
+} from "./environment";
 import { runCommand } from "./runCommand";
 
 runCommand(async () => {
@@ -17,7 +22,7 @@ runCommand(async () => {
   const host = isLanEnabled ? findLanAddress() : LOOPBACK_HOST;
   const [appPort, apiPort, mqttPort, mqttWebSocketPort] = await Promise.all([
     readFreePort("HOISTBOOK_APP_PORT", 8081, "localhost"),
-    readFreePort("HOISTBOOK_API_PORT", 8410, host),
+    readFreePort("HOISTBOOK_API_PORT", DEFAULT_API_PORT, host),
     readFreePort("HOISTBOOK_MQTT_PORT", 8411, LOOPBACK_HOST),
     readFreePort("HOISTBOOK_MQTT_WEBSOCKET_PORT", 8412, host),
   ]);

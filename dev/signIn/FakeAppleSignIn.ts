@@ -1,8 +1,8 @@
 import { AppleButton } from "../../src/components/AppleButton";
 import type { AppleCredential, AppleSignIn } from "../../src/types/adapters";
-import type { DevApiClient } from "../DevApiClient";
+import type { DevApiClient, TestLogin } from "../DevApiClient";
+import type { PromptController } from "../PromptController";
 import { getTestOverrides } from "../testOverrides";
-import type { LoginPromptStore } from "./LoginPromptStore";
 
 /** Replaces Apple's sheet with a list of test logins, whose tokens the dev server signs. */
 export class FakeAppleSignIn implements AppleSignIn {
@@ -10,13 +10,16 @@ export class FakeAppleSignIn implements AppleSignIn {
 
   constructor(
     private readonly devApi: DevApiClient,
-    private readonly promptStore: LoginPromptStore,
+    private readonly promptController: PromptController<TestLogin>,
   ) {}
 
   async requestCredential(nonce: string): Promise<AppleCredential | null> {
     const logins =
       getTestOverrides().logins ?? (await this.devApi.listLogins());
-    const login = await this.promptStore.requestLogin(logins);
+    const login = await this.promptController.requestSelection(
+      "Choose a test login",
+      logins,
+    );
     if (!login) return null;
     const identityToken = await this.devApi.createIdentityToken(login, nonce);
     return {

@@ -1,24 +1,25 @@
-import { useSyncExternalStore } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { fonts } from "../../src/theme/tokens";
+import type { TestLogin } from "../DevApiClient";
+import { type PromptController, usePrompt } from "../PromptController";
 import { SystemSheet } from "../SystemSheet";
 import { useSystemColors } from "../useSystemColors";
-import type { LoginPromptStore } from "./LoginPromptStore";
 import { LoginRow } from "./LoginRow";
 
-export function LoginPicker({ store }: { store: LoginPromptStore }) {
+export function LoginPicker({
+  controller,
+}: {
+  controller: PromptController<TestLogin>;
+}) {
   const colors = useSystemColors();
-  const prompt = useSyncExternalStore(
-    store.changes.addListener,
-    store.getPrompt,
-  );
+  const prompt = usePrompt(controller);
   if (!prompt) return null;
 
-  const shopNames = [...new Set(prompt.logins.map((login) => login.shopName))];
+  const shopNames = [...new Set(prompt.options.map((login) => login.shopName))];
   return (
     <SystemSheet
-      title="Choose a test login"
+      title={prompt.title}
       subtitle="No Apple Account is needed here."
       onCancel={() => prompt.submitSelection(null)}
     >
@@ -28,7 +29,7 @@ export function LoginPicker({ store }: { store: LoginPromptStore }) {
             {shopName ?? "No shop yet"}
           </Text>
           <View style={[styles.card, { backgroundColor: colors.border }]}>
-            {prompt.logins
+            {prompt.options
               .filter((login) => login.shopName === shopName)
               .map((login) => (
                 <LoginRow
