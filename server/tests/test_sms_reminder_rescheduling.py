@@ -15,10 +15,11 @@ from tests.support.sms import (
     run_daily_scans,
     run_sms_scans,
 )
-from tests.support.sync import commit_mutation, pull_page
+from tests.support.sync import commit_mutation, pull_page, pull_record
 
 DAY = timedelta(days=1)
 FIRST_DATE = date(2027, 1, 13)
+CORRECTED_PHONE = "+447700900456"
 
 
 @pytest.fixture
@@ -30,6 +31,13 @@ def reminded_series(book_customer, context):
 
 def update_booking(client, booking, **fields):
     commit_mutation(client, build_mutation("booking.update", booking.id, **fields))
+
+
+def correct_customer_phone(client, booking):
+    commit_mutation(
+        client,
+        build_mutation("customer.update", booking.customer_id, phone=CORRECTED_PHONE),
+    )
 
 
 def replace_series(client, series, *, start):
@@ -154,3 +162,37 @@ def test_second_edit_of_series_adds_no_claim(sms_client, reminded_booking):
     update_booking(sms_client, reminded_booking, notes="Brake check")
 
     assert len(pull_page(sms_client).changes.booking_reminders) == expected_count
+
+
+def test_failed_reminder_is_sent_once_to_corrected_number(
+    sms_client, booking_with_failed_reminder, context, text_gateway
+):
+    correct_customer_phone(sms_client, booking_with_failed_reminder)
+
+    run_sms_scans(context)
+    run_sms_scans(context)
+
+    recipients = [message.customer_phone for message in text_gateway.messages]
+    assert recipients == [CORRECTED_PHONE]
+
+
+def test_sent_reminder_is_not_repeated_to_corrected_number(
+    sms_client, reminded_booking, context, text_gateway
+):
+    correct_customer_phone(sms_client, reminded_booking)
+
+    run_sms_scans(context)
+
+    assert len(text_gateway.messages) == 1
+
+
+def test_retry_of_reminder_to_previous_number_fails(
+    sms_client, booking_with_failed_reminder, context
+):
+    [message] = list_reminder_messages(sms_client)
+    correct_customer_phone(sms_client, booking_with_failed_reminder)
+
+    commit_mutation(sms_client, build_mutation("smsMessage.retry", message.id))
+    run_sms_scans(context)
+
+    assert pull_record(sms_client, message.id).failure_reason == "reminder_outdated"

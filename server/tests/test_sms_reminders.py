@@ -6,9 +6,7 @@ import pytest
 from hoistbook.shops.models import Plan
 from hoistbook.sms.tasks import queue_due_reminders
 from tests.support.billing import downgrade_shop
-from tests.support.builders.bookings import (
-    WEEKLY_RULE,
-)
+from tests.support.builders.bookings import WEEKLY_RULE
 from tests.support.builders.customers import build_create_customer
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME

@@ -9,6 +9,7 @@ from babel.dates import format_datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from hoistbook.bookings.models import Booking
 from hoistbook.bookings.occurrences import Occurrence, list_occurrences
 from hoistbook.customers.models import Customer
 from hoistbook.shops.models import Shop
@@ -60,18 +61,37 @@ def list_due_reminders(
         )
     )
     claims_by_occurrence_id = {claim.occurrence_id: claim for claim in claims}
-    reminders = [
-        build_reminder(session, shop=shop, occurrence=occurrence)
-        for occurrence in occurrences
-        if is_claimable(occurrence, claims_by_occurrence_id.get(occurrence.id))
-    ]
-    return [reminder for reminder in reminders if reminder]
+    reminders = []
+    for occurrence in occurrences:
+        claim = claims_by_occurrence_id.get(occurrence.id)
+        if claim and not is_claim_released(session, claim, occurrence):
+            continue
+        if reminder := build_reminder(session, shop=shop, occurrence=occurrence):
+            reminders.append(reminder)
+    return reminders
 
 
-def is_claimable(occurrence: Occurrence, claim: BookingReminder | None) -> bool:
-    """A move releases the claim only if the customer never got the reminder."""
-    return claim is None or (
-        claim.status == SmsStatus.FAILED and claim.occurrence_start != occurrence.start
+def is_claim_released(
+    session: Session, claim: BookingReminder, occurrence: Occurrence
+) -> bool:
+    """A new start or phone number releases `claim` only if its message failed."""
+    if claim.status != SmsStatus.FAILED:
+        return False
+    if claim.occurrence_start != occurrence.start:
+        return True
+    failed_phone = session.scalar(
+        select(SmsMessage.customer_phone).filter_by(
+            shop_id=claim.shop_id, id=claim.sms_message_id
+        )
+    )
+    return failed_phone != find_customer_phone(session, occurrence.booking)
+
+
+def find_customer_phone(session: Session, booking: Booking) -> str | None:
+    return session.scalar(
+        select(Customer.phone).filter_by(
+            shop_id=booking.shop_id, id=booking.customer_id
+        )
     )
 
 
@@ -80,9 +100,7 @@ def build_reminder(
 ) -> DueReminder | None:
     """Return None if the occurrence has no customer that the shop may text."""
     booking = occurrence.booking
-    phone = session.scalar(
-        select(Customer.phone).filter_by(shop_id=shop.id, id=booking.customer_id)
-    )
+    phone = find_customer_phone(session, booking)
     if not phone or is_opted_out(session, shop_id=shop.id, customer_phone=phone):
         return None
     registration = session.scalar(
@@ -135,7 +153,7 @@ def find_identical_message(
 
 
 def is_reminder_current(transaction: ShopTransaction, message: SmsMessage) -> bool:
-    """Return whether a future occurrence still starts when `message` says."""
+    """Return whether a future occurrence has the start and number of `message`."""
     claims = list_message_reminders(transaction, message)
     starts_by_id = {claim.occurrence_id: claim.occurrence_start for claim in claims}
     if not starts_by_id:
@@ -146,4 +164,9 @@ def is_reminder_current(transaction: ShopTransaction, message: SmsMessage) -> bo
         window_start=transaction.now,
         window_end=max(starts_by_id.values()) + timedelta.resolution,
     )
-    return any(starts_by_id.get(item.id) == item.start for item in occurrences)
+    return any(
+        starts_by_id.get(occurrence.id) == occurrence.start
+        and find_customer_phone(transaction.session, occurrence.booking)
+        == message.customer_phone
+        for occurrence in occurrences
+    )

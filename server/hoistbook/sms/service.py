@@ -2,9 +2,7 @@ from uuid import UUID
 
 from hoistbook.shops.models import Plan, Shop
 from hoistbook.sms.models import SmsDirection, SmsMessage, SmsStatus
-from hoistbook.sms.schemas import (
-    SmsMessageFields,
-)
+from hoistbook.sms.schemas import SmsMessageFields
 from hoistbook.sync.transaction import ShopTransaction
 
 
