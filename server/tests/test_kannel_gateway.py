@@ -5,7 +5,7 @@ import pytest
 from httpx2 import Response
 from pydantic import ValidationError
 
-from dev.adapters.fake_text_gateway import SENDER_NUMBERS
+from dev.adapters.logging_text_gateway import SENDER_NUMBERS
 from hoistbook.adapters.kannel import (
     KannelTextGateway,
     create_text_gateway,

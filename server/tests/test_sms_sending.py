@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.adapters.fake_text_gateway import SENDER_NUMBERS
+from dev.adapters.logging_text_gateway import SENDER_NUMBERS
 from hoistbook.adapters.text_gateway import (
     GatewayRejectionError,
     GatewayUnavailableError,

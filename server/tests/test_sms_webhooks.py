@@ -1,6 +1,6 @@
 import pytest
 
-from dev.adapters.fake_text_gateway import SENDER_NUMBERS
+from dev.adapters.logging_text_gateway import SENDER_NUMBERS
 from tests.support.builders.mutations import build_mutation
 from tests.support.clock import START_TIME, get_time
 from tests.support.errors import get_error

@@ -6,9 +6,9 @@ from dev.adapters.fake_apple import AUDIENCE, FakeAppleKeySource, FakeAppleOAuth
 from dev.adapters.fake_broker_access_control import FakeBrokerAccessControl
 from dev.adapters.fake_parts_catalogue import FakePartsCatalogue
 from dev.adapters.fake_purchase_verifier import FAKE_STORE, FakePurchaseVerifier
-from dev.adapters.fake_text_gateway import FakeTextGateway
 from dev.adapters.file_mail_sender import FileMailSender
 from dev.adapters.file_push_sender import FilePushSender
+from dev.adapters.logging_text_gateway import LoggingTextGateway
 from dev.celery_app import create_dev_celery_app
 from dev.settings import DevSettings
 from hoistbook.adapters import Adapters
@@ -35,5 +35,5 @@ def create_dev_adapters(
         purchase_verifiers={FAKE_STORE: FakePurchaseVerifier(settings)},
         push_sender=FilePushSender(settings),
         scan_queue=CeleryScanQueue(create_dev_celery_app(settings)),
-        text_gateway=FakeTextGateway(),
+        text_gateway=LoggingTextGateway(),
     )

@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import uuid4
 
-from dev.adapters.fake_text_gateway import SENDER_NUMBERS
+from dev.adapters.logging_text_gateway import SENDER_NUMBERS
 from dev.seed.customers import CUSTOMERS
 from dev.seed.records import add_backdated_record, derive_record_id
 from hoistbook.bookings.occurrences import list_occurrences

@@ -9,7 +9,7 @@ from pathlib import Path
 from string import Template
 from urllib.parse import quote_from_bytes, unquote_to_bytes
 
-from dev.adapters.fake_text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
+from dev.adapters.logging_text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
 from hoistbook.adapters.kannel import KannelSettings
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.network import find_free_port

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from fastapi.testclient import TestClient
 from httpx2 import Response
 
-from dev.adapters.fake_text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
+from dev.adapters.logging_text_gateway import SENDER_NUMBERS, WEBHOOK_SECRET
 from hoistbook.context import ServerContext
 from hoistbook.shops.models import Plan
 from hoistbook.sms.schemas import SmsMessageRecord

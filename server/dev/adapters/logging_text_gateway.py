@@ -12,18 +12,12 @@ logger = logging.getLogger(__name__)
 logger.setLevel(logging.INFO)
 
 
-class FakeTextGateway:
-    """Logs and records each message. Tests and `npm run dev` both use it."""
+class LoggingTextGateway:
+    """Logs each message instead of sending it."""
 
-    def __init__(self) -> None:
-        self.sender_numbers: Sequence[str] = SENDER_NUMBERS
-        self.messages: list[OutboundSms] = []
-        self.error: Exception | None = None
+    sender_numbers: Sequence[str] = SENDER_NUMBERS
 
     def send_message(self, message: OutboundSms) -> None:
-        if self.error:
-            raise self.error
-        self.messages.append(message)
         logger.info("SMS to %s: %s", message.customer_phone, message.body)
 
     def verify_webhook_secret(self, secret: str) -> bool:
