@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 
 import { CustomerSection } from "../../components/form/CustomerSection";
+import { buildCustomerSelection } from "../../components/form/customerSelectionForm";
 import { VehicleSection } from "../../components/form/VehicleSection";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { useShop } from "../../context/ShopProvider";
@@ -9,7 +10,6 @@ import { useBookingActions } from "../../hooks/useBookings";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
 import {
-  buildCustomerSelection,
   buildVehicleAndCustomerValues,
   createVehicleAndCustomerSchema,
 } from "../bookingEditor/vehicleAndCustomerForm";

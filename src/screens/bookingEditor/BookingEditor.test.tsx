@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
 } from "../../../test/userActions";
+import { deriveOccurrenceId } from "../../domain/bookingIds";
 import type { Booking } from "../../types/api";
 
 async function openNewBooking(bookings: Booking[] = []) {
@@ -145,4 +146,34 @@ test("the calendar keeps a period that contains the new booking", async () => {
   await saveBookingOnDate("2026-03-11");
 
   expect(screen.getByRole("heading", { name: /Tuesday/ })).toBeOnTheScreen();
+});
+
+describe("a new end on an occurrence moved from Tuesday to Wednesday", () => {
+  beforeEach(async () => {
+    const series = buildBooking({ recurrenceRule: WEEKLY_RULE });
+    const movedOccurrence = buildBooking({
+      id: deriveOccurrenceId(series.id, "2026-03-10"),
+      seriesId: series.id,
+      originalDate: "2026-03-10",
+      start: "2026-03-11T01:00:00.000Z",
+    });
+    await renderCalendar({ records: { bookings: [series, movedOccurrence] } });
+    await pressButton(/Fleet check,/);
+    await pressButton("Edit");
+    await selectOption(/^Ends:/, "After a number of visits");
+  });
+
+  test("is summarised with the weekday of the series", () => {
+    expect(
+      screen.getByText("Every week on Tuesday, 6 times"),
+    ).toBeOnTheScreen();
+  });
+
+  test("is summarised with its own weekday once another field changes", async () => {
+    await fillField("Notes", "Fleet check and wipers");
+
+    expect(
+      screen.getByText("Every week on Wednesday, 6 times"),
+    ).toBeOnTheScreen();
+  });
 });

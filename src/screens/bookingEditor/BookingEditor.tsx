@@ -82,9 +82,7 @@ export function BookingEditor({ slot, details, onSave }: Props) {
           <TimeSection />
           <WorkSection occurrenceKey={occurrenceKey} />
           {(!details || canChangeRecurrence(details)) && (
-            <RecurrenceSection
-              seriesPosition={details?.seriesPosition ?? null}
-            />
+            <RecurrenceSection original={details} />
           )}
           <SubmitError />
         </ScreenContent>

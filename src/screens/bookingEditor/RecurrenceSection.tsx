@@ -1,6 +1,5 @@
 import { useField, useFormikContext } from "formik";
 
-import { Banner } from "../../components/Banner";
 import { FieldLayout } from "../../components/form/FieldLayout";
 import { SelectField } from "../../components/form/SelectField";
 import { TextField } from "../../components/form/TextField";
@@ -9,12 +8,9 @@ import { useAdapters } from "../../context/AdaptersContext";
 import { useShop } from "../../context/ShopProvider";
 import { type LocalDate, MINUTES_PER_DAY } from "../../domain/localDate";
 import { convertToTimeMs, getLocalDate } from "../../domain/timeZone";
-import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
-import type { SeriesPosition } from "../../services/bookings/bookingDetailsService";
-import { pickChangedFields } from "../../utils/changedFields";
-import { describeRecurrence } from "../../utils/formatBooking";
+import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
 import type { BookingValues } from "./bookingForm";
-import { buildRecurrence, createRecurrenceSchema } from "./recurrenceForm";
+import { RecurrenceSummary } from "./RecurrenceSummary";
 
 const REPEAT_OPTIONS: { value: BookingValues["repeatKind"]; label: string }[] =
   [
@@ -30,11 +26,11 @@ const END_OPTIONS: { value: BookingValues["endKind"]; label: string }[] = [
 ];
 
 interface Props {
-  /** Null unless the edited booking is already in a series. */
-  seriesPosition: SeriesPosition | null;
+  /** Null for a new booking. */
+  original: BookingDetails | null;
 }
 
-export function RecurrenceSection({ seriesPosition }: Props) {
+export function RecurrenceSection({ original }: Props) {
   const { repeatKind, endKind } = useFormikContext<BookingValues>().values;
   return (
     <SectionCard icon="repeat" title="Repeat">
@@ -67,7 +63,7 @@ export function RecurrenceSection({ seriesPosition }: Props) {
             )}
           </>
         )}
-        <RecurrenceSummary seriesPosition={seriesPosition} />
+        <RecurrenceSummary original={original} />
       </SectionContent>
     </SectionCard>
   );
@@ -90,50 +86,5 @@ function EndDateField() {
         }
       />
     </FieldLayout>
-  );
-}
-
-/** States the recurrence in words, and which occurrences saving will change. */
-function RecurrenceSummary({ seriesPosition }: Props) {
-  const { timeZone } = useShop();
-  const formatters = useCalendarFormatters();
-  const { values } = useFormikContext<BookingValues>();
-  const schema = createRecurrenceSchema(
-    timeZone,
-    seriesPosition?.remainingRecurrence ?? null,
-  );
-  const { start } = values;
-  if (!schema.isValidSync(values)) return null;
-
-  const recurrence = buildRecurrence(schema.cast(values));
-  if (!recurrence) {
-    return (
-      seriesPosition && (
-        <Banner
-          tone="warning"
-          icon="repeat"
-          title="This will be the last visit"
-          message="Later bookings that have no job are deleted."
-        />
-      )
-    );
-  }
-  const isUnchanged =
-    seriesPosition &&
-    !pickChangedFields(seriesPosition.remainingRecurrence, recurrence);
-  const firstDate = getLocalDate(
-    isUnchanged ? seriesPosition.series.start : start,
-    timeZone,
-  );
-  const scope = isUnchanged
-    ? "Saving changes this booking only."
-    : "Saving changes this and all following bookings.";
-  return (
-    <Banner
-      tone="brand"
-      icon="repeat"
-      title={describeRecurrence(recurrence, firstDate, formatters)}
-      message={seriesPosition ? scope : undefined}
-    />
   );
 }

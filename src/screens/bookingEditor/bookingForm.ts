@@ -1,5 +1,6 @@
 import { type InferType, object, string } from "yup";
 
+import { buildCustomerSelection } from "../../components/form/customerSelectionForm";
 import type {
   CustomerValues,
   VehicleValues,
@@ -22,14 +23,15 @@ import type {
   BookingSlot,
 } from "../../services/bookings/bookingService";
 import type { Shop } from "../../types/api";
+import { pickChangedFields } from "../../utils/changedFields";
 import {
   buildRecurrence,
   buildRecurrenceValues,
   createRecurrenceSchema,
+  RECURRENCE_FIELD_NAMES,
   type RecurrenceValues,
 } from "./recurrenceForm";
 import {
-  buildCustomerSelection,
   buildVehicleAndCustomerValues,
   createVehicleAndCustomerSchema,
 } from "./vehicleAndCustomerForm";
@@ -65,6 +67,21 @@ export function buildBookingValues(
       getLocalDate(start, timeZone),
     ),
   };
+}
+
+/** Returns whether `values` differs from `original` in more than its recurrence. */
+export function hasOccurrenceEdits(
+  values: BookingValues,
+  original: BookingDetails,
+  timeZone: string,
+): boolean {
+  const changes = pickChangedFields(
+    buildBookingValues(original.occurrence, original, timeZone),
+    values,
+  );
+  return Object.keys(changes ?? {}).some(
+    (name) => !RECURRENCE_FIELD_NAMES.includes(name),
+  );
 }
 
 function sumDuration({

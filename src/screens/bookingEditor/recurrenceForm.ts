@@ -19,6 +19,14 @@ export interface RecurrenceValues {
   occurrenceCount: string;
 }
 
+export const RECURRENCE_FIELD_NAMES: readonly string[] = [
+  "repeatKind",
+  "interval",
+  "endKind",
+  "endDate",
+  "occurrenceCount",
+] satisfies (keyof RecurrenceValues)[];
+
 function getRepeatKind(
   recurrence: Recurrence | null,
 ): RecurrenceValues["repeatKind"] {

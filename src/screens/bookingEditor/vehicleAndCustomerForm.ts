@@ -1,17 +1,9 @@
-import type { InferType } from "yup";
-
 import type {
   CustomerValues,
   VehicleValues,
 } from "../../components/form/vehicleAndCustomerValues";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
-import type { CustomerSelection } from "../../services/customerService";
 import { createNewJobSchema } from "../newJob/newJobForm";
-
-type CustomerOutput = Pick<
-  InferType<ReturnType<typeof createVehicleAndCustomerSchema>>,
-  keyof CustomerValues
->;
 
 /** The rules that a new job has for its vehicle and customer. */
 export function createVehicleAndCustomerSchema(
@@ -41,15 +33,4 @@ export function buildVehicleAndCustomerValues({
     phone: customer?.phone ?? "",
     email: "",
   };
-}
-
-export function buildCustomerSelection({
-  customerId,
-  customerName,
-  phone,
-  email,
-}: CustomerOutput): CustomerSelection {
-  return customerId
-    ? { id: customerId }
-    : { name: customerName, phone, email, address: null };
 }

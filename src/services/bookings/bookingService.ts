@@ -151,7 +151,7 @@ export async function updateBooking(
   return reference;
 }
 
-function differsOnlyInEnd(
+export function differsOnlyInEnd(
   { remainingRecurrence, originalDate }: SeriesPosition,
   { frequency, interval, endDate }: Recurrence,
 ): boolean {

@@ -1,0 +1,92 @@
+import { useFormikContext } from "formik";
+
+import { Banner } from "../../components/Banner";
+import { useShop } from "../../context/ShopProvider";
+import type { Recurrence } from "../../domain/recurrence";
+import { getLocalDate } from "../../domain/timeZone";
+import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
+import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
+import { differsOnlyInEnd } from "../../services/bookings/bookingService";
+import { pickChangedFields } from "../../utils/changedFields";
+import { describeRecurrence } from "../../utils/formatBooking";
+import { type BookingValues, hasOccurrenceEdits } from "./bookingForm";
+import { buildRecurrence, createRecurrenceSchema } from "./recurrenceForm";
+
+interface Props {
+  /** Null for a new booking. */
+  original: BookingDetails | null;
+}
+
+interface SaveEffect {
+  /** The start from which the series repeats once it is saved. */
+  seriesStart: string;
+  message?: string;
+}
+
+/** Has the same cases as `updateBooking`. */
+function describeSaveEffect(
+  values: BookingValues,
+  recurrence: Recurrence,
+  original: BookingDetails | null,
+): SaveEffect {
+  if (!original?.seriesPosition) return { seriesStart: values.start };
+  const { series, remainingRecurrence, timeZone } = original.seriesPosition;
+  if (!pickChangedFields(remainingRecurrence, recurrence)) {
+    return {
+      seriesStart: series.start,
+      message: "Saving changes this booking only.",
+    };
+  }
+  if (
+    differsOnlyInEnd(original.seriesPosition, recurrence) &&
+    !hasOccurrenceEdits(values, original, timeZone)
+  ) {
+    return {
+      seriesStart: series.start,
+      message: "Saving changes only when the repeat ends.",
+    };
+  }
+  return {
+    seriesStart: values.start,
+    message: "Saving changes this and all following bookings.",
+  };
+}
+
+/** States the recurrence in words, and which occurrences saving will change. */
+export function RecurrenceSummary({ original }: Props) {
+  const { timeZone } = useShop();
+  const formatters = useCalendarFormatters();
+  const { values } = useFormikContext<BookingValues>();
+  const originalRecurrence =
+    original?.seriesPosition?.remainingRecurrence ?? null;
+  const schema = createRecurrenceSchema(timeZone, originalRecurrence);
+  if (!schema.isValidSync(values)) return null;
+
+  const recurrence = buildRecurrence(schema.cast(values));
+  if (!recurrence) {
+    return (
+      originalRecurrence && (
+        <Banner
+          tone="warning"
+          icon="repeat"
+          title="This will be the last visit"
+          message="Later bookings that have no job are deleted."
+        />
+      )
+    );
+  }
+  const { seriesStart, message } = describeSaveEffect(
+    values,
+    recurrence,
+    original,
+  );
+  const firstDate = getLocalDate(seriesStart, timeZone);
+  return (
+    <Banner
+      tone="brand"
+      icon="repeat"
+      title={describeRecurrence(recurrence, firstDate, formatters)}
+      message={message}
+    />
+  );
+}
