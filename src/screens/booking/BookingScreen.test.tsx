@@ -6,7 +6,9 @@ import { renderCalendar } from "../../../test/renderCalendar";
 import { fillField, pressButton } from "../../../test/userActions";
 import type { Booking, Role } from "../../types/api";
 
-const { customer, vehicle } = buildJobCard();
+const { customer, vehicle } = buildJobCard({
+  customer: { phone: "+61491570157" },
+});
 
 async function openBooking(
   overrides: Partial<Booking> = {},
@@ -75,7 +77,35 @@ test("All following ends the series before the occurrence", async () => {
   ]);
 });
 
-test("a mechanic sees no action on a booking", async () => {
+test("the vehicle opens its history", async () => {
+  await openBooking();
+
+  await pressButton(/See history/);
+
+  expect(screen.getByRole("heading", { name: "Owner" })).toBeOnTheScreen();
+});
+
+test("the call button dials the customer", async () => {
+  const { adapters } = await openBooking();
+
+  await pressButton("Call Priya Shah");
+
+  expect(adapters.device.openUrl).toHaveBeenCalledWith("tel:+61491570157");
+});
+
+test("the phone number of a customer without a vehicle can be corrected", async () => {
+  const { server } = await openBooking({ vehicleId: null });
+  await pressButton("Edit customer");
+
+  await fillField("Phone", "0491 570 158");
+  await pressButton("Save");
+
+  expect(server.records.listRecords("customers")).toMatchObject([
+    { phone: "+61491570158" },
+  ]);
+});
+
+test("a mechanic cannot change a booking or its customer", async () => {
   await openBooking({}, "mechanic");
 
   expect(

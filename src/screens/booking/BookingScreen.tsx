@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
+import { CallButton } from "../../components/CallButton";
 import { ConnectionPill } from "../../components/ConnectionPill";
 import { FooterButton } from "../../components/FooterButton";
 import { IconButton } from "../../components/IconButton";
@@ -20,6 +21,7 @@ import { getLocalDate } from "../../domain/timeZone";
 import { useBookingActions } from "../../hooks/useBookings";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
+import { spacing } from "../../theme/tokens";
 import type { ScreenProps } from "../../types/navigation";
 import { formatTimeRange } from "../../utils/formatBooking";
 import { formatDuration, joinDetails } from "../../utils/formatText";
@@ -37,7 +39,7 @@ export function BookingScreen({ route }: ScreenProps<"Booking">) {
 }
 
 function BookingContent({ details }: { details: BookingDetails }) {
-  const { occurrence, vehicle, job } = details;
+  const { occurrence, vehicle, customer, job } = details;
   const navigation = useNavigation();
   const { timeZone } = useShop();
   const formatters = useCalendarFormatters();
@@ -82,22 +84,25 @@ function BookingContent({ details }: { details: BookingDetails }) {
             />
           )}
         </HeaderBar>
-        <View>
-          <AppText variant="heading" color="onBrand">
-            {formatters.formatLongDate(
-              getLocalDate(occurrence.start, timeZone),
-            )}
-          </AppText>
-          <AppText color="onBrand">
-            {joinDetails(
-              formatTimeRange(
-                getBookingWindow(occurrence),
-                timeZone,
-                formatters,
-              ),
-              formatDuration(occurrence.durationMin),
-            )}
-          </AppText>
+        <View style={styles.heading}>
+          <View style={styles.titles}>
+            <AppText variant="heading" color="onBrand">
+              {formatters.formatLongDate(
+                getLocalDate(occurrence.start, timeZone),
+              )}
+            </AppText>
+            <AppText color="onBrand">
+              {joinDetails(
+                formatTimeRange(
+                  getBookingWindow(occurrence),
+                  timeZone,
+                  formatters,
+                ),
+                formatDuration(occurrence.durationMin),
+              )}
+            </AppText>
+          </View>
+          {customer && <CallButton customer={customer} />}
         </View>
       </ScreenHeader>
       <ScreenContent>
@@ -145,3 +150,8 @@ function BookingContent({ details }: { details: BookingDetails }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titles: { flex: 1 },
+});

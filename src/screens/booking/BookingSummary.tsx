@@ -5,10 +5,8 @@ import { IconTile } from "../../components/IconTile";
 import { JobStatusBadge } from "../../components/JobStatusBadge";
 import { ListRow } from "../../components/ListRow";
 import { MemberAvatar } from "../../components/MemberAvatar";
-import { RegistrationPlate } from "../../components/RegistrationPlate";
 import { SectionCard, SectionContent } from "../../components/SectionCard";
-import { useFormatters, useShop } from "../../context/ShopProvider";
-import { formatPhoneNumber } from "../../domain/phoneNumber";
+import { useFormatters } from "../../context/ShopProvider";
 import { getLocalDate } from "../../domain/timeZone";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import { useMember } from "../../hooks/useMembers";
@@ -17,16 +15,13 @@ import type {
   SeriesPosition,
 } from "../../services/bookings/bookingDetailsService";
 import { describeRecurrence } from "../../utils/formatBooking";
-import {
-  abbreviateName,
-  formatVehicleName,
-  joinDetails,
-} from "../../utils/formatText";
+import { abbreviateName, joinDetails } from "../../utils/formatText";
+import { BookingCustomerRow } from "./BookingCustomerRow";
+import { BookingVehicleRow } from "./BookingVehicleRow";
 import { ReminderCard } from "./ReminderCard";
 
 export function BookingSummary({ details }: { details: BookingDetails }) {
   const { occurrence, seriesPosition, vehicle, customer, job } = details;
-  const { country } = useShop();
   const { formatDayAndTime } = useFormatters();
   const mechanic = useMember(occurrence.memberId);
   const editor = useMember(occurrence.updatedBy);
@@ -34,31 +29,8 @@ export function BookingSummary({ details }: { details: BookingDetails }) {
     <>
       <Card>
         <DividedList>
-          {vehicle ? (
-            <ListRow
-              leading={
-                <RegistrationPlate registration={vehicle.registration} />
-              }
-              title={formatVehicleName(vehicle)}
-            />
-          ) : (
-            <ListRow
-              leading={<IconTile icon="car-sport" />}
-              title="No vehicle yet"
-              titleColor="muted"
-            />
-          )}
-          {customer && (
-            <ListRow
-              leading={<IconTile icon="person" />}
-              title={customer.name}
-              subtitle={
-                customer.phone
-                  ? formatPhoneNumber(customer.phone, country)
-                  : "No phone number"
-              }
-            />
-          )}
+          <BookingVehicleRow vehicle={vehicle} />
+          {customer && <BookingCustomerRow customer={customer} />}
           <ListRow
             leading={
               mechanic ? (

@@ -5,25 +5,24 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
-import { useServices } from "../../context/ServicesProvider";
 import { useFormatters, useShop } from "../../context/ShopProvider";
 import { addDays } from "../../domain/localDate";
 import {
   getOccurrenceReference,
   type Occurrence,
 } from "../../domain/occurrences";
-import { convertToLocalTime, getLocalDate } from "../../domain/timeZone";
+import { getLocalDate } from "../../domain/timeZone";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import { useMember } from "../../hooks/useMembers";
+import { useToday } from "../../hooks/useShopTime";
 import { spacing } from "../../theme/tokens";
 import { getFirstName, getHeadline, joinDetails } from "../../utils/formatText";
 
 function useDayLabel(timestamp: string): string {
   const { timeZone } = useShop();
-  const { clock } = useServices();
+  const today = useToday();
   const { formatShortDate } = useCalendarFormatters();
   const date = getLocalDate(timestamp, timeZone);
-  const today = convertToLocalTime(clock.getTimeMs(), timeZone).date;
   if (date === today) return "Today";
   return date === addDays(today, 1) ? "Tomorrow" : formatShortDate(date);
 }
