@@ -96,6 +96,25 @@ test("the mechanic filter hides other bookings", async () => {
   expect(queryBookings()).toHaveLength(0);
 });
 
+test("a period without bookings for the filtered mechanic says so", async () => {
+  await renderCalendar({ records });
+
+  await pressButton("Mechanic: Everyone");
+  await pressButton(MEMBERS.mechanic.name);
+
+  expect(screen.getByText("Nothing booked for Mick")).toBeOnTheScreen();
+});
+
+test("a booking that spans a whole day shows there as all day", async () => {
+  await renderCalendar({
+    records: { bookings: [buildBooking({ durationMin: 48 * 60 })] },
+  });
+
+  expect(
+    screen.getByRole("button", { name: /11 March, All day/ }),
+  ).toBeOnTheScreen();
+});
+
 test("a mechanic cannot add a booking", async () => {
   await renderCalendar({ role: "mechanic", records });
 
@@ -114,4 +133,10 @@ test("a downgraded shop can still read its bookings", async () => {
   await renderCalendar({ role: "admin", shop: { plan: "free" }, records });
 
   expect(queryBookings()).toHaveLength(1);
+});
+
+test("a read-only member is told who can make changes", async () => {
+  await renderCalendar({ shop: { plan: "free" }, records });
+
+  expect(screen.getByText(/^Only Ada/)).toBeOnTheScreen();
 });

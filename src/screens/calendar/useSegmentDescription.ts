@@ -1,5 +1,6 @@
 import type { IconName } from "../../components/Icon";
 import type { DaySegment } from "../../domain/calendarLayout";
+import { MINUTES_PER_DAY } from "../../domain/localDate";
 import type { Occurrence } from "../../domain/occurrences";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import { useMember } from "../../hooks/useMembers";
@@ -9,8 +10,9 @@ import { getFirstName } from "../../utils/formatText";
 interface SegmentDescription {
   title: string;
   subtitle: string | null;
+  /** "All day" for a segment that fills its day, which then has no `endTime`. */
   startTime: string;
-  endTime: string;
+  endTime: string | null;
   memberName: string;
   icon: IconName | undefined;
   accessibilityLabel: string;
@@ -33,8 +35,9 @@ export function useSegmentDescription({
   const { formatLongDate, formatTimeOfDay } = useCalendarFormatters();
   const member = useMember(occurrence.memberId);
   const { title, subtitle } = getBookingLabels(occurrence);
-  const startTime = formatTimeOfDay(startMinute);
-  const endTime = formatTimeOfDay(endMinute);
+  const isAllDay = endMinute - startMinute === MINUTES_PER_DAY;
+  const startTime = isAllDay ? "All day" : formatTimeOfDay(startMinute);
+  const endTime = isAllDay ? null : formatTimeOfDay(endMinute);
   const memberName = member ? getFirstName(member.name) : "Unassigned";
   return {
     title,
@@ -47,7 +50,7 @@ export function useSegmentDescription({
       title,
       subtitle,
       formatLongDate(date),
-      `${startTime} to ${endTime}`,
+      endTime ? `${startTime} to ${endTime}` : startTime,
       memberName,
     ]
       .filter(Boolean)

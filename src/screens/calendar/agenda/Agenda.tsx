@@ -15,12 +15,12 @@ import { getCalendarPeriod } from "../../../domain/calendarPeriod";
 import type { LocalDate } from "../../../domain/localDate";
 import { useCalendarDays } from "../../../hooks/useBookings";
 import { useCalendarFormatters } from "../../../hooks/useCalendarFormatters";
-import { useMember } from "../../../hooks/useMembers";
 import { useToday } from "../../../hooks/useShopTime";
 import { sizes, spacing } from "../../../theme/tokens";
-import { getFirstName, joinDetails } from "../../../utils/formatText";
+import { joinDetails } from "../../../utils/formatText";
 import type { CalendarViewProps } from "../calendarViewProps";
 import { PeriodPages } from "../PeriodPages";
+import { useEmptyPeriodTitle } from "../useEmptyPeriodTitle";
 import { AgendaRow } from "./AgendaRow";
 
 export function Agenda({ pager, ...pageProps }: CalendarViewProps) {
@@ -43,7 +43,7 @@ interface PageProps extends Omit<CalendarViewProps, "pager"> {
 function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
   const { formatLongDate } = useCalendarFormatters();
   const today = useToday();
-  const member = useMember(memberId);
+  const emptyTitle = useEmptyPeriodTitle(memberId);
   const query = useCalendarDays(
     getCalendarPeriod("agenda", anchorDate),
     memberId,
@@ -80,11 +80,7 @@ function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
       return (
         <EmptyState
           icon="calendar-outline"
-          title={
-            member
-              ? `Nothing booked for ${getFirstName(member.name)}`
-              : "Nothing booked"
-          }
+          title={emptyTitle}
           message={`The four weeks from ${formatLongDate(anchorDate)} are free. Swipe to see other weeks.`}
         />
       );

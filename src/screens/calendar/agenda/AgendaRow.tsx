@@ -37,9 +37,11 @@ export function AgendaRow({
           <AppText variant="captionStrong" isTabular>
             {startTime}
           </AppText>
-          <AppText variant="caption" color="muted" isTabular>
-            {endTime}
-          </AppText>
+          {endTime && (
+            <AppText variant="caption" color="muted" isTabular>
+              {endTime}
+            </AppText>
+          )}
         </View>
         <View style={[styles.stripe, { backgroundColor: colors.solid }]} />
         <View style={styles.labels}>

@@ -61,9 +61,13 @@ export function BookingBlock({
             colors={colors}
           />
         </Touchable>
-        {changeLabel && (
+        {(changeLabel || isDragged) && (
           <View
-            style={[styles.changeOutline, { borderColor: colors.foreground }]}
+            style={[
+              styles.outline,
+              isDragged && styles.draggedOutline,
+              { borderColor: colors.foreground },
+            ]}
           />
         )}
       </Animated.View>
@@ -74,12 +78,13 @@ export function BookingBlock({
 const styles = StyleSheet.create({
   block: { position: "absolute" },
   dragged: { opacity: 0.4 },
-  changeOutline: {
+  outline: {
     position: "absolute",
     inset: 0,
     borderWidth: 2,
     borderRadius: spacing.sm,
     pointerEvents: "none",
   },
+  draggedOutline: { borderWidth: 1, borderStyle: "dashed" },
   touchTarget: { flex: 1 },
 });

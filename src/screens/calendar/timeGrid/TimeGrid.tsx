@@ -16,6 +16,7 @@ import { PeriodPages } from "../PeriodPages";
 import { useLayoutSize } from "../useLayoutSize";
 import { ColumnHeadings } from "./ColumnHeadings";
 import { DragPreview } from "./DragPreview";
+import { EmptyPeriodHint } from "./EmptyPeriodHint";
 import {
   getDropCell,
   GRID_HEIGHT,
@@ -101,6 +102,7 @@ export function TimeGrid({
     scrollRef.current?.scrollTo({ y: INITIAL_SCROLL_OFFSET, animated: false });
   }
 
+  const isEmpty = query.data?.every(({ segments }) => segments.length === 0);
   if (query.isError) return <LoadErrorState onRetry={query.refetch} />;
   return (
     <>
@@ -143,6 +145,9 @@ export function TimeGrid({
             )}
           />
         </Animated.ScrollView>
+        {isEmpty && !isDragging && (
+          <EmptyPeriodHint memberId={memberId} canBook={canDrag} />
+        )}
         {drag.source && (
           <View testID="drag-preview" style={styles.dragLayer}>
             <DragPreview
