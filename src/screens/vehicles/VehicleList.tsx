@@ -1,29 +1,13 @@
-import { EmptyState } from "../../components/EmptyState";
 import { SearchResultList } from "../../components/SearchResultList";
 import { usePagination } from "../../hooks/usePagination";
 import { useVehicleSummaries } from "../../hooks/useVehicles";
+import { VehicleListEmptyState } from "./VehicleListEmptyState";
 import { VehicleRow } from "./VehicleRow";
 
 interface Props {
   searchText: string;
   selectedVehicleId: string | null;
   onOpenVehicle(vehicleId: string): void;
-}
-
-function VehicleListEmptyState({ searchText }: Pick<Props, "searchText">) {
-  return searchText.trim() === "" ? (
-    <EmptyState
-      icon="car-sport-outline"
-      title="No vehicles yet"
-      message="A vehicle is added with its first job, and its history builds up here."
-    />
-  ) : (
-    <EmptyState
-      icon="search"
-      title="No vehicles match"
-      message="Try the start of the registration, or part of the owner’s name or phone number."
-    />
-  );
 }
 
 export function VehicleList({
@@ -37,7 +21,9 @@ export function VehicleList({
     <SearchResultList
       query={query}
       pagination={pagination}
-      emptyState={<VehicleListEmptyState searchText={searchText} />}
+      emptyState={
+        <VehicleListEmptyState isSearching={searchText.trim() !== ""} />
+      }
       keyExtractor={({ registration }) => registration}
       renderItem={({ item }) => (
         <VehicleRow

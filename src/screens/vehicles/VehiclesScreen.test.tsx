@@ -38,6 +38,16 @@ test("a search without matches says so", async () => {
   expect(screen.getByText("No vehicles match")).toBeOnTheScreen();
 });
 
+test("a search without matches offers a new job", async () => {
+  await renderApp({ records });
+  await pressTab("Vehicles");
+  await fillField("Search vehicles", "ZZ");
+
+  await pressButton("New job");
+
+  expect(screen.getByLabelText("Registration")).toBeOnTheScreen();
+});
+
 test("the history keeps the tab bar", async () => {
   await renderVehicleHistory();
 
