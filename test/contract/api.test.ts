@@ -18,12 +18,7 @@ import {
 } from "../../src/services/sync/replay";
 import type { PullResponse, Schemas, SyncedRecord } from "../../src/types/api";
 import { SHOP_REQUEST } from "../builders/shopRequest";
-import {
-  type Backend,
-  BACKEND_TIMEOUT_MS,
-  startInMemoryBackend,
-  startRealBackend,
-} from "./backends";
+import { describeBackends } from "./backends";
 import {
   buildCreateCustomer,
   buildJobCardMutations,
@@ -31,21 +26,11 @@ import {
 } from "./mutationBuilders";
 import { signInNewUser } from "./signInNewUser";
 
-describe.each([
-  { name: "in-memory", startBackend: startInMemoryBackend },
-  { name: "real", startBackend: startRealBackend },
-])("the $name server", ({ startBackend }) => {
-  let backend: Backend;
+describeBackends((getBackend) => {
   let http: HttpClient;
 
-  beforeAll(async () => {
-    jest.useRealTimers();
-    backend = await startBackend();
-  }, BACKEND_TIMEOUT_MS);
-
-  afterAll(() => backend?.stop(), BACKEND_TIMEOUT_MS);
-
   beforeEach(async () => {
+    const backend = getBackend();
     ({ http } = await signInNewUser(backend, backend.createApiConfig()));
   });
 
@@ -133,7 +118,7 @@ describe.each([
     });
 
     test("stores the records that the app's replay predicts", async () => {
-      const mutations = buildJobCardMutations();
+      const mutations = buildJobCardMutations(randomUUID());
 
       await pushMutations(http, mutations);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { addMinutes } from "../../src/domain/labour";
 import type { Mutation, MutationInput } from "../../src/types/api";
 import { buildMutation } from "../builders/mutations";
 import { getTimestamp, MINUTE_MS } from "../clock";
@@ -23,11 +24,10 @@ export function buildRenameCustomer(recordId: string, name: string): Mutation {
 }
 
 /** Builds mutations that create and then change each kind of record on a job card. */
-export function buildJobCardMutations(): Mutation[] {
+export function buildJobCardMutations(jobId: string): Mutation[] {
   const createCustomer = buildCreateCustomer();
   const customerId = createCustomer.recordId;
   const vehicleId = randomUUID();
-  const jobId = randomUUID();
   const lineId = randomUUID();
   const timerId = randomUUID();
   const noteId = randomUUID();
@@ -80,7 +80,7 @@ export function buildJobCardMutations(): Mutation[] {
     {
       type: "labourEntry.stop",
       recordId: timerId,
-      fields: { endedAt: getTimestamp() },
+      fields: { endedAt: addMinutes(startedAt, 10) },
     },
     { type: "note.create", recordId: noteId, fields: { jobId, body: "Leaks" } },
     { type: "note.delete", recordId: noteId },

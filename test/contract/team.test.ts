@@ -1,58 +1,19 @@
 /** The team and account routes that app tests rely on, checked on both servers. */
-import { randomUUID } from "node:crypto";
-import { setTimeout } from "node:timers/promises";
-
-import { findInviteCode } from "../../dev/backend/findInviteCode";
 import {
   acceptInvite,
   acceptInviteCode,
-  createShop,
   deleteAccount,
   fetchAccount,
 } from "../../src/services/api/accountApi";
 import type { HttpClient } from "../../src/services/api/httpClient";
 import { fetchChangePage } from "../../src/services/api/syncApi";
-import type { ApiConfig } from "../../src/types/adapters";
 import type { Member } from "../../src/types/api";
 import { SHOP_REQUEST } from "../builders/shopRequest";
-import { INVITE_CODE } from "../server/routes/teamRoutes";
-import {
-  type Backend,
-  BACKEND_TIMEOUT_MS,
-  startInMemoryBackend,
-  startRealBackend,
-} from "./backends";
+import { describeBackends } from "./backends";
+import { createProShop } from "./shops";
 import { type SignedInUser, signInNewUser } from "./signInNewUser";
 
-const MAIL_POLL_COUNT = 100;
-const MAIL_POLL_INTERVAL_MS = 250;
-
-async function waitForMailedCode(
-  apiBaseUrl: string,
-  email: string,
-): Promise<string> {
-  for (let index = 0; index < MAIL_POLL_COUNT; index += 1) {
-    const code = await findInviteCode(apiBaseUrl, email);
-    if (code) return code;
-    await setTimeout(MAIL_POLL_INTERVAL_MS);
-  }
-  throw new Error(`No invite mail reached email=${email}`);
-}
-
-describe.each([
-  {
-    name: "in-memory",
-    startBackend: startInMemoryBackend,
-    getInviteCode: async () => INVITE_CODE,
-  },
-  {
-    name: "real",
-    startBackend: startRealBackend,
-    getInviteCode: waitForMailedCode,
-  },
-])("the $name server", ({ startBackend, getInviteCode }) => {
-  let backend: Backend;
-  let config: ApiConfig;
+describeBackends((getBackend) => {
   let adminHttp: HttpClient;
   let adminId: string;
   let invitee: SignedInUser;
@@ -67,21 +28,10 @@ describe.each([
     return changes.members.find(({ id }) => id === inviteId);
   }
 
-  beforeAll(async () => {
-    jest.useRealTimers();
-    backend = await startBackend();
-  }, BACKEND_TIMEOUT_MS);
-
-  afterAll(() => backend?.stop(), BACKEND_TIMEOUT_MS);
-
   beforeEach(async () => {
-    config = backend.createApiConfig();
-    adminHttp = (await signInNewUser(backend, config)).http;
-    adminId = (await createShop(adminHttp, SHOP_REQUEST)).membership!.memberId;
-    await adminHttp.post("/billing/purchases", {
-      store: "app_store",
-      token: `fake-purchase-${randomUUID()}`,
-    });
+    const { admin, backend, config } = await createProShop(getBackend());
+    adminHttp = admin.http;
+    adminId = admin.memberId;
     invitee = await signInNewUser(backend, config);
     inviteId = (await postInvite(invitee.email)).data.id;
   });
@@ -126,7 +76,7 @@ describe.each([
   });
 
   test("accepts an invite by its code", async () => {
-    const code = await getInviteCode(config.baseUrl, invitee.email);
+    const code = await getBackend().waitForInviteCode(invitee.email);
 
     const account = await acceptInviteCode(invitee.http, { code, name: "Lee" });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { hasRole } from "../../src/domain/permissions";
 import type {
   Account,
   ActivityEntry,
@@ -7,6 +8,7 @@ import type {
   Member,
   Mutation,
   MutationResult,
+  Role,
   Schemas,
 } from "../../src/types/api";
 import type { Subscription } from "../../src/types/billing";
@@ -17,9 +19,10 @@ import { getAccountTeamFields } from "./routes/teamRoutes";
 
 /** The API of one shop, in memory. `test/contract` checks it against the real server. */
 export class FakeServer {
-  /** Newest first. Tests set it; a push does not add to it. */
+  /** Newest first. */
   readonly activityByJobId = new Map<string, ActivityEntry[]>();
   readonly deletedUserIds = new Set<string>();
+  readonly lastSyncedAtByMemberId = new Map<string, string>();
   readonly records = new RecordStore();
   /** The text of each uploaded file, by storage key. */
   readonly objects = new Map<string, string>();
@@ -81,6 +84,12 @@ export class FakeServer {
   requireMember(request: FakeRequest): Member {
     const member = this.findActiveMember(this.requireUserId(request));
     if (!member) throw new ApiError(403, "not_a_member");
+    return member;
+  }
+
+  requireRole(request: FakeRequest, role: Role): Member {
+    const member = this.requireMember(request);
+    if (!hasRole(member, role)) throw new ApiError(403, "forbidden");
     return member;
   }
 

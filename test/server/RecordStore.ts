@@ -4,6 +4,7 @@ import type {
   SyncedTableName,
 } from "../../src/types/api";
 import { EventChannel } from "../../src/utils/EventChannel";
+import { ApiError } from "./http";
 
 export type RecordsByTable = Partial<ChangedRecords>;
 
@@ -35,6 +36,15 @@ export class RecordStore {
     return (
       this.listRecords(tableName).find(({ id }) => id === recordId) ?? null
     );
+  }
+
+  requireRecord<Table extends SyncedTableName>(
+    tableName: Table,
+    recordId: string | null,
+  ): SyncedRecord<Table> {
+    const record = this.findRecord(tableName, recordId);
+    if (!record) throw new ApiError(404, "not_found");
+    return record;
   }
 
   listChangesAfter(syncVersion: number): Change[] {

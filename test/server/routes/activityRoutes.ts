@@ -9,11 +9,12 @@ export const activityRoutes: Route[] = [
     path: "/jobs/:jobId/activity",
     handleRequest(server, request, [jobId = ""]) {
       server.requireMember(request);
-      if (!server.records.findRecord("jobs", jobId))
-        throw new ApiError(404, "not_found");
+      server.records.requireRecord("jobs", jobId);
+      const { before } = request.query;
       const allEntries = server.activityByJobId.get(jobId) ?? [];
-      const startIndex =
-        allEntries.findIndex(({ id }) => id === request.query.before) + 1;
+      const startIndex = allEntries.findIndex(({ id }) => id === before) + 1;
+      if (before && startIndex === 0)
+        throw new ApiError(422, "invalid_request");
       const entries = allEntries.slice(startIndex, startIndex + PAGE_SIZE);
       const lastEntry = entries.at(-1);
       const hasNextPage = lastEntry && lastEntry !== allEntries.at(-1);

@@ -1,4 +1,8 @@
+import type { Schemas } from "../../../src/types/api";
+import { getTimestamp, HOUR_MS } from "../../clock";
 import { ApiError, type Route } from "../http";
+
+const BILLING_PERIOD_MS = 30 * 24 * HOUR_MS;
 
 /** Each token names the result of its verification. */
 export type PurchaseToken = "valid" | "expired" | "otherShop" | "storeOutage";
@@ -9,13 +13,19 @@ export const billingRoutes: Route[] = [
     path: "/billing/purchases",
     handleRequest(server, request) {
       const { shopId } = server.requireMember(request);
-      const { token } = request.body as { token: PurchaseToken };
+      const { store, token } = request.body as Schemas["PurchaseRequest"];
       if (token === "expired") throw new ApiError(409, "purchase_inactive");
       if (token === "otherShop") throw new ApiError(409, "purchase_in_use");
       if (token === "storeOutage")
         throw new ApiError(503, "service_unavailable");
-      const shop = server.records.findRecord("shops", shopId);
-      if (shop) server.records.saveRecord("shops", { ...shop, plan: "pro" });
+      server.subscription = {
+        store,
+        status: "active",
+        expiresAt: getTimestamp(BILLING_PERIOD_MS),
+        isAutoRenewing: true,
+      };
+      const shop = server.records.requireRecord("shops", shopId);
+      server.records.saveRecord("shops", { ...shop, plan: "pro" });
       return { status: 204 };
     },
   },

@@ -39,6 +39,8 @@ export const catalogueRoutes: Route[] = [
     handleRequest(server, request) {
       const { baseUrl, apiKey } =
         request.body as Schemas["ConnectCatalogueRequest"];
+      if (baseUrl === UNAVAILABLE_CATALOGUE_URL)
+        throw new ApiError(424, "catalogue_unavailable");
       if (apiKey.includes("wrong"))
         throw new ApiError(424, "catalogue_key_invalid");
       setCatalogueUrl(server, baseUrl);

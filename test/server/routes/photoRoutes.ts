@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { v5 as deriveUuid } from "uuid";
 
 import {
   getContentType,
@@ -24,27 +24,47 @@ export function savePhotoFile(
   records.saveRecord("photos", { ...photo, uploadState: "uploaded" });
 }
 
+function uploadLogo(
+  server: FakeServer,
+  request: FakeRequest,
+  content: string,
+): string {
+  const { shopId } = server.requireRole(request, "admin");
+  if (server.records.requireRecord("shops", shopId).plan !== "pro")
+    throw new ApiError(402, "pro_plan_required");
+  const storageKey = `${shopId}/logos/${deriveUuid(content, shopId)}.png`;
+  server.objects.set(storageKey, content);
+  return storageKey;
+}
+
+/** Any content but an empty file counts as an image. */
+function uploadPhoto(
+  server: FakeServer,
+  request: FakeRequest,
+  photoId: string,
+  content: string,
+): string {
+  const member = server.requireMember(request);
+  const photo = server.records.requireRecord("photos", photoId);
+  if (photo.createdBy !== member.id) throw new ApiError(403, "forbidden");
+  if (photo.uploadState === "uploaded") return photo.storageKey;
+  const rejectionCode = content ? server.uploadRejectionCode : "invalid_image";
+  if (rejectionCode) {
+    server.records.saveRecord("photos", { ...photo, uploadState: "failed" });
+    throw new ApiError(415, rejectionCode);
+  }
+  savePhotoFile(server, photo, content);
+  return photo.storageKey;
+}
+
 function uploadImage(server: FakeServer, request: FakeRequest): FakeResponse {
-  const { objects, records } = server;
-  const { shopId } = server.requireMember(request);
   const form = request.body as Map<string, string>;
   const content = String(form.get("file"));
-  const photo = records.findRecord("photos", form.get("photoId") ?? null);
-
-  if (photo && server.uploadRejectionCode) {
-    records.saveRecord("photos", { ...photo, uploadState: "failed" });
-    throw new ApiError(422, server.uploadRejectionCode);
-  }
-  if (form.get("kind") === "logo") {
-    if (records.findRecord("shops", shopId)?.plan !== "pro")
-      throw new ApiError(402, "pro_plan_required");
-    const storageKey = `${shopId}/logos/${randomUUID()}.png`;
-    objects.set(storageKey, content);
-    return { status: 200, body: { storageKey } };
-  }
-  if (!photo) throw new ApiError(404, "not_found");
-  if (photo.uploadState !== "uploaded") savePhotoFile(server, photo, content);
-  return { status: 200, body: { storageKey: photo.storageKey } };
+  const storageKey =
+    form.get("kind") === "logo"
+      ? uploadLogo(server, request, content)
+      : uploadPhoto(server, request, String(form.get("photoId")), content);
+  return { status: 200, body: { storageKey } };
 }
 
 function downloadImage(

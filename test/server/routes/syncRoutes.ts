@@ -14,6 +14,7 @@ import type {
   Schemas,
 } from "../../../src/types/api";
 import { getTimestamp } from "../../clock";
+import { getActivityAction, recordActivity } from "../activity";
 import type { FakeServer } from "../FakeServer";
 import {
   ApiError,
@@ -24,10 +25,11 @@ import {
 
 /** Applies `mutation` with the app's own replay functions, or returns why it cannot. */
 function applyMutation(
-  { records }: FakeServer,
+  server: FakeServer,
   member: Member,
   mutation: Mutation,
 ): ErrorCode | null {
+  const { records } = server;
   const target = getMutationTarget(mutation);
   const author = { shopId: member.shopId, memberId: member.id };
   const storedRecord = records.findRecord(target.tableName, target.recordId);
@@ -36,6 +38,10 @@ function applyMutation(
   if (!record) return "not_found";
   if (records.findRecord("jobs", jobId)?.status === "invoiced")
     return "job_invoiced";
+  if (jobId) {
+    const action = getActivityAction(mutation);
+    recordActivity(server, { jobId, actorId: member.id, action, record });
+  }
   records.saveRecord(target.tableName, record);
   return null;
 }
@@ -86,6 +92,8 @@ function pushMutations(server: FakeServer, request: FakeRequest): FakeResponse {
 function pullChanges(server: FakeServer, request: FakeRequest): FakeResponse {
   const { records, pageSize } = server;
   const { scope, cursorVersion } = resolveCursor(server, request);
+  const member = server.requireMember(request);
+  server.lastSyncedAtByMemberId.set(member.id, getTimestamp());
 
   const unreadChanges = records.listChangesAfter(Number(cursorVersion));
   const page = unreadChanges.slice(0, Number(request.query.limit ?? pageSize));
