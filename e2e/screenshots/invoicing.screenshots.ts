@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -14,6 +15,7 @@ import {
   issueInvoice,
   openJobInTab,
   sharePdf,
+  waitForIdleButton,
 } from "../support/invoices";
 import {
   getButton,
@@ -23,6 +25,8 @@ import {
   openJob,
   submitSheet,
 } from "../support/jobCard";
+
+const LONG_TIMER_DURATION_MS = 62 * 60 * 60 * 1000;
 
 const DEVICES: Record<string, DeviceOptions> = {
   light: { colorScheme: "light" },
@@ -46,12 +50,10 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await submitSheet(page, "Save");
     await getButton(page, "Job options").click();
     await getButton(page, "Invoice job").click();
-    await expect(getButton(page, "Stop timer")).not.toHaveAttribute(
-      "aria-busy",
-      "true",
-    );
+    await waitForIdleButton(page, "Stop timer");
     await captureScreenshot(page, `invoice-timer-${name}`);
     await getButton(page, "Stop timer").click();
+    await waitForIdleButton(page, "Issue invoice");
     await captureScreenshot(page, `invoice-confirm-${name}`);
     await confirmInvoice(page);
     await captureScreenshot(page, `invoice-preview-${name}`);
@@ -104,6 +106,42 @@ for (const colorScheme of ["light", "dark"] as const) {
     await getButton(page, "Back").click();
     await getRow(page, "not saved").click();
     await captureScreenshot(page, `invoice-not-saved-${colorScheme}`);
+  });
+
+  test(`warnings, then a colleague invoices first, ${colorScheme}`, async ({
+    openApi,
+    openDevice,
+    proShop,
+  }) => {
+    const adminApi = await openApi(proShop.admin);
+    const { jobId } = await createPricedJob(adminApi, proShop);
+    await adminApi.pushMutations([
+      {
+        type: "shop.update",
+        recordId: proShop.shopId,
+        fields: { address: null },
+      },
+    ]);
+    const recordId = randomUUID();
+    const endedAt = new Date().toISOString();
+    const startedAt = new Date(
+      Date.parse(endedAt) - LONG_TIMER_DURATION_MS,
+    ).toISOString();
+    await (
+      await openApi(proShop.mechanic)
+    ).pushMutations([
+      { type: "labourEntry.start", recordId, fields: { jobId, startedAt } },
+      { type: "labourEntry.stop", recordId, fields: { endedAt } },
+    ]);
+    const { page } = await openDevice(proShop.admin, { colorScheme });
+    await openJobInTab(page, "Complete");
+    await getButton(page, "Invoice").click();
+    await waitForIdleButton(page, "Issue invoice");
+    await captureScreenshot(page, `invoice-warnings-${colorScheme}`);
+
+    await issueInvoice((await openDevice(proShop.frontDesk)).page);
+    await expect(getButton(page, "Done")).toBeVisible();
+    await captureScreenshot(page, `invoice-already-issued-${colorScheme}`);
   });
 
   test(`free plan invoice, ${colorScheme}`, async ({

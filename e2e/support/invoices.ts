@@ -61,12 +61,16 @@ export async function openJobInTab(
   await openJob(page, registration);
 }
 
+export async function waitForIdleButton(
+  page: Page,
+  name: string,
+): Promise<void> {
+  await expect(getButton(page, name)).not.toHaveAttribute("aria-busy", "true");
+}
+
 /** Confirms the open sheet once it has synced, and waits for the preview. */
 export async function confirmInvoice(page: Page): Promise<void> {
-  await expect(getButton(page, "Issue invoice")).not.toHaveAttribute(
-    "aria-busy",
-    "true",
-  );
+  await waitForIdleButton(page, "Issue invoice");
   await submitSheet(page, "Issue invoice");
   await expect(
     page.getByRole("heading", { name: "Tax invoice" }),

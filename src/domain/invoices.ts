@@ -1,5 +1,7 @@
-import type { Invoice, Member, Shop } from "../types/api";
+import type { Invoice, LabourEntry, Member, Shop } from "../types/api";
 import type { PageLayout } from "../types/pdf";
+import { LONG_TIMER_THRESHOLD_MS } from "./labour";
+import { MINUTE_MS } from "./localDate";
 import { hasRole } from "./permissions";
 
 const STALE_SYNC_THRESHOLD_MS = 10 * 60_000;
@@ -32,6 +34,11 @@ export function isSyncStale(
     lastSyncedAt === null ||
     nowMs - Date.parse(lastSyncedAt) >= STALE_SYNC_THRESHOLD_MS
   );
+}
+
+/** True for a stopped, uncorrected timer that exceeded `LONG_TIMER_THRESHOLD_MS`. */
+export function isLongTimerEntry({ source, minutes }: LabourEntry): boolean {
+  return source === "timer" && minutes * MINUTE_MS > LONG_TIMER_THRESHOLD_MS;
 }
 
 export function getPageLayout(country: string): PageLayout {

@@ -8,6 +8,7 @@ import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import { canInvoice, isPdfIncluded } from "../../domain/invoices";
 import { useInvoiceActions, useInvoiceEmails } from "../../hooks/useInvoices";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useJobDetails } from "../../hooks/useJobs";
 import type { Invoice } from "../../types/api";
@@ -16,6 +17,7 @@ import { SendInvoiceSheet } from "./SendInvoiceSheet";
 export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
   const shop = useShop();
   const member = useCurrentMember();
+  const isNarrow = useIsNarrowLayout();
   const isReadOnly = useIsReadOnly();
   const customer = useJobDetails(invoice.jobId).data?.customer;
   const { data: emails = [] } = useInvoiceEmails(invoice.id);
@@ -39,14 +41,14 @@ export function InvoiceFooter({ invoice }: { invoice: Invoice }) {
       <ScreenFooter>
         <FooterButton
           variant="secondary"
-          icon="share-outline"
+          icon={isNarrow ? undefined : "share-outline"}
           label="Share PDF"
           isLoading={sharing.isPending}
           onPress={() => requirePdfAccess(() => sharing.mutate())}
         />
         {!invoice.supersededAt && !isReadOnly && (
           <FooterButton
-            icon="mail"
+            icon={isNarrow ? undefined : "mail"}
             label={emails.length > 0 ? "Send again" : "Send"}
             onPress={() => requirePdfAccess(() => setIsSendSheetOpen(true))}
           />

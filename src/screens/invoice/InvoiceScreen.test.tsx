@@ -30,6 +30,20 @@ async function openInvoice(
   return app;
 }
 
+function openFreePlanInvoice() {
+  const shop = buildShop({ plan: "free" });
+  return openInvoice({ shop }, buildInvoicedJobCard({ shop }));
+}
+
+async function openSupersededInvoice(): Promise<void> {
+  const { server } = await openInvoice();
+  server.records.saveRecord("invoices", {
+    ...invoice,
+    supersededAt: getTimestamp(),
+  });
+  await flushUpdates();
+}
+
 test("the preview ignores later changes to the shop", async () => {
   await openInvoice({ shop: { name: "Renamed Motors", labourRate: "150" } });
 
@@ -45,29 +59,29 @@ test("an invoice issued on Pro is shared after a downgrade", async () => {
   expect(adapters.pdf.shareFile).toHaveBeenCalled();
 });
 
-test("an invoice issued on the free plan has no PDF", async () => {
-  const shop = buildShop({ plan: "free" });
-  const { adapters } = await openInvoice(
-    { shop },
-    buildInvoicedJobCard({ shop }),
-  );
+test("a free-plan invoice says that its PDF needs Pro", async () => {
+  await openFreePlanInvoice();
+
   expect(screen.getByText("PDF invoices are part of Pro")).toBeOnTheScreen();
+});
+
+test("a free-plan invoice renders no PDF", async () => {
+  const { adapters } = await openFreePlanInvoice();
 
   await pressButton("Share PDF");
 
   expect(adapters.pdf.renderHtml).not.toHaveBeenCalled();
 });
 
-test("a superseded invoice is marked and cannot be sent", async () => {
-  const { server } = await openInvoice();
-
-  server.records.saveRecord("invoices", {
-    ...invoice,
-    supersededAt: getTimestamp(),
-  });
-  await flushUpdates();
+test("a superseded invoice is marked", async () => {
+  await openSupersededInvoice();
 
   expect(screen.getByText("Superseded")).toBeOnTheScreen();
+});
+
+test("a superseded invoice cannot be sent", async () => {
+  await openSupersededInvoice();
+
   expect(screen.queryByRole("button", { name: "Send" })).not.toBeOnTheScreen();
 });
 

@@ -52,7 +52,7 @@ export function SendInvoiceSheet({ invoice, customer, onClose }: Props) {
     >
       <AppText color="muted">
         {customer.email
-          ? `${customer.name} gets the PDF by e-mail.`
+          ? `${customer.name} gets the invoice as a PDF.`
           : `${customer.name} has no e-mail address yet. Enter one, and it’s saved for next time.`}
       </AppText>
       <EmailField

@@ -22,7 +22,7 @@ interface Props {
 /** Says what blocks invoicing, or else what to check before confirming. */
 export function ConfirmationNotices({ job, confirmation }: Props) {
   const members = useMembers();
-  const { step } = confirmation;
+  const { error, step } = confirmation;
   switch (step.kind) {
     case "invoiced":
       return <LockBanner job={job} />;
@@ -49,17 +49,27 @@ export function ConfirmationNotices({ job, confirmation }: Props) {
         .filter(({ id }) => step.timers.some(({ memberId }) => memberId === id))
         .map(({ name }) => getFirstName(name));
       return (
-        <Banner
-          tone="warning"
-          icon="stopwatch"
-          title={`A timer is still running for ${joinNames(names)}.`}
-          message="Stop it to add its time to the total."
-        />
+        <>
+          {error && <ConfirmationError error={error} />}
+          <Banner
+            tone="warning"
+            icon="stopwatch"
+            title={`A timer is still running for ${joinNames(names)}.`}
+            message="Stop it to add its time to the total."
+          />
+        </>
       );
     }
     case "ready":
       return <ReadyNotices job={job} confirmation={confirmation} />;
   }
+}
+
+function ConfirmationError({ error }: { error: Error }) {
+  const isOffline = hasFailureCode(error, "unreachable");
+  return (
+    <ErrorBanner title={isOffline ? OFFLINE_MESSAGE : getErrorMessage(error)} />
+  );
 }
 
 function ReadyNotices({ job, confirmation }: Props) {
@@ -73,15 +83,7 @@ function ReadyNotices({ job, confirmation }: Props) {
   const isErrorExplained = totalChange && hasFailureCode(error, "job_changed");
   return (
     <>
-      {error && !isErrorExplained && (
-        <ErrorBanner
-          title={
-            hasFailureCode(error, "unreachable")
-              ? OFFLINE_MESSAGE
-              : getErrorMessage(error)
-          }
-        />
-      )}
+      {error && !isErrorExplained && <ConfirmationError error={error} />}
       {totalChange && (
         <Banner
           tone="brand"

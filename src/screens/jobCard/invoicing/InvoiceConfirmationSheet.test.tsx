@@ -6,6 +6,7 @@ import {
   buildRunningTimer,
 } from "../../../../test/builders/jobLines";
 import { MEMBERS } from "../../../../test/builders/members";
+import { advanceClock, getTimestamp, HOUR_MS } from "../../../../test/clock";
 import { renderJobCard } from "../../../../test/renderJobCard";
 import type { RecordsByTable } from "../../../../test/server/RecordStore";
 import {
@@ -52,11 +53,16 @@ test("a mechanic cannot invoice", async () => {
   ).not.toBeOnTheScreen();
 });
 
+test("an unpriced part blocks invoicing", async () => {
+  await openConfirmation({ partLines: [buildPartLine(job)] });
+
+  expect(screen.getByText("Price all parts first.")).toBeOnTheScreen();
+});
+
 test("an unpriced part leads to its line", async () => {
   await openConfirmation({
     partLines: [buildPartLine(job, { description: "Rotor" })],
   });
-  expect(screen.getByText("Price all parts first.")).toBeOnTheScreen();
 
   await pressButton("Price next part");
 
@@ -80,6 +86,30 @@ test("stopping a running timer adds its time to the total", async () => {
   expect(screen.getByText("The total is now $199.46.")).toBeOnTheScreen();
 });
 
+test("a colleague's timer of over 12 hours can be corrected before invoicing", async () => {
+  const startedAt = getTimestamp(-62 * HOUR_MS);
+  await openConfirmation({
+    labourEntries: [buildRunningTimer(job, { startedAt })],
+  });
+  await pressButton("Stop timer");
+
+  await pressButton("Correct the time");
+
+  expect(screen.getByLabelText("Hours")).toHaveDisplayValue("62");
+});
+
+test("a timer that cannot be stopped shows the reason", async () => {
+  const { server } = await openConfirmation();
+  const timer = buildRunningTimer(job, { memberId: MEMBERS.front_desk.id });
+  server.records.saveRecord("labourEntries", timer);
+  await flushUpdates();
+  advanceClock(13 * HOUR_MS);
+
+  await pressButton("Stop timer");
+
+  expect(screen.getByText(/Close this to check its time/)).toBeOnTheScreen();
+});
+
 test("a colleague's new line shows the new total", async () => {
   const { server } = await openConfirmation();
 
@@ -90,6 +120,20 @@ test("a colleague's new line shows the new total", async () => {
   await flushUpdates();
 
   expect(screen.getByText("The total is now $209.00.")).toBeOnTheScreen();
+});
+
+test("a refusal is shown after an earlier change of total", async () => {
+  const { server } = await openConfirmation({
+    labourEntries: [buildRunningTimer(job)],
+  });
+  await pressButton("Stop timer");
+  // Drops the live event, so that the device still has the earlier version.
+  jest.spyOn(server.records.commits, "emitEvent").mockReturnValueOnce();
+  server.records.saveRecord("jobs", { ...job, version: job.version + 1 });
+
+  await pressButton("Issue invoice");
+
+  expect(screen.getByText(/The job card has changed/)).toBeOnTheScreen();
 });
 
 test("a mechanic who has not synced is named", async () => {

@@ -9,6 +9,7 @@ import type { Job } from "../../../types/api";
 import type { SheetRequest } from "../sectionProps";
 import { TotalsBreakdown } from "../TotalsCard";
 import { ConfirmationNotices } from "./ConfirmationNotices";
+import { LongTimerNotice } from "./LongTimerNotice";
 import { MissingAddressNotice } from "./MissingAddressNotice";
 import { useInvoiceConfirmation } from "./useInvoiceConfirmation";
 
@@ -70,7 +71,12 @@ export function InvoiceConfirmationSheet({ job, onOpenSheet, onClose }: Props) {
       footer={<FooterButton {...getMainAction()} />}
     >
       <ConfirmationNotices job={job} confirmation={confirmation} />
-      {step.kind === "ready" && <MissingAddressNotice onCloseSheet={onClose} />}
+      {step.kind === "ready" && (
+        <>
+          <LongTimerNotice jobId={job.id} onOpenSheet={onOpenSheet} />
+          <MissingAddressNotice onCloseSheet={onClose} />
+        </>
+      )}
       <TotalsBreakdown
         job={job}
         isFinal={step.kind !== "unpriced" && step.kind !== "timersRunning"}

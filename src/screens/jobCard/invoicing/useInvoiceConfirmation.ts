@@ -7,7 +7,7 @@ import {
   useInvoiceActions,
   useInvoicePreparation,
 } from "../../../hooks/useInvoices";
-import { useJobTotals } from "../../../hooks/useJobs";
+import { useJobDetails, useJobTotals } from "../../../hooks/useJobs";
 import { useLabourEntries } from "../../../hooks/useLabourEntries";
 import { usePartLines } from "../../../hooks/usePartLines";
 import { useSyncStatus } from "../../../hooks/useSync";
@@ -23,7 +23,7 @@ export type ConfirmationStep =
 
 export interface InvoiceConfirmation {
   step: ConfirmationStep;
-  /** Present if the total differs from the first one shown. */
+  /** Present if the total has changed since the user last acted on the sheet. */
   totalChange: { previousTotal: string; total: string } | null;
   staleSyncStatus: Schemas["MemberSyncStatus"] | null;
   error: Error | null;
@@ -39,11 +39,12 @@ export function useInvoiceConfirmation(
 ): InvoiceConfirmation {
   const { device, haptics } = useAdapters();
   const { issueInvoice, stopTimersAndSync } = useInvoiceActions();
+  const jobQuery = useJobDetails(job.id);
   const preparation = useInvoicePreparation(job);
   const isOffline = useSyncStatus("connection") === "offline";
   const { data: partLines = [] } = usePartLines(job.id);
   const { data: labourEntries = [] } = useLabourEntries(job.id);
-  const lines = partLines.filter(({ unitPrice }) => unitPrice === null);
+  const unpricedLines = partLines.filter(({ unitPrice }) => unitPrice === null);
   const timers = labourEntries.filter(({ endedAt }) => endedAt === null);
 
   const total = useJobTotals(job)?.total;
@@ -56,7 +57,8 @@ export function useInvoiceConfirmation(
 
   function getStep(): ConfirmationStep {
     if (isJobLocked(job) && !action.isPending) return { kind: "invoiced" };
-    if (lines.length > 0) return { kind: "unpriced", lines };
+    if (unpricedLines.length > 0)
+      return { kind: "unpriced", lines: unpricedLines };
     if (isOffline) return { kind: "offline" };
     if (timers.length > 0) return { kind: "timersRunning", timers };
     return { kind: "ready" };
@@ -67,16 +69,26 @@ export function useInvoiceConfirmation(
     onIssued(invoiceId);
   }
 
+  function stopTimers(): void {
+    setPreviousTotal(total);
+    action.mutate(() => stopTimersAndSync(timers));
+  }
+
+  async function submitInvoice(expectedTotal: string): Promise<void> {
+    // `job` can be a render behind the sync that this sheet has just completed.
+    const { data } = await jobQuery.refetch();
+    const expectedJobVersion = (data?.job ?? job).version;
+    await issueInvoice(job.id, {
+      invoiceId,
+      expectedJobVersion,
+      expectedTotal,
+    });
+  }
+
   function confirmInvoice(): void {
     if (!total) return;
-    const request = {
-      invoiceId,
-      expectedJobVersion: job.version,
-      expectedTotal: total,
-    };
-    action.mutate(() => issueInvoice(job.id, request), {
-      onSuccess: handleIssued,
-    });
+    setPreviousTotal(total);
+    action.mutate(() => submitInvoice(total), { onSuccess: handleIssued });
   }
 
   return {
@@ -89,7 +101,7 @@ export function useInvoiceConfirmation(
     error: action.error,
     isBusy: preparation.isPending || action.isPending,
     retryConnection: () => action.mutate(() => preparation.refetch()),
-    stopTimers: () => action.mutate(() => stopTimersAndSync(timers)),
+    stopTimers,
     confirmInvoice,
   };
 }
