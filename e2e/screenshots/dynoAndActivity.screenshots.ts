@@ -39,3 +39,27 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await captureScreenshot(page, `dyno-form-error-${name}`);
   });
 }
+
+for (const viewport of ["phone", "smallPhone"] as const) {
+  test(`dyno in horsepower and failed activity, ${viewport}`, async ({
+    openApi,
+    openDevice,
+    demoShop,
+  }) => {
+    const api = await openApi(demoShop.admin);
+    await api.pushMutations([
+      {
+        type: "shop.update",
+        recordId: demoShop.shopId,
+        fields: { powerUnit: "hp" },
+      },
+    ]);
+    const { page } = await openDevice(demoShop.frontDesk, { viewport });
+    await page.route("**/activity", (route) => route.abort());
+    await openJob(page, "AB12CD");
+    await scrollToText(page, "Run 3 ·");
+    await captureScreenshot(page, `dyno-horsepower-${viewport}`);
+    await scrollToText(page, "The latest activity didn’t load.");
+    await captureScreenshot(page, `activity-failed-${viewport}`);
+  });
+}

@@ -4,7 +4,11 @@ import type { Page } from "@playwright/test";
 
 import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
 import { captureScreenshot, expect, test } from "../support";
-import { createPricedJob, issueInvoice } from "../support/invoices";
+import {
+  createPricedJob,
+  issueInvoice,
+  openJobInTab,
+} from "../support/invoices";
 import { getButton, openJob } from "../support/jobCard";
 
 /** Adds the record of a photo whose file never arrives. */
@@ -65,6 +69,21 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `photo-placeholder-${colorScheme}`);
   });
 
+  test(`photos that are not downloaded, ${colorScheme}`, async ({
+    openDevice,
+    demoShop,
+  }) => {
+    const { page, goOffline } = await openDevice(demoShop.frontDesk, {
+      colorScheme,
+    });
+    await goOffline();
+    await openJob(page, "KTR482");
+    await scrollToPhotos(page);
+    await captureScreenshot(page, `photos-offline-${colorScheme}`);
+    await getButton(page, "Photo 1").click();
+    await captureScreenshot(page, `photo-viewer-offline-${colorScheme}`);
+  });
+
   test(`locked photos, ${colorScheme}`, async ({
     openDevice,
     openApi,
@@ -73,9 +92,13 @@ for (const colorScheme of ["light", "dark"] as const) {
     const api = await openApi(proShop.admin);
     const { jobId } = await createPricedJob(api, proShop);
     await pushPhoto(api, jobId);
-    const { page } = await openDevice(proShop.admin, { colorScheme });
-    await issueInvoice(page);
-    await getButton(page, "Back").click();
+    const { page } = await openDevice(proShop.mechanic, { colorScheme });
+    await openJobInTab(page, "Complete");
+    await getButton(page, "Photo").click();
+    await issueInvoice((await openDevice(proShop.admin)).page);
+    await expect(getButton(page, "Library")).toBeDisabled();
+    await captureScreenshot(page, `camera-locked-${colorScheme}`);
+    await getButton(page, "Close").click();
     await scrollToPhotos(page);
     await captureScreenshot(page, `photos-locked-${colorScheme}`);
   });

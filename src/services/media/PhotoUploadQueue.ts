@@ -22,7 +22,6 @@ const PERMANENT_ERROR_CODES: readonly ErrorCode[] = [
   "image_file_too_large",
   "image_resolution_too_high",
   "invalid_image",
-  "pro_plan_required",
 ];
 
 interface Dependencies extends Author {

@@ -1,16 +1,17 @@
 import { Badge } from "../../../components/Badge";
 import { ListRow } from "../../../components/ListRow";
-import { useFormatters } from "../../../context/ShopProvider";
+import { useFormatters, useShop } from "../../../context/ShopProvider";
 import { calculatePowerGain, getRunName } from "../../../domain/dyno";
 import { useDynoUnits } from "../../../hooks/useDynoRuns";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { useMember } from "../../../hooks/useMembers";
 import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import type { WithPendingState } from "../../../services/database/expressions";
 import type { DynoRun } from "../../../types/api";
 import { getFirstName, joinDetails } from "../../../utils/formatText";
 import { LineValue } from "../LineValue";
-import { GraphPhotoLink } from "../photos/GraphPhotoLink";
 import type { SectionProps } from "../sectionProps";
+import { GraphPhotoLink } from "./GraphPhotoLink";
 
 interface Props extends Omit<SectionProps, "jobId"> {
   run: WithPendingState<DynoRun>;
@@ -34,15 +35,20 @@ export function DynoRunRow({ run, firstRun, isEditable, onOpenSheet }: Props) {
   const { formatNumber, formatPower, formatTorque } = useFormatters();
   const author = useMember(run.createdBy);
   const changeLabel = useRecentChangeLabel(run.id);
+  const { powerUnit } = useShop();
+  // Peaks in hp and lb-ft are too long to share the title's line on most phones.
+  const isTorqueInTitle = !useIsNarrowLayout() && powerUnit === "kw";
+  const torque = formatTorque(run.peakTorqueNm);
   return (
     <>
       <ListRow
         title={joinDetails(
           getRunName(run),
           formatPower(run.peakPowerKw),
-          formatTorque(run.peakTorqueNm),
+          isTorqueInTitle && torque,
         )}
         subtitle={joinDetails(
+          !isTorqueInTitle && torque,
           run.atRpm !== null && `At ${formatNumber(run.atRpm)} rpm`,
           run.note,
           changeLabel ?? (author && getFirstName(author.name)),

@@ -9,7 +9,6 @@ import { useDraftForm } from "../../../hooks/useDraftForm";
 import { useDynoRunActions, useDynoUnits } from "../../../hooks/useDynoRuns";
 import { usePhotos } from "../../../hooks/usePhotos";
 import type { DynoRun } from "../../../types/api";
-import { GraphPhotoField } from "../photos/GraphPhotoField";
 import {
   buildDynoRunFields,
   buildDynoRunPatch,
@@ -17,6 +16,7 @@ import {
   getInitialValues,
   unlinkMissingPhoto,
 } from "./dynoRunForm";
+import { GraphPhotoField } from "./GraphPhotoField";
 
 interface Props {
   jobId: string;

@@ -110,3 +110,33 @@ test("no string is rendered outside Text, which is an error on a phone", async (
   const children = views.flatMap((view) => view.children);
   expect(children.filter((child) => typeof child === "string")).toEqual([]);
 });
+
+async function addDynoRunWithGraph(): Promise<void> {
+  await pressButton("Add dyno run");
+  await fillField(/^Peak power/, "204");
+  await fillField(/^Peak torque/, "405");
+  await pressButton("Add graph photo");
+  await pressButton("Take photo");
+  await pressButton("Add run");
+}
+
+test("a dyno run opens its graph photo", async () => {
+  await renderJobCard(jobCard, { role: "mechanic" });
+  await addDynoRunWithGraph();
+
+  await pressButton("View graph");
+
+  expect(screen.getByText("Photo 1 of 1")).toBeOnTheScreen();
+});
+
+test("a dyno run is saved without a graph photo that the server rejected", async () => {
+  const { server } = await renderJobCard(jobCard, { role: "mechanic" });
+  server.getRejectionCode = ({ type }) =>
+    type === "photo.create" ? "pro_plan_required" : null;
+
+  await addDynoRunWithGraph();
+
+  expect(server.records.listRecords("dynoRuns")).toMatchObject([
+    { photoId: null },
+  ]);
+});

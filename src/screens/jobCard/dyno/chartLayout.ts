@@ -1,4 +1,5 @@
-const MIN_COLUMN_WIDTH = 64;
+// Fits a label such as "298.7 lb-ft", with a gap to the next.
+const MIN_COLUMN_WIDTH = 72;
 // Keeps a difference of a fraction of a percent from filling the whole band.
 const MIN_RANGE_FRACTION = 0.1;
 

@@ -10,6 +10,7 @@ const SHUTTER_SIZE = 80;
 interface Props {
   isCameraReady: boolean;
   isCapturing: boolean;
+  isLibraryEnabled: boolean;
   isTorchOn: boolean;
   onOpenLibrary(): void;
   onCapture(): void;
@@ -19,6 +20,7 @@ interface Props {
 export function CameraControls({
   isCameraReady,
   isCapturing,
+  isLibraryEnabled,
   isTorchOn,
   onOpenLibrary,
   onCapture,
@@ -27,7 +29,12 @@ export function CameraControls({
   const styles = useStyles();
   return (
     <View style={styles.controls}>
-      <OverlayButton icon="images" label="Library" onPress={onOpenLibrary} />
+      <OverlayButton
+        icon="images"
+        label="Library"
+        disabled={!isLibraryEnabled}
+        onPress={onOpenLibrary}
+      />
       <Touchable
         accessibilityLabel="Take photo"
         disabled={!isCameraReady || isCapturing}

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildJobCard } from "../../../../test/builders/jobs";
+import {
+  buildInvoicedFields,
+  buildJobCard,
+} from "../../../../test/builders/jobs";
 import { buildLocalImage } from "../../../../test/builders/photos";
 import { renderJobCard } from "../../../../test/renderJobCard";
 import {
@@ -71,3 +74,18 @@ test("a library file over 50 megapixels is refused with the reason", async () =>
 
   expect(getTopLayer().getByText(/over 50 megapixels/)).toBeOnTheScreen();
 });
+
+test.each(["Take photo", "Library"])(
+  "%s is disabled when the job is invoiced on another device",
+  async (name) => {
+    const { server } = await openCamera();
+
+    server.records.saveRecord("jobs", {
+      ...jobCard.job,
+      ...buildInvoicedFields(),
+    });
+    await flushUpdates();
+
+    expect(screen.getByRole("button", { name })).toBeDisabled();
+  },
+);

@@ -4,13 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { useAdapters } from "../../../context/AdaptersContext";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { isJobLocked } from "../../../domain/permissions";
 import { useCameraPermission } from "../../../hooks/useCameraPermission";
+import { useJobDetails } from "../../../hooks/useJobs";
 import { usePhoto } from "../../../hooks/usePhotos";
 import { radii, sizes, spacing } from "../../../theme/tokens";
 import type { CameraHandle } from "../../../types/camera";
 import { formatCount } from "../../../utils/formatText";
 import { CameraControls } from "./CameraControls";
-import { CameraUnavailable } from "./CameraUnavailable";
+import { CameraUnavailable, type UnavailableReason } from "./CameraUnavailable";
 import { FullScreenModal } from "./FullScreenModal";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 import { usePhotoCapture } from "./usePhotoCapture";
@@ -26,6 +28,7 @@ interface Props {
 export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
   const styles = useStyles();
   const { camera } = useAdapters();
+  const job = useJobDetails(jobId).data?.job;
   const isGranted = useCameraPermission();
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<"starting" | "ready" | "failed">(
@@ -35,7 +38,13 @@ export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
   const capture = usePhotoCapture(jobId, cameraRef, onSinglePhoto);
   const addedCount = capture.addedPhotoIds.length;
   const lastPhoto = usePhoto(jobId, capture.addedPhotoIds.at(-1) ?? null);
-  const isUnavailable = isGranted === false || status === "failed";
+  const unavailableReason = getUnavailableReason();
+
+  function getUnavailableReason(): UnavailableReason | null {
+    if (job && isJobLocked(job)) return "jobLocked";
+    if (isGranted === false) return "permissionDenied";
+    return status === "failed" ? "startFailed" : null;
+  }
 
   return (
     <FullScreenModal
@@ -45,13 +54,13 @@ export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
       onClose={onClose}
     >
       <View style={styles.viewfinder}>
-        {isUnavailable && (
+        {unavailableReason && (
           <CameraUnavailable
-            isPermissionDenied={!isGranted}
+            reason={unavailableReason}
             onRetry={() => setStatus("starting")}
           />
         )}
-        {isGranted && !isUnavailable && (
+        {isGranted && !unavailableReason && (
           <camera.Preview
             ref={cameraRef}
             isTorchOn={isTorchOn}
@@ -76,8 +85,9 @@ export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
         </View>
       </View>
       <CameraControls
-        isCameraReady={status === "ready" && !isUnavailable}
+        isCameraReady={status === "ready" && !unavailableReason}
         isCapturing={capture.isCapturing}
+        isLibraryEnabled={unavailableReason !== "jobLocked"}
         isTorchOn={isTorchOn}
         onOpenLibrary={capture.openLibrary}
         onCapture={capture.capturePhoto}

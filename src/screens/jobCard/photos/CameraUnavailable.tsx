@@ -5,18 +5,28 @@ import { useAdapters } from "../../../context/AdaptersContext";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { useFeedback } from "../../../context/FeedbackProvider";
 
+export type UnavailableReason =
+  "jobLocked" | "permissionDenied" | "startFailed";
+
 interface Props {
-  isPermissionDenied: boolean;
+  reason: UnavailableReason;
   onRetry(): void;
 }
 
-export function CameraUnavailable({ isPermissionDenied, onRetry }: Props) {
+export function CameraUnavailable({ reason, onRetry }: Props) {
   const styles = useStyles();
   const { camera } = useAdapters();
   const { showError } = useFeedback();
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      {isPermissionDenied ? (
+      {reason === "jobLocked" && (
+        <EmptyState
+          icon="lock-closed-outline"
+          title="This job has just been invoiced"
+          message="You can add more photos once the front desk reopens it."
+        />
+      )}
+      {reason === "permissionDenied" && (
         <EmptyState
           icon="camera-outline"
           title="Camera access is off"
@@ -27,7 +37,8 @@ export function CameraUnavailable({ isPermissionDenied, onRetry }: Props) {
             onPress: () => camera.openSystemSettings().catch(showError),
           }}
         />
-      ) : (
+      )}
+      {reason === "startFailed" && (
         <EmptyState
           icon="alert-circle-outline"
           title="The camera didn’t start"

@@ -36,11 +36,7 @@ export function FullScreenModal({
       <StatusBar style="light" />
       <View style={[styles.container, safeAreaPadding]}>
         <View style={styles.header}>
-          <CloseButton
-            color="white"
-
-            onPress={onClose}
-          />
+          <CloseButton color="white" onPress={onClose} />
           <AppText
             variant="subheading"
             color="white"

@@ -1,8 +1,6 @@
 import { MenuSheet } from "../../../components/sheet/MenuSheet";
-import { useAdapters } from "../../../context/AdaptersContext";
-import { useFeedback } from "../../../context/FeedbackProvider";
 import { MAX_LIBRARY_SELECTION_COUNT } from "../../../domain/photos";
-import { usePhotoActions } from "../../../hooks/usePhotos";
+import { usePhotoLibrary } from "./usePhotoLibrary";
 
 interface Props {
   jobId: string;
@@ -11,20 +9,11 @@ interface Props {
 }
 
 export function PhotoSourceSheet({ jobId, onOpenCamera, onClose }: Props) {
-  const { images } = useAdapters();
-  const { showError } = useFeedback();
-  const { addLibraryPhoto } = usePhotoActions();
+  const pickPhotos = usePhotoLibrary(jobId);
 
   // iOS presents the picker from this sheet, which must stay mounted until it closes.
   function openLibrary(): void {
-    images
-      .pickImages(MAX_LIBRARY_SELECTION_COUNT)
-      .then((selection) => {
-        for (const image of selection) {
-          addLibraryPhoto(jobId, image).catch(showError);
-        }
-      }, showError)
-      .finally(onClose);
+    void pickPhotos(MAX_LIBRARY_SELECTION_COUNT).then(onClose);
   }
 
   return (

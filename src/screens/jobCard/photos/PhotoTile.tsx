@@ -4,14 +4,15 @@ import { AppText } from "../../../components/AppText";
 import { Badge, type BadgeProps } from "../../../components/Badge";
 import { Touchable } from "../../../components/Touchable";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
 import { spacing } from "../../../theme/tokens";
 import type { Photo } from "../../../types/api";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 
 const BADGES: Record<Photo["uploadState"], BadgeProps | null> = {
-  pending: { tone: "inverse", label: "Waiting" },
-  failed: { tone: "danger", label: "Failed" },
+  pending: { tone: "inverse", label: "Waiting", icon: "cloud-upload" },
+  failed: { tone: "danger", label: "Failed", icon: "alert-circle" },
   uploaded: null,
 };
 
@@ -25,6 +26,7 @@ interface Props {
 export function PhotoTile({ photo, label, onPress }: Props) {
   const styles = useStyles();
   const changeLabel = useRecentChangeLabel(photo.id);
+  const isNarrow = useIsNarrowLayout();
   const badge = BADGES[photo.uploadState];
   return (
     <Touchable
@@ -40,7 +42,7 @@ export function PhotoTile({ photo, label, onPress }: Props) {
       )}
       {badge && (
         <View style={styles.badge}>
-          <Badge {...badge} />
+          <Badge {...badge} icon={isNarrow ? undefined : badge.icon} />
         </View>
       )}
     </Touchable>

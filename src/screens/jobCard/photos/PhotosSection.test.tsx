@@ -5,11 +5,7 @@ import { buildLocalImage, buildPhoto } from "../../../../test/builders/photos";
 import { getTimestamp } from "../../../../test/clock";
 import { renderJobCard } from "../../../../test/renderJobCard";
 import { savePhotoFile } from "../../../../test/server/routes/photoRoutes";
-import {
-  fillField,
-  flushUpdates,
-  pressButton,
-} from "../../../../test/userActions";
+import { flushUpdates, pressButton } from "../../../../test/userActions";
 
 const jobCard = buildJobCard();
 const photo = buildPhoto(jobCard.job);
@@ -102,32 +98,16 @@ test("the camera does not open on the free plan", async () => {
   expect(queryButton("Take photo")).not.toBeOnTheScreen();
 });
 
-async function addDynoRunWithGraph(): Promise<void> {
-  await pressButton("Add dyno run");
-  await fillField(/^Peak power/, "204");
-  await fillField(/^Peak torque/, "405");
-  await pressButton("Add graph photo");
-  await pressButton("Take photo");
-  await pressButton("Add run");
-}
+test("a library that cannot be opened links to system settings", async () => {
+  const { adapters } = await renderJobCard(jobCard);
+  jest
+    .spyOn(adapters.images, "pickImages")
+    .mockRejectedValue(new Error("Access denied"));
+  jest.spyOn(console, "error").mockImplementationOnce(() => {});
+  await pressButton("Add photo");
+  await pressButton("Choose from library");
 
-test("a dyno run opens its graph photo", async () => {
-  await renderJobCard(jobCard, { role: "mechanic" });
-  await addDynoRunWithGraph();
+  await pressButton("Open Settings");
 
-  await pressButton("View graph");
-
-  expect(screen.getByText("Photo 1 of 1")).toBeOnTheScreen();
-});
-
-test("a dyno run is saved without a graph photo that the server rejected", async () => {
-  const { server } = await renderJobCard(jobCard, { role: "mechanic" });
-  server.getRejectionCode = ({ type }) =>
-    type === "photo.create" ? "pro_plan_required" : null;
-
-  await addDynoRunWithGraph();
-
-  expect(server.records.listRecords("dynoRuns")).toMatchObject([
-    { photoId: null },
-  ]);
+  expect(adapters.camera.openSystemSettings).toHaveBeenCalled();
 });

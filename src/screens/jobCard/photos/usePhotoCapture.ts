@@ -5,6 +5,7 @@ import { useFeedback } from "../../../context/FeedbackProvider";
 import { MAX_LIBRARY_SELECTION_COUNT } from "../../../domain/photos";
 import { usePhotoActions } from "../../../hooks/usePhotos";
 import type { CameraHandle } from "../../../types/camera";
+import { usePhotoLibrary } from "./usePhotoLibrary";
 
 interface PhotoCapture {
   addedPhotoIds: string[];
@@ -19,11 +20,12 @@ export function usePhotoCapture(
   cameraRef: RefObject<CameraHandle | null>,
   onSinglePhoto?: (photoId: string) => void,
 ): PhotoCapture {
-  const { haptics, images } = useAdapters();
+  const { haptics } = useAdapters();
   const { showError } = useFeedback();
-  const { addPhoto, addLibraryPhoto } = usePhotoActions();
+  const { addPhoto } = usePhotoActions();
   const [addedPhotoIds, setAddedPhotoIds] = useState<string[]>([]);
   const [isCapturing, setIsCapturing] = useState(false);
+  const pickPhotos = usePhotoLibrary(jobId, handleAdded);
 
   function handleAdded(photoId: string): void {
     setAddedPhotoIds((photoIds) => [...photoIds, photoId]);
@@ -46,18 +48,8 @@ export function usePhotoCapture(
   }
 
   function openLibrary(): void {
-    const maxCount = onSinglePhoto ? 1 : MAX_LIBRARY_SELECTION_COUNT;
-    images.pickImages(maxCount).then((selection) => {
-      for (const image of selection) {
-        addLibraryPhoto(jobId, image).then(handleAdded, showError);
-      }
-    }, showError);
+    void pickPhotos(onSinglePhoto ? 1 : MAX_LIBRARY_SELECTION_COUNT);
   }
 
-  return {
-    addedPhotoIds,
-    isCapturing,
-    capturePhoto,
-    openLibrary,
-  };
+  return { addedPhotoIds, isCapturing, capturePhoto, openLibrary };
 }

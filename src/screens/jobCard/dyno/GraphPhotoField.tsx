@@ -9,8 +9,8 @@ import { usePaywall } from "../../../context/PaywallProvider";
 import { useShop } from "../../../context/ShopProvider";
 import { usePhoto } from "../../../hooks/usePhotos";
 import { sizes, spacing } from "../../../theme/tokens";
-import { CameraModal } from "./CameraModal";
-import { PhotoThumbnail } from "./PhotoThumbnail";
+import { CameraModal } from "../photos/CameraModal";
+import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 
 interface Props {
   /** The Formik field that holds the photo's id, or null. */

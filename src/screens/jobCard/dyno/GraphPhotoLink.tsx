@@ -4,8 +4,8 @@ import { AppText } from "../../../components/AppText";
 import { Touchable } from "../../../components/Touchable";
 import { usePhoto } from "../../../hooks/usePhotos";
 import { sizes, spacing } from "../../../theme/tokens";
+import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import type { SectionProps } from "../sectionProps";
-import { PhotoThumbnail } from "./PhotoThumbnail";
 
 interface Props extends Pick<SectionProps, "jobId" | "onOpenSheet"> {
   photoId: string | null;
