@@ -69,3 +69,9 @@ export async function setUnitPrice(
   await field.fill(price);
   await field.blur();
 }
+
+export async function deleteJob(page: Page): Promise<void> {
+  await getButton(page, "Job options").click();
+  await getRow(page, "Delete job").click();
+  await submitSheet(page, "Delete job");
+}

@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
 
+import { useIsWideLayout } from "../hooks/useIsWideLayout";
+import { useToastClearance } from "../hooks/useToastClearance";
 import { radii, shadows, sizes, spacing } from "../theme/tokens";
 import { Button } from "./Button";
 
@@ -13,6 +15,8 @@ export function FloatingButton({
   label: string;
   onPress(): void;
 }) {
+  // In a wide layout, toasts already clear a footer, which is taller than this button.
+  useToastClearance(useIsWideLayout() ? 0 : sizes.mainAction);
   return (
     <Button icon="add" label={label} onPress={onPress} style={styles.button} />
   );

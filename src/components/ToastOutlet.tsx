@@ -7,6 +7,7 @@ import {
   type Toast,
   useCurrentToast,
   useFeedback,
+  useToastOffset,
 } from "../context/FeedbackProvider";
 import { useTopModalId } from "../context/ModalStackProvider";
 import { useWindowInsets } from "../context/WindowInsetsProvider";
@@ -24,7 +25,8 @@ const WIDE_BOTTOM_OFFSET = 146;
 export function ToastOutlet({ modalId }: { modalId?: string }) {
   const styles = useStyles();
   const insets = useWindowInsets();
-  const bottomOffset = useIsWideLayout() ? WIDE_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const baseOffset = useIsWideLayout() ? WIDE_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const bottomOffset = baseOffset + useToastOffset();
   const toast = useCurrentToast();
   const isTopmost = useTopModalId() === modalId;
   if (!toast || !isTopmost) return null;

@@ -24,13 +24,17 @@ interface Feedback {
   showToast(toast: Toast): void;
   showError(error: unknown): void;
   hideToast(): void;
+  /** Raises toasts by `height` points until the returned function is called. */
+  addToastOffset(height: number): () => void;
 }
 
 const FeedbackContext = createContext<Feedback | null>(null);
 const ToastContext = createContext<Toast | null>(null);
+const ToastOffsetContext = createContext(0);
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [toastOffset, setToastOffset] = useState(0);
 
   useEffect(() => {
     if (!toast) return;
@@ -50,13 +54,19 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
         setToast({ message: getErrorMessage(error) });
       },
       hideToast: () => setToast(null),
+      addToastOffset(height) {
+        setToastOffset((offset) => offset + height);
+        return () => setToastOffset((offset) => offset - height);
+      },
     }),
     [],
   );
 
   return (
     <FeedbackContext value={feedback}>
-      <ToastContext value={toast}>{children}</ToastContext>
+      <ToastContext value={toast}>
+        <ToastOffsetContext value={toastOffset}>{children}</ToastOffsetContext>
+      </ToastContext>
     </FeedbackContext>
   );
 }
@@ -67,4 +77,8 @@ export function useFeedback(): Feedback {
 
 export function useCurrentToast(): Toast | null {
   return useContext(ToastContext);
+}
+
+export function useToastOffset(): number {
+  return useContext(ToastOffsetContext);
 }

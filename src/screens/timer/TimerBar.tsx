@@ -8,13 +8,18 @@ import { Icon } from "../../components/Icon";
 import { TimerGradient } from "../../components/TimerGradient";
 import { Touchable } from "../../components/Touchable";
 import { useRunningTimer, useTimerActions } from "../../hooks/useTimer";
+import { useToastClearance } from "../../hooks/useToastClearance";
 import { sizes, spacing } from "../../theme/tokens";
+
+const VERTICAL_PADDING = 6;
+const BAR_HEIGHT = sizes.touchTarget + 2 * VERTICAL_PADDING;
 
 /** The member's running timer, above the tab bar. */
 export function TimerBar() {
   const navigation = useNavigation();
   const timer = useRunningTimer();
   const { stopTimer } = useTimerActions();
+  useToastClearance(timer ? BAR_HEIGHT : 0);
   if (!timer) return null;
   return (
     <TimerGradient style={styles.bar}>
@@ -51,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 6,
+    paddingVertical: VERTICAL_PADDING,
   },
   job: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
   registration: { flexShrink: 1 },
