@@ -4,15 +4,15 @@ import { useAdapters } from "../context/AdaptersContext";
 import { useFeedback } from "../context/FeedbackProvider";
 import { useFormatters } from "../context/ShopProvider";
 import { isJobLocked } from "../domain/permissions";
-import { useJobDetails } from "../hooks/useJobs";
+import { useJobDeletion, useJobDetails } from "../hooks/useJobs";
 import { useRejectedMutationActions } from "../hooks/useRejectedMutations";
 import type { RejectedMutation } from "../services/database/schema";
 import { describeMutation } from "../utils/describeMutation";
-import { getFailureMessage } from "../utils/errorMessages";
+import { describeRejectionCauses } from "../utils/errorMessages";
 import { ErrorBanner } from "./ErrorBanner";
 import { TextButton } from "./TextButton";
 
-/** Shows related rejections under the cause of the first, on which the others may depend. */
+/** Shows related rejections together, because the later ones may depend on the first. */
 export function RejectedMutationBanner({
   rejections,
 }: {
@@ -45,14 +45,11 @@ export function RejectedMutationBanner({
     />
   );
   return (
-    <ErrorBanner
-      title={getFailureMessage(firstRejection.errorCode)}
-      message={details}
-    >
+    <ErrorBanner title={describeRejectionCauses(rejections)} message={details}>
       {firstRejection.jobId ? (
-        <UnlessJobLocked jobId={firstRejection.jobId}>
+        <UnlessJobLockedOrDeleted jobId={firstRejection.jobId}>
           {retryButton}
-        </UnlessJobLocked>
+        </UnlessJobLockedOrDeleted>
       ) : (
         retryButton
       )}
@@ -70,8 +67,8 @@ export function RejectedMutationBanner({
   );
 }
 
-/** A retry on an invoiced job would only be rejected again. */
-function UnlessJobLocked({
+/** A retry on an invoiced or deleted job would only be rejected again. */
+function UnlessJobLockedOrDeleted({
   jobId,
   children,
 }: {
@@ -79,5 +76,7 @@ function UnlessJobLocked({
   children: ReactNode;
 }) {
   const { data: details, isPending } = useJobDetails(jobId);
-  return isPending || (details && isJobLocked(details.job)) ? null : children;
+  const deletion = useJobDeletion(jobId);
+  const isLocked = details && isJobLocked(details.job);
+  return isPending || isLocked || deletion ? null : children;
 }

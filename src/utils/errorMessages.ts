@@ -80,6 +80,16 @@ export function getFailureMessage(code: FailureCode): string {
   return MESSAGES_BY_CODE[code] ?? UNEXPECTED_ERROR_MESSAGE;
 }
 
+/** States each cause once. After the first rejection, `not_found` is only a consequence. */
+export function describeRejectionCauses(
+  rejections: readonly { errorCode: FailureCode }[],
+): string {
+  const messages = rejections
+    .filter(({ errorCode }, index) => index === 0 || errorCode !== "not_found")
+    .map(({ errorCode }) => getFailureMessage(errorCode));
+  return [...new Set(messages)].join("\n");
+}
+
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UnconfirmedTimerError)
     return "Your timer has run for more than 12 hours. Close this to check its time first.";

@@ -7,7 +7,7 @@ import { Touchable } from "../../components/Touchable";
 import { useShop } from "../../context/ShopProvider";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
 import { spacing } from "../../theme/tokens";
-import { getFailureMessage } from "../../utils/errorMessages";
+import { describeRejectionCauses } from "../../utils/errorMessages";
 import { formatCount } from "../../utils/formatText";
 import { NotificationPrompt } from "../notifications/NotificationPrompt";
 import { JobLimitMeter } from "./JobLimitMeter";
@@ -16,17 +16,16 @@ export function JobListNotices() {
   const navigation = useNavigation();
   const { plan } = useShop();
   const { data: rejections = [] } = useRejectedMutations();
-  const [firstRejection] = rejections;
   return (
     <>
       <ReadOnlyBanner style={styles.notice} />
-      {firstRejection && (
+      {rejections.length > 0 && (
         <Touchable
           onPress={() => navigation.navigate("RejectedMutations")}
           style={styles.notice}
         >
           <ErrorBanner
-            title={getFailureMessage(firstRejection.errorCode)}
+            title={describeRejectionCauses(rejections)}
             message={`${formatCount(rejections.length, "change")} not saved. Tap to review.`}
           />
         </Touchable>

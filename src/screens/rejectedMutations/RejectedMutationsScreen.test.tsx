@@ -1,11 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildJobCard } from "../../../test/builders/jobs";
+import { getTimestamp } from "../../../test/clock";
 import { renderJobCard } from "../../../test/renderJobCard";
-import { fillField, pressButton } from "../../../test/userActions";
+import {
+  fillField,
+  flushUpdates,
+  pressButton,
+} from "../../../test/userActions";
+
+const jobCard = buildJobCard();
 
 async function openRejectedNote() {
-  const app = await renderJobCard(buildJobCard(), { role: "mechanic" });
+  const app = await renderJobCard(jobCard, { role: "mechanic" });
   app.server.getRejectionCode = jest.fn().mockReturnValueOnce("job_invoiced");
   await pressButton("Add note");
   await fillField("Note", "Check the spare");
@@ -32,6 +39,18 @@ test("Try again sends the change", async () => {
   expect(server.records.listRecords("notes")).toMatchObject([
     { body: "Check the spare" },
   ]);
+});
+
+test("a change to a deleted job has no Try again", async () => {
+  const { server } = await openRejectedNote();
+
+  server.records.saveRecord("jobs", {
+    ...jobCard.job,
+    deletedAt: getTimestamp(),
+  });
+  await flushUpdates();
+
+  expect(screen.queryByText("Try again")).not.toBeOnTheScreen();
 });
 
 test("Copy details copies the content", async () => {
