@@ -17,6 +17,7 @@ for (const colorScheme of ["light", "dark"] as const) {
       colorScheme,
     });
     await expectConnection(page, "Live");
+    await expect(getRow(page, "KTR482")).toBeVisible();
     await captureScreenshot(page, `jobs-${colorScheme}`);
     await page.getByRole("tab", { name: "Complete" }).click();
     await captureScreenshot(page, `jobs-complete-${colorScheme}`);

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import dayjs from "dayjs";
+
 import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
 import { captureScreenshot, test } from "../support";
 import { createBooking, getBooking, openCalendar } from "../support/calendar";
@@ -87,6 +89,29 @@ test.beforeEach(async ({ openApi, proShop }) => {
     { type: "shop.update", recordId: proShop.shopId, fields: SHOP_FIELDS },
   ]);
   await createJobWithLongValues(adminApi, proShop.mechanic.memberId);
+});
+
+test("a timer of eleven hours, smallPhone", async ({
+  openDevice,
+  openApi,
+  proShop,
+}) => {
+  const adminApi = await openApi(proShop.admin);
+  const { jobId } = await adminApi.createJob({ registration: "KTR482" });
+  const startedAt = dayjs().subtract(11, "hour").toISOString();
+  const mechanicApi = await openApi(proShop.mechanic);
+  await mechanicApi.pushMutations([
+    {
+      type: "labourEntry.start",
+      recordId: randomUUID(),
+      fields: { jobId, startedAt },
+    },
+  ]);
+  const { page } = await openDevice(proShop.mechanic, {
+    viewport: "smallPhone",
+  });
+  await openJob(page, "KTR482");
+  await captureScreenshot(page, "long-timer-card-smallPhone");
 });
 
 for (const viewport of ["phone", "smallPhone"] as const) {

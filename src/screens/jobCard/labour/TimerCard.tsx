@@ -7,6 +7,7 @@ import { Card } from "../../../components/Card";
 import { ElapsedTime } from "../../../components/ElapsedTime";
 import { TimerGradient } from "../../../components/TimerGradient";
 import { useFormatters } from "../../../context/ShopProvider";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { useRunningTimer, useTimerActions } from "../../../hooks/useTimer";
 import { fonts, radii, spacing } from "../../../theme/tokens";
 import { formatElapsedTime } from "../../../utils/formatText";
@@ -25,19 +26,22 @@ export const TimerCard = memo(function TimerCard({
   const { formatDayAndTime } = useFormatters();
   const timer = useRunningTimer();
   const { startTimer, stopTimer } = useTimerActions();
+  const isNarrow = useIsNarrowLayout();
+  const timeStyle = [styles.time, isNarrow && styles.narrowTime];
 
   if (timer?.jobId === jobId) {
     return (
       <TimerGradient style={styles.card}>
         <View style={styles.readout}>
           <AppText variant="captionStrong" color="white">
-            Your timer · since {formatDayAndTime(timer.startedAt)}
+            {isNarrow ? "Since" : "Your timer · since"}{" "}
+            {formatDayAndTime(timer.startedAt)}
           </AppText>
           <ElapsedTime
             timer={timer}
             color="white"
             maxFontSizeMultiplier={1.1}
-            style={styles.time}
+            style={timeStyle}
           />
         </View>
         <Button
@@ -75,7 +79,7 @@ export const TimerCard = memo(function TimerCard({
           color="muted"
           isTabular
           maxFontSizeMultiplier={1.1}
-          style={styles.time}
+          style={timeStyle}
         >
           {formatElapsedTime(0)}
         </AppText>
@@ -108,5 +112,7 @@ const styles = StyleSheet.create({
     lineHeight: 48,
     letterSpacing: 1,
   },
+  // Fits a two-digit hour beside the button.
+  narrowTime: { fontSize: 34, lineHeight: 40 },
   button: { minWidth: 108, minHeight: 58 },
 });

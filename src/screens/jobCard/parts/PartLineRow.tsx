@@ -8,6 +8,7 @@ import { ListRow } from "../../../components/ListRow";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { useFormatters, useShop } from "../../../context/ShopProvider";
 import { calculateLineAmount } from "../../../domain/totals";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { useMember } from "../../../hooks/useMembers";
 import { useLastPrice } from "../../../hooks/usePartSuggestions";
 import { useRecentChangeLabel } from "../../../hooks/useRecentChange";
@@ -43,6 +44,7 @@ export const PartLineRow = memo(function PartLineRow({
 }: Props) {
   const styles = useStyles();
   const { formatMoney, formatNumber } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const author = useMember(line.addedBy);
   const changeLabel = useRecentChangeLabel(line.id);
   const editor = usePriceEditor(line.id);
@@ -50,15 +52,14 @@ export const PartLineRow = memo(function PartLineRow({
   const lastPrice = useLastPrice(needsPrice ? line : null);
 
   function getSubtitle(): string {
-    if (lastPrice !== null)
-      return joinDetails(
-        changeLabel ?? line.partNo,
-        `last ${formatMoney(lastPrice)}`,
+    if (lastPrice === null)
+      return (
+        changeLabel ??
+        joinDetails(line.partNo, author && getFirstName(author.name))
       );
-    return (
-      changeLabel ??
-      joinDetails(line.partNo, author && getFirstName(author.name))
-    );
+    const lastPriceLabel = `last ${formatMoney(lastPrice)}`;
+    if (isNarrow) return changeLabel ?? lastPriceLabel;
+    return joinDetails(changeLabel ?? line.partNo, lastPriceLabel);
   }
 
   async function acceptLastPrice(price: string): Promise<void> {
