@@ -25,7 +25,6 @@ export function BrandGradient({
   return (
     <LinearGradient
       colors={[colors.brand, colors.brandGradientEnd]}
-
       {...viewProps}
     >
       <View style={styles.glow} aria-hidden>

@@ -1,17 +1,17 @@
 import { useFormikContext } from "formik";
 
-import { EmailField } from "./EmailField";
-import { SuggestionList } from "./SuggestionList";
-import { TextField } from "./TextField";
-import { IconTile } from "../IconTile";
-import { ListRow } from "../ListRow";
-import { SectionCard, SectionContent } from "../SectionCard";
-import { TextButton } from "../TextButton";
 import { useShop } from "../../context/ShopProvider";
 import { formatPhoneNumber } from "../../domain/phoneNumber";
 import { useCustomerSuggestions } from "../../hooks/useCustomers";
 import type { Customer } from "../../types/api";
 import { joinDetails } from "../../utils/formatText";
+import { IconTile } from "../IconTile";
+import { ListRow } from "../ListRow";
+import { SectionCard, SectionContent } from "../SectionCard";
+import { TextButton } from "../TextButton";
+import { EmailField } from "./EmailField";
+import { SuggestionList } from "./SuggestionList";
+import { TextField } from "./TextField";
 import {
   type CustomerValues,
   EMPTY_CUSTOMER_VALUES,

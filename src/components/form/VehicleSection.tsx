@@ -2,17 +2,17 @@ import { useFormikContext } from "formik";
 import { StyleSheet } from "react-native";
 
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
-import { FieldRow } from "./FieldLayout";
-import { SuggestionList } from "./SuggestionList";
-import { TextField } from "./TextField";
-import { ListRow } from "../ListRow";
-import { RegistrationPlate } from "../RegistrationPlate";
-import { SectionCard, SectionContent } from "../SectionCard";
-import { TextButton } from "../TextButton";
 import { useVehicleSuggestions } from "../../hooks/useVehicles";
 import type { VehicleWithOwner } from "../../services/vehicleService";
 import { fonts } from "../../theme/tokens";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
+import { ListRow } from "../ListRow";
+import { RegistrationPlate } from "../RegistrationPlate";
+import { SectionCard, SectionContent } from "../SectionCard";
+import { TextButton } from "../TextButton";
+import { FieldRow } from "./FieldLayout";
+import { SuggestionList } from "./SuggestionList";
+import { TextField } from "./TextField";
 import {
   type CustomerValues,
   EMPTY_CUSTOMER_VALUES,

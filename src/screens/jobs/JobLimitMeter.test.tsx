@@ -5,6 +5,12 @@ import { renderApp } from "../../../test/renderApp";
 
 const shop = { plan: "free" } as const;
 
+test("counts an empty shop as 0 of 5", async () => {
+  await renderApp({ shop });
+
+  expect(screen.getByText("0 of 5 open")).toBeOnTheScreen();
+});
+
 test("states the limit separately if the job count exceeds it", async () => {
   const { records, vehicle } = buildJobCard();
   const jobs = Array.from({ length: 6 }, () => buildJob(vehicle));

@@ -1,7 +1,7 @@
+import { Banner } from "../../../components/Banner";
 import { FieldRow } from "../../../components/form/FieldLayout";
 import { MemberField } from "../../../components/form/MemberField";
 import { TextField } from "../../../components/form/TextField";
-import { Banner } from "../../../components/Banner";
 import { FormSheet } from "../../../components/sheet/FormSheet";
 import { useAdapters } from "../../../context/AdaptersContext";
 import { useCurrentMember } from "../../../context/ShopProvider";

@@ -12,17 +12,26 @@ import {
 const jobCard = buildJobCard();
 const records = { notes: [buildNote(jobCard.job)] };
 
-test("a note written offline is shown as pending", async () => {
+async function addNoteOffline(): Promise<void> {
   const { network } = await renderJobCard(jobCard, { role: "mechanic" });
   network.isOffline = true;
-
   await pressButton("Add note");
   await fillField("Note", "Sump plug is stripped");
   await pressButton("Add note");
   await advanceTimers(2000);
+}
 
-  expect(screen.getByText("Sump plug is stripped")).toBeOnTheScreen();
-  expect(screen.getByText("Waiting")).toBeOnTheScreen();
+test("a note written offline is shown as pending", async () => {
+  await addNoteOffline();
+
+  expect(screen.getByRole("button", { name: /Sump plug/ })).toHaveTextContent(
+    /Waiting/,
+  );
+});
+
+test("the connection pill counts a note written offline", async () => {
+  await addNoteOffline();
+
   expect(
     screen.getByRole("status", { name: "Connection: Offline · 1 waiting" }),
   ).toBeOnTheScreen();
