@@ -40,6 +40,15 @@ export async function fillField(label: Name, text: string): Promise<void> {
   await flushUpdates();
 }
 
+export async function fillAndBlurField(
+  label: Name,
+  text: string,
+): Promise<void> {
+  await fillField(label, text);
+  fireEvent(getTopLayer().getByLabelText(label), "blur");
+  await flushUpdates();
+}
+
 /** Finds the tab by label, because its role is "button" on iOS and "tab" on Android. */
 export async function pressTab(label: Name): Promise<void> {
   fireEvent.press(screen.getByLabelText(label));

@@ -41,12 +41,16 @@ for (const [name, options] of Object.entries(DEVICES)) {
   });
 }
 
-test("narrowest two-column card", async ({ openDevice, demoShop }) => {
-  const { page } = await openDevice(demoShop.frontDesk, {
-    colorScheme: "dark",
+// The narrowest windows that show the list beside a card of one and of two columns.
+for (const width of [900, 1080]) {
+  test(`list and card, width=${width}`, async ({ openDevice, demoShop }) => {
+    const { page } = await openDevice(demoShop.frontDesk, {
+      colorScheme: "dark",
+    });
+    await page.setViewportSize({ width, height: 760 });
+    await expect(page.getByText("Choose a job")).toBeVisible();
+    await captureScreenshot(page, `jobs-${width}-dark`);
+    await openJob(page, "KTR482");
+    await captureScreenshot(page, `job-card-${width}-dark`);
   });
-  await page.setViewportSize({ width: 900, height: 700 });
-  await expect(page.getByText("Choose a job")).toBeVisible();
-  await openJob(page, "KTR482");
-  await captureScreenshot(page, "job-card-900-dark");
-});
+}

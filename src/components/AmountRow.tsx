@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../theme/tokens";
@@ -9,13 +10,17 @@ interface Props {
   isTotal?: boolean;
 }
 
-export function AmountRow({ label, amount, isTotal }: Props) {
+export const AmountRow = memo(function AmountRow({
+  label,
+  amount,
+  isTotal,
+}: Props) {
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, isTotal && styles.totalRow]}>
       <AppText
         variant={isTotal ? "subheading" : "detail"}
         color={isTotal ? "text" : "muted"}
-        style={styles.label}
+        style={isTotal ? styles.totalLabel : styles.label}
       >
         {label}
       </AppText>
@@ -24,9 +29,12 @@ export function AmountRow({ label, amount, isTotal }: Props) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.md },
   label: { flex: 1 },
+  // An amount that does not fit moves under the label, which stays on one line.
+  totalRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  totalLabel: { flexGrow: 1, flexShrink: 1 },
 });

@@ -21,14 +21,30 @@ export interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: IconName;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps) {
+export function Badge({ label, tone, icon, isIconOnly }: BadgeProps) {
   const { colors } = useBrandTheme();
   const { background, foreground } = TONES[tone];
+  const style = [styles.badge, { backgroundColor: colors[background] }];
+  const iconElement = icon && <Icon name={icon} size={14} color={foreground} />;
+  if (isIconOnly) {
+    return (
+      <View
+        accessible
+        role="img"
+        accessibilityLabel={label}
+        style={[style, styles.iconOnlyBadge]}
+      >
+        {iconElement}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+    <View style={style}>
+      {iconElement}
       <AppText
         variant="captionStrong"
         color={foreground}
@@ -50,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  iconOnlyBadge: { paddingHorizontal: 6, paddingVertical: 6 },
 });

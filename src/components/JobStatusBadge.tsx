@@ -7,6 +7,10 @@ const BADGES: Record<JobStatus, BadgeProps> = {
   invoiced: { label: "Invoiced", tone: "neutral", icon: "lock-closed" },
 };
 
-export function JobStatusBadge({ status }: { status: JobStatus }) {
-  return <Badge {...BADGES[status]} />;
+interface Props extends Pick<BadgeProps, "isIconOnly"> {
+  status: JobStatus;
+}
+
+export function JobStatusBadge({ status, isIconOnly }: Props) {
+  return <Badge {...BADGES[status]} isIconOnly={isIconOnly} />;
 }

@@ -6,6 +6,7 @@ import {
 import type { UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import {
+  RefreshControl,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -54,6 +55,9 @@ export function SearchResultList<Item>({
   if (items.length === 0) {
     return (
       <ScrollView
+        refreshControl={
+          <RefreshControl refreshing={isSyncing} onRefresh={syncNow} />
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -34,9 +34,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     panes: { flex: 1, flexDirection: "row" },
     listPane: {
-      width: "34%",
-      minWidth: 348,
-      maxWidth: 390,
+      width: 390,
       borderRightWidth: 1,
       borderColor: colors.border,
     },

@@ -7,18 +7,15 @@ import {
   findJobDeletion,
   type JobDeletion,
 } from "../services/deletedJobService";
-import {
-  countJobsByStatus,
-  type JobFilter,
-  type JobSummary,
-  listJobSummaries,
-} from "../services/jobListService";
+import { countJobsByStatus, type JobFilter } from "../services/jobListService";
 import {
   completeJob,
   deleteJob,
   findJobDetails,
   type JobDetails,
+  omitVersionFields,
   reopenJob,
+  type UnversionedJobDetails,
   updateJob,
 } from "../services/jobService";
 import { createJob } from "../services/newJobService";
@@ -29,26 +26,6 @@ import { usePartLines } from "./usePartLines";
 import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const NO_FILTER: JobFilter = { searchText: "", assignedMemberId: null };
-
-export function useJobSummaries(
-  status: JobStatus,
-  filter: JobFilter,
-  limit: number,
-): UseQueryResult<JobSummary[]> {
-  return useLocalQuery({
-    queryKey: ["jobSummaries", status, filter, limit],
-    tableNames: [
-      "jobs",
-      "vehicles",
-      "customers",
-      "partLines",
-      "labourEntries",
-      "serverCopies",
-    ],
-    queryFn: (services) => listJobSummaries(services, status, filter, limit),
-    keepsPreviousData: true,
-  });
-}
 
 export function useJobCounts(
   filter: JobFilter = NO_FILTER,
@@ -67,14 +44,32 @@ export function useActiveJobCount(): number {
   return counts ? counts.open + counts.complete : 0;
 }
 
-export function useJobDetails(
+function useJobDetailsQuery<Selection>(
   jobId: string,
-): UseQueryResult<JobDetails | null> {
+  select?: (details: JobDetails | null) => Selection,
+): UseQueryResult<Selection> {
   return useLocalQuery({
     queryKey: ["jobDetails", jobId],
     tableNames: ["jobs", "vehicles", "customers"],
     queryFn: (services) => findJobDetails(services, jobId),
+    select,
   });
+}
+
+export function useJobDetails(
+  jobId: string,
+): UseQueryResult<JobDetails | null> {
+  return useJobDetailsQuery(jobId);
+}
+
+/** Shares the query of `useJobDetails`, but does not change when one of the job's lines does. */
+export function useUnversionedJobDetails(
+  jobId: string,
+): UseQueryResult<UnversionedJobDetails | null> {
+  return useJobDetailsQuery(
+    jobId,
+    (details) => details && { ...details, job: omitVersionFields(details.job) },
+  );
 }
 
 export function useJobDeletion(jobId: string): JobDeletion | null | undefined {

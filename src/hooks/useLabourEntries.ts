@@ -10,14 +10,32 @@ import type { LabourEntry } from "../types/api";
 import { useLocalQuery } from "./useLocalQuery";
 import { type Bound, useServiceFunction } from "./useServiceFunction";
 
-export function useLabourEntries(
+function useLabourEntriesQuery<Selection>(
   jobId: string,
-): UseQueryResult<WithPendingState<LabourEntry>[]> {
+  select?: (entries: WithPendingState<LabourEntry>[]) => Selection,
+): UseQueryResult<Selection> {
   return useLocalQuery({
     queryKey: ["labourEntries", jobId],
     tableNames: ["labourEntries"],
     queryFn: (services) => listLabourEntries(services, jobId),
+    select,
   });
+}
+
+export function useLabourEntries(
+  jobId: string,
+): UseQueryResult<WithPendingState<LabourEntry>[]> {
+  return useLabourEntriesQuery(jobId);
+}
+
+/** Lists the members whose timers are running on the job. */
+export function useRunningTimerMemberIds(jobId: string): string[] {
+  const query = useLabourEntriesQuery(jobId, (entries) =>
+    entries
+      .filter(({ endedAt }) => endedAt === null)
+      .map(({ memberId }) => memberId),
+  );
+  return query.data ?? [];
 }
 
 interface LabourActions {

@@ -1,11 +1,27 @@
 import type { Customer, Job, Schemas, Vehicle } from "../types/api";
-import { buildStopMutation, findRunningTimer } from "./timerService";
 import type { ShopServices } from "./shopServices";
+import { buildStopMutation, findRunningTimer } from "./timerService";
 
 export interface JobDetails {
   job: Job;
   vehicle: Vehicle;
   customer: Customer;
+}
+
+/** A job without the fields that the server updates with every change to one of its lines. */
+export type UnversionedJob = Omit<Job, "version" | "updatedAt" | "updatedBy">;
+
+export interface UnversionedJobDetails extends Omit<JobDetails, "job"> {
+  job: UnversionedJob;
+}
+
+export function omitVersionFields({
+  version,
+  updatedAt,
+  updatedBy,
+  ...unversionedJob
+}: Job): UnversionedJob {
+  return unversionedJob;
 }
 
 /** Resolves to null for a job that is deleted or not on this device. */

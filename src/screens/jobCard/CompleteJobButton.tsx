@@ -8,7 +8,7 @@ import { useFeedback } from "../../context/FeedbackProvider";
 import { useCurrentMember, useMembers } from "../../context/ShopProvider";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useJobActions } from "../../hooks/useJobs";
-import { useLabourEntries } from "../../hooks/useLabourEntries";
+import { useRunningTimerMemberIds } from "../../hooks/useLabourEntries";
 import { getFirstName, joinNames } from "../../utils/formatText";
 
 /** Completes the job, first naming any colleagues whose timers that would stop. */
@@ -17,7 +17,7 @@ export function CompleteJobButton({ jobId }: { jobId: string }) {
   const currentMember = useCurrentMember();
   const isNarrow = useIsNarrowLayout();
   const members = useMembers();
-  const { data: entries = [] } = useLabourEntries(jobId);
+  const timerMemberIds = useRunningTimerMemberIds(jobId);
   const { completeJob } = useJobActions();
   const { showToast, showError } = useFeedback();
   const [warning, setWarning] = useState<string | null>(null);
@@ -32,11 +32,7 @@ export function CompleteJobButton({ jobId }: { jobId: string }) {
     Keyboard.dismiss();
     const colleagueNames = members
       .filter(
-        ({ id }) =>
-          id !== currentMember.id &&
-          entries.some(
-            (entry) => entry.memberId === id && entry.endedAt === null,
-          ),
+        ({ id }) => id !== currentMember.id && timerMemberIds.includes(id),
       )
       .map(({ name }) => getFirstName(name));
     if (colleagueNames.length === 0) markComplete().catch(showError);

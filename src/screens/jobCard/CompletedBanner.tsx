@@ -1,10 +1,10 @@
 import { Banner } from "../../components/Banner";
 import { useCurrentMember } from "../../context/ShopProvider";
 import { canReopenJob } from "../../domain/permissions";
-import type { Job } from "../../types/api";
+import type { UnversionedJob } from "../../services/jobService";
 
 /** Names the next step for a member who can neither invoice nor reopen a complete job. */
-export function CompletedBanner({ job }: { job: Job }) {
+export function CompletedBanner({ job }: { job: UnversionedJob }) {
   const member = useCurrentMember();
   if (job.status !== "complete" || canReopenJob(member)) return null;
   return (

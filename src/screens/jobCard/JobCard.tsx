@@ -7,7 +7,7 @@ import { Screen } from "../../components/Screen";
 import { isJobLocked } from "../../domain/permissions";
 import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
-import type { JobDetails } from "../../services/jobService";
+import type { UnversionedJobDetails } from "../../services/jobService";
 import { JobBookingLink } from "../booking/JobBookingLink";
 import { ActivityCard } from "./activity/ActivityCard";
 import { CompletedBanner } from "./CompletedBanner";
@@ -18,6 +18,7 @@ import { LockNoticeProvider } from "./invoicing/LockNoticeProvider";
 import { JobCardFooter } from "./JobCardFooter";
 import { JobCardLayout } from "./JobCardLayout";
 import { JobCardSheet } from "./JobCardSheet";
+import { JobSubscriber } from "./JobSubscriber";
 import { LabourSection } from "./labour/LabourSection";
 import { TimerCard } from "./labour/TimerCard";
 import { NotesSection } from "./notes/NotesSection";
@@ -30,7 +31,7 @@ import { useFrozenValue } from "./useFrozenValue";
 import { useSectionPositions } from "./useSectionPositions";
 
 interface Props {
-  details: JobDetails;
+  details: UnversionedJobDetails;
   /** True beside the job list, where the card has no back button. */
   isEmbedded?: boolean;
   onClose(): void;
@@ -61,7 +62,11 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
       isCompact={timerPosition === "afterParts"}
     />
   );
-  const totals = <TotalsCard job={job} />;
+  const totals = (
+    <JobSubscriber jobId={job.id}>
+      {(currentJob) => <TotalsCard job={currentJob} />}
+    </JobSubscriber>
+  );
 
   return (
     <Screen>
@@ -77,7 +82,9 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         sideColumn={
           <>
             {totalsPosition === "sideColumn" && totals}
-            <ActivityCard job={job} />
+            <JobSubscriber jobId={job.id}>
+              {(currentJob) => <ActivityCard job={currentJob} />}
+            </JobSubscriber>
           </>
         }
       >
@@ -85,7 +92,9 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
         <RejectedMutationBanner
           rejections={rejections.filter(({ jobId }) => jobId === job.id)}
         />
-        <LockBanner job={job} />
+        <JobSubscriber jobId={job.id}>
+          {(currentJob) => <LockBanner job={currentJob} />}
+        </JobSubscriber>
         {!isReadOnly && <CompletedBanner job={job} />}
         <AppText selectable>{frozenDetails.job.description}</AppText>
         {timerPosition === "beforeParts" && timer}
@@ -102,14 +111,18 @@ export function JobCard({ details, isEmbedded, onClose }: Props) {
       </JobCardLayout>
       <JobCardFooter job={job} onOpenSheet={setSheetRequest} />
       {sheetRequest && (
-        <LockNoticeProvider job={job}>
-          <JobCardSheet
-            job={job}
-            request={sheetRequest}
-            onChangeSheet={setSheetRequest}
-            onJobDeleted={onClose}
-          />
-        </LockNoticeProvider>
+        <JobSubscriber jobId={job.id}>
+          {(currentJob) => (
+            <LockNoticeProvider job={currentJob}>
+              <JobCardSheet
+                job={currentJob}
+                request={sheetRequest}
+                onChangeSheet={setSheetRequest}
+                onJobDeleted={onClose}
+              />
+            </LockNoticeProvider>
+          )}
+        </JobSubscriber>
       )}
     </Screen>
   );

@@ -13,12 +13,12 @@ import { useBrandTheme } from "../../context/BrandThemeProvider";
 import { useCurrentMember } from "../../context/ShopProvider";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useLabourEntries } from "../../hooks/useLabourEntries";
-import type { JobDetails } from "../../services/jobService";
+import type { UnversionedJobDetails } from "../../services/jobService";
 import { sizes, spacing } from "../../theme/tokens";
 import { formatVehicleName } from "../../utils/formatText";
 
 interface Props {
-  details: JobDetails;
+  details: UnversionedJobDetails;
   isCollapsed: boolean;
   menuButton: ReactNode;
   onBack(): void;

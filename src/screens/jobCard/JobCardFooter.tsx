@@ -5,10 +5,11 @@ import { useCurrentMember } from "../../context/ShopProvider";
 import { canReopenJob, isJobLocked } from "../../domain/permissions";
 import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import { useJobActions } from "../../hooks/useJobs";
-import type { Job } from "../../types/api";
+import type { UnversionedJob } from "../../services/jobService";
 import { CompleteJobButton } from "./CompleteJobButton";
 import { InvoiceButton } from "./invoicing/InvoiceButton";
 import { InvoicedJobFooter } from "./invoicing/InvoicedJobFooter";
+import { JobSubscriber } from "./JobSubscriber";
 import { QuickPhotoButton } from "./photos/QuickPhotoButton";
 import { QuickAddButton } from "./QuickAddButton";
 import type { SheetRequest } from "./sectionProps";
@@ -17,7 +18,7 @@ export function JobCardFooter({
   job,
   onOpenSheet,
 }: {
-  job: Job;
+  job: UnversionedJob;
   onOpenSheet(request: SheetRequest): void;
 }) {
   const member = useCurrentMember();
@@ -25,7 +26,13 @@ export function JobCardFooter({
   const { reopenJob } = useJobActions();
   const { showError } = useFeedback();
   if (isJobLocked(job))
-    return <InvoicedJobFooter job={job} onOpenSheet={onOpenSheet} />;
+    return (
+      <JobSubscriber jobId={job.id}>
+        {(currentJob) => (
+          <InvoicedJobFooter job={currentJob} onOpenSheet={onOpenSheet} />
+        )}
+      </JobSubscriber>
+    );
   if (isReadOnly) return null;
   const isReviewing = job.status === "complete" && canReopenJob(member);
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
@@ -7,37 +7,33 @@ import { JobStatusBadge } from "../../components/JobStatusBadge";
 import { useFormatters } from "../../context/ShopProvider";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useRecentChangeLabel } from "../../hooks/useRecentChange";
+import type { UnversionedJobDetails } from "../../services/jobService";
 import { spacing } from "../../theme/tokens";
-import type { Customer, Job, Vehicle } from "../../types/api";
+import type { JobStatus, Vehicle } from "../../types/api";
 import { formatVehicleName, joinDetails } from "../../utils/formatText";
 import { VehicleHistoryLink } from "./VehicleHistoryLink";
 
-// Not the whole job, whose version changes with every line.
-interface Props extends Pick<Job, "status" | "odometer"> {
-  jobId: string;
-  vehicle: Vehicle;
-  customer: Customer;
+interface Props {
+  details: UnversionedJobDetails;
+  status: JobStatus;
   menuButton?: ReactNode;
 }
 
-export const JobCardHeader = memo(function JobCardHeader({
-  jobId,
+export function JobCardHeader({
+  details: { job, vehicle, customer },
   status,
-  odometer,
-  vehicle,
-  customer,
   menuButton,
 }: Props) {
   const { formatDistance } = useFormatters();
   const vehicleName = formatVehicleName(vehicle);
   const subtitle = joinDetails(
     vehicleName !== "" && customer.name,
-    odometer !== null && formatDistance(odometer),
+    job.odometer !== null && formatDistance(job.odometer),
   );
   return (
     <>
       <View style={styles.row}>
-        <RegistrationAndAuthor jobId={jobId} vehicle={vehicle} />
+        <RegistrationAndAuthor jobId={job.id} vehicle={vehicle} />
         <JobStatusBadge status={status} />
         {menuButton}
       </View>
@@ -47,7 +43,7 @@ export const JobCardHeader = memo(function JobCardHeader({
             {vehicleName || customer.name}
           </AppText>
           {subtitle !== "" && (
-            <AppText variant="detail" color="onBrand" numberOfLines={2}>
+            <AppText variant="detail" color="onBrand" numberOfLines={3}>
               {subtitle}
             </AppText>
           )}
@@ -56,13 +52,16 @@ export const JobCardHeader = memo(function JobCardHeader({
       </View>
     </>
   );
-});
+}
 
 /** The author of a recent change, such as a new status, replaces the link's label. */
 function RegistrationAndAuthor({
   jobId,
   vehicle,
-}: Pick<Props, "jobId" | "vehicle">) {
+}: {
+  jobId: string;
+  vehicle: Vehicle;
+}) {
   const changeLabel = useRecentChangeLabel(jobId);
   const canShowLabel = !useIsNarrowLayout();
   return (

@@ -10,26 +10,26 @@ import {
   createStylesHook,
   useBrandTheme,
 } from "../../context/BrandThemeProvider";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import type { JobDetails } from "../../services/jobService";
+import type { UnversionedJobDetails } from "../../services/jobService";
 import { spacing } from "../../theme/tokens";
-import type { Job } from "../../types/api";
+import type { JobStatus } from "../../types/api";
 import { JobCardBar } from "./JobCardBar";
 import { JobCardHeader } from "./JobCardHeader";
 import { ScrollToViewContext, useScrollToView } from "./ScrollIntoView";
+import { useHasSideColumn } from "./useHasSideColumn";
 
 // The scroll offset at which the bar covers half of the header's registration.
 const COLLAPSE_OFFSET = 24;
 const MAX_OVERSCROLL_HEIGHT = 1000;
 
 interface Props {
-  details: JobDetails;
+  details: UnversionedJobDetails;
   /** Current even while `details` is frozen. */
-  status: Job["status"];
+  status: JobStatus;
   /** Without it the card has no bar, and its header does not collapse. */
   onBack?(): void;
   onOpenMenu?(): void;
-  /** Beside `children` in a wide layout, and after them otherwise. */
+  /** Beside `children` if there is room, and after them otherwise. */
   sideColumn: ReactNode;
   children: ReactNode;
 }
@@ -45,15 +45,12 @@ export function JobCardLayout({
 }: Props) {
   const styles = useStyles();
   const { colors } = useBrandTheme();
-  const isWide = useIsWideLayout();
+  const hasSideColumn = useHasSideColumn();
   const maxWidth = use(MaxContentWidthContext);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollOffsetRef = useRef(0);
   const scrollToView = useScrollToView(scrollViewRef, scrollOffsetRef);
-  const { job, vehicle, customer } = details;
-  const { id: jobId, odometer } = job;
-  const headerProps = { jobId, vehicle, customer, status, odometer };
   const menuButton = onOpenMenu && (
     <IconButton
       icon="ellipsis-horizontal"
@@ -74,7 +71,11 @@ export function JobCardLayout({
         />
       ) : (
         <ScreenHeader isBesideList>
-          <JobCardHeader {...headerProps} menuButton={menuButton} />
+          <JobCardHeader
+            details={details}
+            status={status}
+            menuButton={menuButton}
+          />
         </ScreenHeader>
       )}
       <ScreenContent
@@ -92,17 +93,21 @@ export function JobCardLayout({
               colors={[colors.brand, colors.brandGradientEnd]}
               style={styles.scrollingHeader}
             >
-              <JobCardHeader {...headerProps} />
+              <JobCardHeader details={details} status={status} />
             </LinearGradient>
           </View>
         )}
         <View
-          style={[styles.columns, isWide && styles.wideColumns, { maxWidth }]}
+          style={[
+            styles.columns,
+            hasSideColumn && styles.wideColumns,
+            { maxWidth },
+          ]}
         >
-          <View style={[styles.column, isWide && styles.mainColumn]}>
+          <View style={[styles.column, hasSideColumn && styles.mainColumn]}>
             {children}
           </View>
-          <View style={[styles.column, isWide && styles.sideColumn]}>
+          <View style={[styles.column, hasSideColumn && styles.sideColumn]}>
             {sideColumn}
           </View>
         </View>

@@ -9,11 +9,11 @@ import {
 } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { useFormatters } from "../../context/ShopProvider";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
-import { useJobDeletion, useJobDetails } from "../../hooks/useJobs";
+import { useJobDeletion, useUnversionedJobDetails } from "../../hooks/useJobs";
 import { useMember } from "../../hooks/useMembers";
 import { sizes } from "../../theme/tokens";
 import { JobCard } from "./JobCard";
+import { useHasSideColumn } from "./useHasSideColumn";
 
 const MAX_TWO_COLUMN_WIDTH = 1100;
 
@@ -30,12 +30,12 @@ export const JobCardPane = memo(function JobCardPane({
   isEmbedded,
   onClose,
 }: Props) {
-  const query = useJobDetails(jobId);
-  const isWide = useIsWideLayout();
+  const query = useUnversionedJobDetails(jobId);
+  const hasSideColumn = useHasSideColumn();
   if (query.data)
     return (
       <MaxContentWidthContext
-        value={isWide ? MAX_TWO_COLUMN_WIDTH : sizes.maxContentWidth}
+        value={hasSideColumn ? MAX_TWO_COLUMN_WIDTH : sizes.maxContentWidth}
       >
         <JobCard
           key={jobId}

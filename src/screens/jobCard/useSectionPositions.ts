@@ -1,8 +1,8 @@
 import { useCurrentMember } from "../../context/ShopProvider";
 import { isJobLocked } from "../../domain/permissions";
-import { useIsWideLayout } from "../../hooks/useIsWideLayout";
 import { useAssignableMembers } from "../../hooks/useMembers";
-import type { Job } from "../../types/api";
+import type { UnversionedJob } from "../../services/jobService";
+import { useHasSideColumn } from "./useHasSideColumn";
 
 interface SectionPositions {
   timerPosition: "beforeParts" | "afterParts";
@@ -10,17 +10,17 @@ interface SectionPositions {
 }
 
 /** Puts the timer first for a member who does the work, and parts and totals first for the others. */
-export function useSectionPositions(job: Job): SectionPositions {
+export function useSectionPositions(job: UnversionedJob): SectionPositions {
   const member = useCurrentMember();
   const isOnlyMember = useAssignableMembers().length === 1;
-  const isWide = useIsWideLayout();
+  const hasSideColumn = useHasSideColumn();
   const isTimerFirst =
     member.role === "mechanic" ||
     member.id === job.assignedMemberId ||
     isOnlyMember;
 
   function getTotalsPosition(): SectionPositions["totalsPosition"] {
-    if (isWide) return "sideColumn";
+    if (hasSideColumn) return "sideColumn";
     if (isJobLocked(job)) return "beforeParts";
     return isTimerFirst ? "sideColumn" : "afterParts";
   }

@@ -1,14 +1,15 @@
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { FLOATING_BUTTON_CLEARANCE } from "../../components/FloatingButton";
 import { SearchResultList } from "../../components/SearchResultList";
-import { useJobSummaries } from "../../hooks/useJobs";
+import { useJobIds } from "../../hooks/useJobList";
 import { usePagination } from "../../hooks/usePagination";
 import type { JobFilter } from "../../services/jobListService";
 import type { JobStatus } from "../../types/api";
 import { JobListNotices } from "./JobListNotices";
 import { JobRow } from "./JobRow";
+import { JobSummariesProvider } from "./JobSummariesProvider";
 
 interface Props {
   status: JobStatus;
@@ -26,23 +27,26 @@ export function JobList({
   onOpenJob,
 }: Props) {
   const pagination = usePagination(filter);
-  const query = useJobSummaries(status, filter, pagination.limit);
+  const options = { status, filter, limit: pagination.limit };
+  const jobIdsQuery = useJobIds(options);
   return (
-    <SearchResultList
-      query={query}
-      pagination={pagination}
-      header={<JobListNotices />}
-      emptyState={emptyState}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <JobRow
-          job={item}
-          isSelected={item.id === selectedJobId}
-          onPress={onOpenJob}
-        />
-      )}
-      contentStyle={styles.content}
-    />
+    <JobSummariesProvider options={options}>
+      <SearchResultList
+        query={jobIdsQuery}
+        pagination={pagination}
+        header={<JobListNotices />}
+        emptyState={emptyState}
+        keyExtractor={(jobId) => jobId}
+        renderItem={({ item: jobId }) => (
+          <JobRow
+            jobId={jobId}
+            isSelected={jobId === selectedJobId}
+            onPress={onOpenJob}
+          />
+        )}
+        contentStyle={styles.content}
+      />
+    </JobSummariesProvider>
   );
 }
 

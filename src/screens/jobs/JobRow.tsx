@@ -22,18 +22,24 @@ import {
   formatVehicleName,
   getHeadline,
 } from "../../utils/formatText";
+import { useJobSummary } from "./JobSummariesProvider";
 
 interface Props {
-  job: JobSummary;
+  jobId: string;
   isSelected?: boolean;
   onPress(jobId: string): void;
 }
 
-export const JobRow = memo(function JobRow({
+export function JobRow({ jobId, ...contentProps }: Props) {
+  const job = useJobSummary(jobId);
+  return job ? <JobRowContent job={job} {...contentProps} /> : null;
+}
+
+const JobRowContent = memo(function JobRowContent({
   job,
   isSelected,
   onPress,
-}: Props) {
+}: Omit<Props, "jobId"> & { job: JobSummary }) {
   const isNarrow = useIsNarrowLayout();
   const changeLabel = useRecentChangeLabel(job.id);
   return (
@@ -48,8 +54,7 @@ export const JobRow = memo(function JobRow({
           >
             {formatVehicleName(job)}
           </AppText>
-          {/* The selected tab also names the status. */}
-          {!isNarrow && <JobStatusBadge status={job.status} />}
+          <JobStatusBadge status={job.status} isIconOnly={isNarrow} />
         </View>
         <View style={styles.summary}>
           <AppText variant="detail" numberOfLines={1} style={styles.shrinkable}>

@@ -36,7 +36,7 @@ export function JobsScreen() {
           <NoSelectionPane
             icon="clipboard-outline"
             title="Choose a job"
-            message="Its card opens here and updates as the team works."
+            message="Its card opens here and updates live."
           />
         )
       }
