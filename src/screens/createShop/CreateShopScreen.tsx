@@ -1,4 +1,7 @@
 import { FormikProvider } from "formik";
+import { useEffect, useRef } from "react";
+import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
@@ -42,6 +45,14 @@ export function CreateShopScreen({ session, onJoinShop }: Props) {
     onSubmit: (output) =>
       createShop(buildCreateShopRequest(output, device.timeZone)),
   });
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The form is taller than a phone, so its submit error can be out of view.
+  useEffect(() => {
+    if (!formik.status) return;
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [formik.status]);
 
   function selectCountry(country: string): void {
     void formik.setValues({
@@ -52,9 +63,10 @@ export function CreateShopScreen({ session, onJoinShop }: Props) {
 
   return (
     <Screen>
-      <WelcomeHeader title="Set up your shop" />
+      <WelcomeHeader title="Your new shop" />
       <FormikProvider value={formik}>
-        <ScreenContent>
+        <ScreenContent ref={scrollViewRef}>
+          <SubmitError />
           <Card>
             <ListRow
               leading={<IconTile icon="people" />}
@@ -109,7 +121,6 @@ export function CreateShopScreen({ session, onJoinShop }: Props) {
               </FieldRow>
             </SectionContent>
           </SectionCard>
-          <SubmitError />
           <AppText variant="caption" color="muted">
             You start on the free plan, with up to {FREE_JOB_LIMIT} jobs at a
             time.

@@ -1,31 +1,25 @@
-import Big from "big.js";
-import { type InferType, object, string } from "yup";
+import { type InferType, string } from "yup";
 
 import { COUNTRIES, getCountryDefaults } from "../../domain/countries";
 import { formatDecimalInput } from "../../domain/decimalInput";
 import {
-  createMoneySchema,
-  createPercentSchema,
-  shortTextSchema,
-} from "../../domain/fieldSchemas";
+  convertPercentToFraction,
+  createRatesSchema,
+  shopNameSchema,
+} from "../../domain/shopFields";
 import { ownNameSchema } from "../../domain/teamSchemas";
 import type { Device } from "../../types/adapters";
 import type { Account, Schemas } from "../../types/api";
 
 type CountryValues = Record<"country" | "currency" | "taxPercent", string>;
-export type ShopFormValues = CountryValues &
+type ShopFormValues = CountryValues &
   Record<"name" | "adminName" | "labourRate", string>;
 
 export function createShopSchema(locale: string) {
-  return object({
-    name: shortTextSchema.required("Enter your shop’s name."),
+  return createRatesSchema(locale).shape({
+    name: shopNameSchema,
     adminName: ownNameSchema,
     country: string().required("Choose a country."),
-    currency: string().required("Choose a currency."),
-    taxPercent: createPercentSchema(locale).required(
-      "Enter the rate, or 0 for none.",
-    ),
-    labourRate: createMoneySchema(locale).required("Enter your hourly rate."),
   });
 }
 
@@ -62,6 +56,6 @@ export function buildCreateShopRequest(
   const { taxName, distanceUnit, powerUnit } = getCountryDefaults(
     fields.country,
   );
-  const taxRate = Big(taxPercent).div(100).toFixed();
+  const taxRate = convertPercentToFraction(taxPercent);
   return { ...fields, taxRate, taxName, distanceUnit, powerUnit, timeZone };
 }

@@ -1,7 +1,7 @@
 import { object } from "yup";
 
-import { Card } from "../../../components/Card";
 import { TextField } from "../../../components/form/TextField";
+import { SectionCard, SectionContent } from "../../../components/SectionCard";
 import { useShop } from "../../../context/ShopProvider";
 import { longTextSchema } from "../../../domain/fieldSchemas";
 import { useUpdateShop } from "../../../hooks/useShopSettings";
@@ -21,14 +21,16 @@ export function PaymentPage() {
       schema={paymentSchema}
       onSave={updateShop}
     >
-      <Card isPadded>
-        <TextField
-          name="paymentInstructions"
-          label="How customers pay"
-          placeholder="Bank details, and when payment is due"
-          multiline
-        />
-      </Card>
+      <SectionCard icon="card" title="Getting paid">
+        <SectionContent>
+          <TextField
+            name="paymentInstructions"
+            label="How customers pay"
+            placeholder="Bank details, and when payment is due"
+            multiline
+          />
+        </SectionContent>
+      </SectionCard>
       <SettingsNote>This is printed at the foot of new invoices.</SettingsNote>
     </SettingsFormPage>
   );

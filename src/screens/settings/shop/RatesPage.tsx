@@ -1,6 +1,7 @@
-import Big from "big.js";
-import { type InferType, object, string } from "yup";
+import { useField } from "formik";
+import type { InferType } from "yup";
 
+import { Banner } from "../../../components/Banner";
 import { FieldRow } from "../../../components/form/FieldLayout";
 import { ReadOnlyField } from "../../../components/form/ReadOnlyField";
 import { SelectField } from "../../../components/form/SelectField";
@@ -9,11 +10,12 @@ import { SectionCard, SectionContent } from "../../../components/SectionCard";
 import { useAdapters } from "../../../context/AdaptersContext";
 import { useShop } from "../../../context/ShopProvider";
 import { formatDecimalInput } from "../../../domain/decimalInput";
+import { shortTextSchema } from "../../../domain/fieldSchemas";
 import {
-  createMoneySchema,
-  createPercentSchema,
-  shortTextSchema,
-} from "../../../domain/fieldSchemas";
+  convertFractionToPercent,
+  convertPercentToFraction,
+  createRatesSchema,
+} from "../../../domain/shopFields";
 import {
   useHasIssuedInvoice,
   useUpdateShop,
@@ -23,31 +25,31 @@ import { CURRENCY_OPTIONS } from "../../../utils/regionOptions";
 import { SettingsFormPage } from "../SettingsFormPage";
 import { SettingsNote } from "../SettingsNote";
 
-function createRatesSchema(locale: string) {
-  return object({
-    labourRate: createMoneySchema(locale).required("Enter your hourly rate."),
-    currency: string().required(),
+function createRatesAndTaxSchema(locale: string) {
+  return createRatesSchema(locale).shape({
     taxName: shortTextSchema.required("Enter a name, such as VAT."),
-    taxPercent: createPercentSchema(locale).required(
-      "Enter the rate, or 0 for none.",
-    ),
     taxNumber: shortTextSchema,
   });
 }
 
-type Rates = InferType<ReturnType<typeof createRatesSchema>>;
-
-function buildShopPatch({ taxPercent, ...fields }: Partial<Rates>): ShopPatch {
-  if (taxPercent === undefined) return fields;
-  return { ...fields, taxRate: Big(taxPercent).div(100).toFixed() };
-}
+type RatesAndTax = InferType<ReturnType<typeof createRatesAndTaxSchema>>;
 
 export function RatesPage() {
   const shop = useShop();
   const { locale } = useAdapters().device;
   const updateShop = useUpdateShop();
   const isCurrencyLocked = useHasIssuedInvoice().data;
-  const taxPercent = Big(shop.taxRate).times(100).toFixed();
+
+  function saveChanges(changes: Partial<RatesAndTax>): Promise<void> {
+    const { currency, taxPercent, ...otherFields } = changes;
+    const patch: ShopPatch = otherFields;
+    if (taxPercent !== undefined)
+      patch.taxRate = convertPercentToFraction(taxPercent);
+    // A draft can predate the lock, and the server would refuse the whole patch.
+    if (currency !== undefined && !isCurrencyLocked) patch.currency = currency;
+    return updateShop(patch);
+  }
+
   return (
     <SettingsFormPage
       title="Rates and tax"
@@ -56,11 +58,14 @@ export function RatesPage() {
         labourRate: formatDecimalInput(shop.labourRate, locale),
         currency: shop.currency,
         taxName: shop.taxName,
-        taxPercent: formatDecimalInput(taxPercent, locale),
+        taxPercent: formatDecimalInput(
+          convertFractionToPercent(shop.taxRate),
+          locale,
+        ),
         taxNumber: shop.taxNumber ?? "",
       }}
-      schema={createRatesSchema(locale)}
-      onSave={(changes) => updateShop(buildShopPatch(changes))}
+      schema={createRatesAndTaxSchema(locale)}
+      onSave={saveChanges}
     >
       <SectionCard icon="cash" title="What you charge">
         <SectionContent>
@@ -76,11 +81,7 @@ export function RatesPage() {
               value={`${shop.currency} · Fixed once invoiced`}
             />
           ) : (
-            <SelectField
-              name="currency"
-              label="Currency"
-              options={CURRENCY_OPTIONS}
-            />
+            <CurrencyField />
           )}
         </SectionContent>
       </SectionCard>
@@ -109,5 +110,27 @@ export function RatesPage() {
         never change.
       </SettingsNote>
     </SettingsFormPage>
+  );
+}
+
+function CurrencyField() {
+  const savedCurrency = useShop().currency;
+  const [{ value: selectedCurrency }] = useField<string>("currency");
+  return (
+    <>
+      <SelectField
+        name="currency"
+        label="Currency"
+        options={CURRENCY_OPTIONS}
+      />
+      {selectedCurrency !== savedCurrency && (
+        <Banner
+          tone="warning"
+          icon="warning"
+          title="Saved prices won’t be converted"
+          message={`100 ${savedCurrency} will show as 100 ${selectedCurrency}.`}
+        />
+      )}
+    </>
   );
 }

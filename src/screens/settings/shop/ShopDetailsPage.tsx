@@ -8,16 +8,16 @@ import {
   createPhoneSchema,
   emailSchema,
   longTextSchema,
-  shortTextSchema,
 } from "../../../domain/fieldSchemas";
 import { formatPhoneNumber } from "../../../domain/phoneNumber";
+import { shopNameSchema } from "../../../domain/shopFields";
 import { useUpdateShop } from "../../../hooks/useShopSettings";
 import { SettingsFormPage } from "../SettingsFormPage";
 import { SettingsNote } from "../SettingsNote";
 
 function createShopDetailsSchema(country: string) {
   return object({
-    name: shortTextSchema.required("Enter your shop’s name."),
+    name: shopNameSchema,
     address: longTextSchema,
     phone: createPhoneSchema(country),
     email: emailSchema,

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildCommonFields } from "../../../../test/builders/commonFields";
+import { buildInvoice } from "../../../../test/builders/invoices";
 import { buildShop } from "../../../../test/builders/shops";
 import {
   getServerShop,
@@ -12,11 +12,6 @@ import {
   pressButton,
   pressControl,
 } from "../../../../test/userActions";
-import type { Invoice } from "../../../types/api";
-
-function buildInvoice({ invoiceNo }: { invoiceNo: string }): Invoice {
-  return { ...buildCommonFields(), invoiceNo } as Invoice;
-}
 
 describe("Shop details", () => {
   test("saves a typed phone number as E.164", async () => {
@@ -95,6 +90,12 @@ describe("Time zone and units", () => {
 });
 
 describe("Rates and tax", () => {
+  async function selectCurrency(code: string): Promise<void> {
+    await pressButton(/^Currency:/);
+    await fillField("Search options", code);
+    await pressButton(new RegExp(`^${code}`));
+  }
+
   test("saves the tax percentage as a fraction", async () => {
     const app = await renderSettingsPage(/Rates and tax/);
 
@@ -119,6 +120,28 @@ describe("Rates and tax", () => {
     await renderSettingsPage(/Rates and tax/, { records: { invoices } });
 
     expect(screen.getByLabelText("Currency")).toHaveDisplayValue(/Fixed/);
+  });
+
+  test("warns that another currency converts no price", async () => {
+    await renderSettingsPage(/Rates and tax/);
+
+    await selectCurrency("NZD");
+
+    expect(screen.getByText(/100 AUD will show as 100 NZD/)).toBeOnTheScreen();
+  });
+
+  test("omits a currency that was chosen before the first invoice", async () => {
+    const app = await renderSettingsPage(/Rates and tax/);
+    await selectCurrency("NZD");
+    app.server.records.saveRecord("invoices", buildInvoice());
+
+    await fillField("Labour rate", "95");
+    await pressButton("Save");
+
+    expect(getServerShop(app)).toMatchObject({
+      currency: "AUD",
+      labourRate: "95",
+    });
   });
 });
 
