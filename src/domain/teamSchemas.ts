@@ -12,7 +12,10 @@ export const memberNameSchema = object({ name: ownNameSchema });
 export const memberRoleSchema = object({ role: mixed<Role>().required() });
 
 export const inviteSchema = memberRoleSchema.shape({
-  email: emailSchema.required("Enter their e-mail address."),
+  // The server mails only a plain ASCII address, which `emailSchema` does not require.
+  email: emailSchema
+    .required("Enter their e-mail address.")
+    .email("Enter an e-mail address like name@example.com."),
 });
 
 /** Checks the length, so that a partial code uses none of the server's limited attempts. */

@@ -18,6 +18,13 @@ export function useMembersWithStatus(status: Member["status"]): Member[] {
   );
 }
 
+export function useIsOnlyAdmin(member: Member): boolean {
+  const admins = useMembersWithStatus("active").filter(
+    ({ role }) => role === "admin",
+  );
+  return admins.length === 1 && admins[0]?.id === member.id;
+}
+
 export function useIsInviteExpired({ inviteExpiresAt }: Member): boolean {
   const { clock } = useServices();
   return (

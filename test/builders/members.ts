@@ -27,3 +27,12 @@ export const MEMBERS = {
   front_desk: buildMemberWithUser("front_desk", "Fran Doyle"),
   mechanic: buildMemberWithUser("mechanic", "Mick Taylor"),
 };
+
+/** An admin who joined before `MEMBERS.admin`, and so is a free shop's operator. */
+export function buildFounder(): Member {
+  return buildMember({
+    name: "Olive Grant",
+    role: "admin",
+    createdAt: "2020-01-01T00:00:00.000Z",
+  });
+}

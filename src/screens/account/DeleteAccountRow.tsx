@@ -2,14 +2,15 @@ import { useState } from "react";
 
 import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
-import { useMembersWithStatus } from "../../hooks/useTeam";
+import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import { hasRole } from "../../domain/permissions";
+import { useIsOnlyAdmin, useMembersWithStatus } from "../../hooks/useTeam";
+import { OnlyAdminSheet } from "../team/OnlyAdminSheet";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
 import { DeleteShopSheet } from "./DeleteShopSheet";
 
 export function DeleteAccountRow() {
-  const isOnlyMember = useMembersWithStatus("active").length === 1;
   const [isConfirming, setIsConfirming] = useState(false);
-  const DeletionSheet = isOnlyMember ? DeleteShopSheet : DeleteAccountSheet;
   return (
     <>
       <ListRow
@@ -20,5 +21,20 @@ export function DeleteAccountRow() {
       />
       {isConfirming && <DeletionSheet onClose={() => setIsConfirming(false)} />}
     </>
+  );
+}
+
+function DeletionSheet({ onClose }: { onClose(): void }) {
+  const { plan } = useShop();
+  const member = useCurrentMember();
+  const isOnlyMember = useMembersWithStatus("active").length === 1;
+  const isOnlyAdmin = useIsOnlyAdmin(member);
+  if (isOnlyMember) return <DeleteShopSheet onClose={onClose} />;
+  if (isOnlyAdmin) return <OnlyAdminSheet onClose={onClose} />;
+  return (
+    <DeleteAccountSheet
+      mayOwnSubscription={plan === "pro" && hasRole(member, "admin")}
+      onClose={onClose}
+    />
   );
 }

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { MEMBERS } from "../../../test/builders/members";
+import { buildFounder, MEMBERS } from "../../../test/builders/members";
 import { buildShop } from "../../../test/builders/shops";
 import { PULL_INTERVAL_MS } from "../../../test/fakes/createFakeAdapters";
 import { renderApp } from "../../../test/renderApp";
+import { renderSettingsPage } from "../../../test/renderSettings";
 import { FakeServer } from "../../../test/server/FakeServer";
 import {
   advanceTimers,
@@ -24,9 +25,7 @@ async function renderOnlyMemberProfile(): Promise<void> {
     shops: [buildShop({ name: "Bayside Auto" })],
     members: [MEMBERS.admin],
   });
-  await renderApp({ server });
-  await pressTab("Settings");
-  await pressButton(/Ada Nguyen/);
+  await renderSettingsPage(/Profile/, { server });
 }
 
 async function confirmAccountDeletion(): Promise<void> {
@@ -89,6 +88,24 @@ test("deletion offline asks for a connection", async () => {
   await confirmAccountDeletion();
 
   expect(screen.getByText(/Can’t reach Hoistbook/)).toBeOnTheScreen();
+});
+
+test("a team's only admin is told to appoint another first", async () => {
+  await renderSettingsPage(/Profile/);
+
+  await pressButton("Delete account");
+
+  expect(screen.getByText(/needs at least one admin/)).toBeOnTheScreen();
+});
+
+test("an admin of a Pro shop is warned that billing continues", async () => {
+  await renderSettingsPage(/Profile/, {
+    records: { members: [buildFounder()] },
+  });
+
+  await pressButton("Delete account");
+
+  expect(screen.getByText(/until you cancel it/)).toBeOnTheScreen();
 });
 
 test("a user without a shop can delete their account", async () => {

@@ -1,6 +1,8 @@
 import { Badge, type BadgeProps } from "../../components/Badge";
+import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { ListRow } from "../../components/ListRow";
 import { useFormatters } from "../../context/ShopProvider";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useIsInviteExpired } from "../../hooks/useTeam";
 import type { Member, Schemas } from "../../types/api";
 import { joinDetails, ROLE_LABELS } from "../../utils/formatText";
@@ -20,8 +22,10 @@ interface Props {
 
 export function InviteRow({ invite, onPress }: Props) {
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const isExpired = useIsInviteExpired(invite);
   const status = isExpired ? "expired" : invite.mailStatus;
+  const needsResend = status === "expired" || status === "failed";
   const expiry =
     invite.inviteExpiresAt && `until ${formatDate(invite.inviteExpiresAt)}`;
   return (
@@ -29,9 +33,14 @@ export function InviteRow({ invite, onPress }: Props) {
       title={invite.name}
       subtitle={joinDetails(
         ROLE_LABELS[invite.role],
-        isExpired ? onPress && "tap to resend" : expiry,
+        needsResend ? onPress && "tap to resend" : expiry,
       )}
-      trailing={status && <Badge {...BADGES[status]} />}
+      trailing={
+        <>
+          {status && <Badge {...BADGES[status]} />}
+          {onPress && !isNarrow && <DisclosureIcon />}
+        </>
+      }
       onPress={onPress}
     />
   );

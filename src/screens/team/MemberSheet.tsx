@@ -3,15 +3,16 @@ import { useState } from "react";
 import { AppText } from "../../components/AppText";
 import { Banner } from "../../components/Banner";
 import { FooterButton } from "../../components/FooterButton";
-import { ConfirmSheet } from "../../components/sheet/ConfirmSheet";
 import { FormSheet } from "../../components/sheet/FormSheet";
-import { useCurrentMember, useShop } from "../../context/ShopProvider";
+import { useCurrentMember } from "../../context/ShopProvider";
 import { memberRoleSchema } from "../../domain/teamSchemas";
-import { useMembersWithStatus, useTeamActions } from "../../hooks/useTeam";
+import { useIsOnlyAdmin, useTeamActions } from "../../hooks/useTeam";
 import { useValidatedForm } from "../../hooks/useValidatedForm";
 import type { Member } from "../../types/api";
-import { formatCount } from "../../utils/formatText";
+import { OnlyAdminSheet } from "./OnlyAdminSheet";
+import { RemoveMemberSheet } from "./RemoveMemberSheet";
 import { RoleField } from "./RoleField";
+import { useInviteWarning } from "./useInviteWarning";
 
 interface Props {
   member: Member;
@@ -19,41 +20,26 @@ interface Props {
 }
 
 export function MemberSheet({ member, onClose }: Props) {
-  const shop = useShop();
   const isSelf = useCurrentMember().id === member.id;
-  const { removeMember, setMemberRole } = useTeamActions();
-  const inviteCount = useMembersWithStatus("invited").filter(
-    (invite) => invite.createdBy === member.id,
-  ).length;
+  const isOnlyAdmin = useIsOnlyAdmin(member);
+  const inviteWarning = useInviteWarning(member);
+  const { setMemberRole } = useTeamActions();
+  const [originalRole] = useState(member.role);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const form = useValidatedForm({
-    initialValues: { role: member.role },
+    initialValues: { role: originalRole },
     schema: memberRoleSchema,
-    onSubmit: (request) => setMemberRole(member.id, request),
+    async onSubmit({ role }) {
+      // Sending an unedited role would undo another admin's change.
+      if (role !== originalRole) await setMemberRole(member.id, { role });
+    },
   });
-  const removeLabel = isSelf ? "Leave shop" : "Remove";
-  const removalWarning = isSelf
-    ? "You lose access and any unsent changes straight away, and need a new invite to come back. Your name stays on past work."
-    : "They lose access straight away and their timer stops. Anything their phone hasn’t sent yet is lost. Their name stays on past work.";
-  const inviteWarning =
-    inviteCount > 0
-      ? `${formatCount(inviteCount, "open invite")} ${isSelf ? "you" : "they"} sent will be revoked.`
-      : "";
   const isDemotion =
-    member.role === "admin" && form.formik.values.role !== "admin";
+    originalRole === "admin" && form.formik.values.role !== "admin";
 
-  if (isConfirmingRemoval) {
-    return (
-      <ConfirmSheet
-        title={isSelf ? `Leave ${shop.name}?` : `Remove ${member.name}?`}
-        message={`${removalWarning} ${inviteWarning}`.trim()}
-        confirmLabel={removeLabel}
-        isDestructive
-        onConfirm={() => removeMember(member.id)}
-        onClose={onClose}
-      />
-    );
-  }
+  if (isOnlyAdmin) return <OnlyAdminSheet onClose={onClose} />;
+  if (isConfirmingRemoval)
+    return <RemoveMemberSheet member={member} onClose={onClose} />;
   return (
     <FormSheet
       title={member.name}
@@ -62,7 +48,7 @@ export function MemberSheet({ member, onClose }: Props) {
       secondaryAction={
         <FooterButton
           variant="destructive"
-          label={removeLabel}
+          label={isSelf ? "Leave shop" : "Remove"}
           onPress={() => setIsConfirmingRemoval(true)}
         />
       }

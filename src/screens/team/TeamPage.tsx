@@ -17,6 +17,7 @@ import { InviteRow } from "./InviteRow";
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
 import { NewInviteSheet } from "./NewInviteSheet";
+import { ReadOnlyTeamBanner } from "./ReadOnlyTeamBanner";
 
 export function TeamPage() {
   const isPro = useShop().plan === "pro";
@@ -42,6 +43,7 @@ export function TeamPage() {
     <>
       <SettingsPage title="Team" footer={!isReadOnly && inviteButton}>
         <ReadOnlyBanner />
+        {!isPro && !isReadOnly && members.length > 1 && <ReadOnlyTeamBanner />}
         {isOffline && !isReadOnly && (
           <Banner
             tone="warning"
