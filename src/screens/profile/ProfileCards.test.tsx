@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildJobCard } from "../../../test/builders/jobs";
+import { buildLocalImage } from "../../../test/builders/photos";
 import { renderApp } from "../../../test/renderApp";
 import { renderJobCard } from "../../../test/renderJobCard";
 import { pressButton, pressTab } from "../../../test/userActions";
@@ -41,7 +42,21 @@ test("Sign out warns about pending changes", async () => {
 
   await pressButton("Sign out");
 
-  expect(screen.getByText(/You have 1 unsent change/)).toBeOnTheScreen();
+  expect(screen.getByText(/You have 1 change waiting/)).toBeOnTheScreen();
+});
+
+test("Sign out warns about a photo that is not uploaded", async () => {
+  const app = await renderJobCard(buildJobCard(), { role: "mechanic" });
+  app.network.failingPath = "/photos";
+  app.adapters.images.selection = [buildLocalImage()];
+  await pressButton("Add photo");
+  await pressButton("Choose from library");
+  await pressButton("Back");
+  await pressTab("Profile");
+
+  await pressButton("Sign out");
+
+  expect(screen.getByText(/You have 1 photo waiting/)).toBeOnTheScreen();
 });
 
 test("confirming Sign out ends the session", async () => {

@@ -1,17 +1,15 @@
 import { ConfirmSheet } from "../../components/sheet/ConfirmSheet";
 import { useSessionManager } from "../../context/SessionProvider";
-import { useSyncStatus } from "../../hooks/useSync";
 import { useRunningTimer } from "../../hooks/useTimer";
-import { formatCount } from "../../utils/formatText";
+import { useUnsentSummary } from "../../hooks/useUnsentSummary";
 
 export function SignOutSheet({ onClose }: { onClose(): void }) {
   const sessionManager = useSessionManager();
-  const pendingCount = useSyncStatus("pendingCount");
+  const unsentSummary = useUnsentSummary();
   const timer = useRunningTimer();
-  const syncMessage =
-    pendingCount > 0
-      ? `You have ${formatCount(pendingCount, "unsent change")}. Unsent work stays on this device, and is sent when you next sign in here.`
-      : "All your changes have been sent.";
+  const syncMessage = unsentSummary
+    ? `You have ${unsentSummary} waiting to be sent. Unsent work stays on this device, and is sent when you next sign in here.`
+    : "All your changes have been sent.";
   const timerMessage = timer
     ? ` Your timer on ${timer.registration} will keep running.`
     : "";

@@ -7,12 +7,13 @@ import { IconTile } from "../../components/IconTile";
 import { ListRow } from "../../components/ListRow";
 import { TextButton } from "../../components/TextButton";
 import { useRejectedMutations } from "../../hooks/useRejectedMutations";
-import { useManualSync, useSyncStatus } from "../../hooks/useSync";
+import { useManualSync } from "../../hooks/useSync";
+import { useUnsentSummary } from "../../hooks/useUnsentSummary";
 import { formatCount } from "../../utils/formatText";
 
 export function SyncCard() {
   const navigation = useNavigation();
-  const pendingCount = useSyncStatus("pendingCount");
+  const unsentSummary = useUnsentSummary();
   const rejectedCount = useRejectedMutations().data?.length ?? 0;
   const { isSyncing, syncNow } = useManualSync();
   return (
@@ -20,12 +21,12 @@ export function SyncCard() {
       <DividedList>
         <ListRow
           leading={
-            <IconTile icon={pendingCount > 0 ? "cloud-upload" : "cloud-done"} />
+            <IconTile icon={unsentSummary ? "cloud-upload" : "cloud-done"} />
           }
           title="Sync"
           subtitle={
-            pendingCount > 0
-              ? `${formatCount(pendingCount, "change")} waiting to be sent`
+            unsentSummary
+              ? `${unsentSummary} waiting to be sent`
               : "All changes sent"
           }
           control={
