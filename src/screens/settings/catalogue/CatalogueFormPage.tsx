@@ -6,6 +6,7 @@ import { FooterButton } from "../../../components/FooterButton";
 import { SubmitError } from "../../../components/form/SubmitError";
 import { TextField } from "../../../components/form/TextField";
 import { SectionCard, SectionContent } from "../../../components/SectionCard";
+import { usePaywall } from "../../../context/PaywallProvider";
 import { useCatalogueActions } from "../../../hooks/useCatalogue";
 import { useValidatedForm } from "../../../hooks/useValidatedForm";
 import { SettingsNote } from "../SettingsNote";
@@ -20,6 +21,7 @@ interface Props {
 
 export function CatalogueFormPage({ catalogueUrl, onClose }: Props) {
   const { connectCatalogue } = useCatalogueActions();
+  const { requirePro } = usePaywall();
   // It keeps no draft, which would store the key unencrypted on the device.
   const { formik, submitForm } = useValidatedForm({
     initialValues: { baseUrl: catalogueUrl ?? "", apiKey: "" },
@@ -48,7 +50,7 @@ export function CatalogueFormPage({ catalogueUrl, onClose }: Props) {
             <FooterButton
               label="Connect"
               isLoading={formik.isSubmitting}
-              onPress={submitForm}
+              onPress={() => requirePro("catalogue", submitForm)}
             />
           </>
         }

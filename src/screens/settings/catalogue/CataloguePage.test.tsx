@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildFounder } from "../../../../test/builders/members";
 import {
   getServerShop,
   renderSettingsPage,
@@ -81,3 +82,23 @@ test.each(["pro", "free"] as const)(
     expect(screen.getByLabelText("Address")).toHaveDisplayValue("");
   },
 );
+
+test("connecting again on the free plan opens the paywall", async () => {
+  await renderSettingsPage(ROW_NAME, { shop: { catalogueUrl, plan: "free" } });
+  await pressButton("Remove catalogue");
+  await pressButton("Remove");
+
+  await submitConnection(catalogueUrl, "inv-key");
+
+  expect(screen.getByText("Look parts up from the job card")).toBeOnTheScreen();
+});
+
+test("a read-only admin is not offered removal", async () => {
+  await renderSettingsPage(ROW_NAME, {
+    shop: { catalogueUrl, plan: "free" },
+    records: { members: [buildFounder()] },
+  });
+
+  expect(screen.getByText("Paused")).toBeOnTheScreen();
+  expect(screen.queryByText("Remove catalogue")).not.toBeOnTheScreen();
+});

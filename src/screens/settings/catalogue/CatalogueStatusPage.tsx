@@ -8,6 +8,7 @@ import { ErrorBanner } from "../../../components/ErrorBanner";
 import { FooterButton } from "../../../components/FooterButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
+import { ReadOnlyBanner } from "../../../components/ReadOnlyBanner";
 import { ConfirmSheet } from "../../../components/sheet/ConfirmSheet";
 import { usePaywall } from "../../../context/PaywallProvider";
 import { useShop } from "../../../context/ShopProvider";
@@ -15,6 +16,7 @@ import {
   useCatalogueActions,
   useCatalogueStatus,
 } from "../../../hooks/useCatalogue";
+import { useIsReadOnly } from "../../../hooks/useIsReadOnly";
 import type { CatalogueStatus } from "../../../services/catalogueService";
 import { getErrorMessage } from "../../../utils/errorMessages";
 import { formatCount } from "../../../utils/formatText";
@@ -31,6 +33,7 @@ export function CatalogueStatusPage({ catalogueUrl, onEdit }: Props) {
   const status = useCatalogueStatus();
   const { disconnectCatalogue } = useCatalogueActions();
   const { requirePro } = usePaywall();
+  const isReadOnly = useIsReadOnly();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   return (
     <SettingsPage
@@ -49,6 +52,7 @@ export function CatalogueStatusPage({ catalogueUrl, onEdit }: Props) {
         </>
       }
     >
+      <ReadOnlyBanner />
       <StatusBanner status={status} />
       <Card>
         <DividedList>
@@ -68,14 +72,16 @@ export function CatalogueStatusPage({ catalogueUrl, onEdit }: Props) {
         Add part shows matching parts with their stock. The front desk still
         sets prices, and Hoistbook never changes your stock.
       </SettingsNote>
-      <Card>
-        <ListRow
-          leading={<IconTile icon="trash" isDestructive />}
-          title="Remove catalogue"
-          titleColor="danger"
-          onPress={() => setIsConfirmingRemoval(true)}
-        />
-      </Card>
+      {!isReadOnly && (
+        <Card>
+          <ListRow
+            leading={<IconTile icon="trash" isDestructive />}
+            title="Remove catalogue"
+            titleColor="danger"
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+        </Card>
+      )}
       {isConfirmingRemoval && (
         <ConfirmSheet
           title="Remove catalogue?"
