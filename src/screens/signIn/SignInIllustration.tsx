@@ -1,14 +1,16 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { Avatar } from "../../components/MemberAvatar";
 import { RegistrationPlate } from "../../components/RegistrationPlate";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { MEMBER_COLORS } from "../../theme/palette";
 import { shadows, spacing } from "../../theme/tokens";
 
 export function SignInIllustration() {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View aria-hidden style={styles.illustration}>
       <Card style={[styles.card, styles.jobCard]}>
@@ -19,29 +21,54 @@ export function SignInIllustration() {
           allowFontScaling={false}
           style={styles.text}
         >
-          Front brakes
+          {isNarrow ? "Brakes" : "Front brakes"}
         </AppText>
         <Badge tone="success" icon="stopwatch" label="42:17" />
       </Card>
-      <Card style={[styles.card, styles.partCard]}>
-        <Avatar name="Sam K" color={MEMBER_COLORS[2]} />
-        <AppText variant="detail" allowFontScaling={false} style={styles.text}>
-          <AppText variant="detailStrong" allowFontScaling={false}>
-            Sam
-          </AppText>{" "}
-          added 2× brake rotor
-        </AppText>
-      </Card>
-      <Card style={[styles.card, styles.priceCard]}>
-        <Avatar name="Priya D" color={MEMBER_COLORS[1]} />
-        <AppText variant="detail" allowFontScaling={false} style={styles.text}>
-          <AppText variant="detailStrong" allowFontScaling={false}>
-            Priya
-          </AppText>{" "}
-          priced them
-        </AppText>
-      </Card>
+      {!isNarrow && (
+        <>
+          <ChangeCard
+            memberName="Sam K"
+            color={MEMBER_COLORS[2]}
+            description="added 2× brake rotor"
+            style={styles.partCard}
+          />
+          <ChangeCard
+            memberName="Priya D"
+            color={MEMBER_COLORS[1]}
+            description="priced them"
+            style={styles.priceCard}
+          />
+        </>
+      )}
     </View>
+  );
+}
+
+interface ChangeCardProps {
+  memberName: string;
+  color: string;
+  description: string;
+  style: ViewStyle;
+}
+
+function ChangeCard({
+  memberName,
+  color,
+  description,
+  style,
+}: ChangeCardProps) {
+  const [firstName] = memberName.split(" ");
+  return (
+    <Card style={[styles.card, style]}>
+      <Avatar name={memberName} color={color} />
+      <AppText variant="detail" allowFontScaling={false} style={styles.text}>
+        <AppText variant="detailStrong" allowFontScaling={false}>
+          {firstName}
+        </AppText>{" "}
+        {description}
+      </AppText>
+    </Card>
   );
 }
 

@@ -38,11 +38,9 @@ export function SignInScreen({ session }: { session: SignedOutState }) {
       <ScrollView
         bounces={false}
         contentContainerStyle={[
+          styles.column,
           styles.content,
-          {
-            paddingTop: insets.top + spacing.xxl,
-            paddingBottom: insets.bottom + spacing.xl,
-          },
+          { paddingTop: insets.top + spacing.xxl },
         ]}
       >
         <View style={styles.brand}>
@@ -71,36 +69,49 @@ export function SignInScreen({ session }: { session: SignedOutState }) {
           Fill them in at the hoist. The front desk sees every change as it
           happens.
         </AppText>
-        {errorMessage && <ErrorBanner title={errorMessage} />}
-        {!errorMessage && session.isExpired && (
-          <Banner
-            tone="warning"
-            icon="key"
-            title={getFailureMessage("unauthenticated")}
-          />
-        )}
-        {!errorMessage && session.deletedAccount && (
-          <Banner
-            tone="success"
-            icon="checkmark-circle"
-            title={getFailureMessage("account_deleted")}
-            message={
-              session.deletedAccount.needsManualAppleRevocation
-                ? "To finish, remove Hoistbook under Sign in with Apple in your Apple Account settings."
-                : undefined
-            }
-          />
+      </ScrollView>
+      <View
+        style={[styles.column, { paddingBottom: insets.bottom + spacing.xl }]}
+      >
+        {errorMessage ? (
+          <ErrorBanner title={errorMessage} />
+        ) : (
+          <SignOutReason session={session} />
         )}
         <appleSignIn.Button onPress={handleSignIn} />
-      </ScrollView>
+      </View>
     </BrandGradient>
+  );
+}
+
+function SignOutReason({ session }: { session: SignedOutState }) {
+  if (session.isExpired)
+    return (
+      <Banner
+        tone="warning"
+        icon="key"
+        title={getFailureMessage("unauthenticated")}
+      />
+    );
+  if (!session.deletedAccount) return null;
+  return (
+    <Banner
+      tone="success"
+      icon="checkmark-circle"
+      title={getFailureMessage("account_deleted")}
+      message={
+        session.deletedAccount.needsManualAppleRevocation
+          ? "To finish, remove Hoistbook under Sign in with Apple in your Apple Account settings."
+          : undefined
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
+  content: { flexGrow: 1 },
+  column: {
     width: "100%",
     maxWidth: 460,
     alignSelf: "center",
@@ -109,5 +120,5 @@ const styles = StyleSheet.create({
   },
   brand: { flexDirection: "row", alignItems: "center", gap: 10 },
   headline: { maxWidth: 270 },
-  tagline: { marginBottom: spacing.lg, lineHeight: 24 },
+  tagline: { marginBottom: spacing.xl, lineHeight: 24 },
 });

@@ -5,12 +5,14 @@ import { FieldLayout } from "../../../components/form/FieldLayout";
 import { Touchable } from "../../../components/Touchable";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { parseHexColor } from "../../../domain/hexColor";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { BRAND_SWATCHES } from "../../../theme/palette";
 import { radii, sizes } from "../../../theme/tokens";
 import { ColorDot } from "./ColorDot";
 
 export function ColorSwatches() {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const [{ value }, , { setValue }] = useField<string>("brandColor");
   const selectedColor = parseHexColor(value);
   return (
@@ -27,7 +29,7 @@ export function ColorSwatches() {
             accessibilityLabel={name}
             aria-checked={color === selectedColor}
             onPress={() => setValue(color)}
-            style={styles.cell}
+            style={[styles.cell, isNarrow && styles.narrowCell]}
           >
             <View
               style={[
@@ -48,6 +50,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     grid: { flexDirection: "row", flexWrap: "wrap" },
     cell: { width: "16.6%", minWidth: sizes.touchTarget, alignItems: "center" },
+    narrowCell: { width: "25%" },
     ring: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,
