@@ -1,11 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
 import { findInviteCode } from "../../dev/backend/findInviteCode";
-import { getButton, getField, getRow, submitSheet } from "./jobCard";
+import { getButton, getField, submitSheet } from "./jobCard";
+import { openSettingsPage } from "./settings";
 
 export async function openTeam(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await getRow(page, "Team").click();
+  await openSettingsPage(page, "Team");
   await expect(page.getByRole("heading", { name: "Members" })).toBeVisible();
 }
 

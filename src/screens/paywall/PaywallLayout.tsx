@@ -52,7 +52,6 @@ export function PaywallLayout({
         <AppMark size={52} color="onBrand" />
         <CloseButton
           color="onBrand"
-
           onPress={onClose}
           style={styles.closeButton}
         />

@@ -1,14 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp, type TestApp } from "../../../../test/renderApp";
-import { fillField, pressButton, pressTab } from "../../../../test/userActions";
+import type { TestApp } from "../../../../test/renderApp";
+import {
+  getServerShop,
+  renderSettingsPage,
+} from "../../../../test/renderSettings";
+import { fillField, pressButton } from "../../../../test/userActions";
 
 let app: TestApp;
 
 beforeEach(async () => {
-  app = await renderApp();
-  await pressTab("Settings");
-  await pressButton(/Text reminders/);
+  app = await renderSettingsPage(/Text reminders/);
 });
 
 test("Save stores the add-on and its lead time", async () => {
@@ -17,9 +19,10 @@ test("Save stores the add-on and its lead time", async () => {
 
   await pressButton("Save");
 
-  expect(app.server.records.listRecords("shops")).toMatchObject([
-    { smsAddon: true, reminderHours: 48 },
-  ]);
+  expect(getServerShop(app)).toMatchObject({
+    smsAddon: true,
+    reminderHours: 48,
+  });
 });
 
 test.each(["", "0", "169"])("a lead time of %p is refused", async (text) => {

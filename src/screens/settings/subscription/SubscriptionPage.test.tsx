@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "../../../../test/renderApp";
-import { flushUpdates, pressButton } from "../../../../test/userActions";
+import { pressButton, pressTab } from "../../../../test/userActions";
 import type { Subscription } from "../../../types/billing";
 
 const SUBSCRIPTION: Subscription = {
@@ -12,8 +12,7 @@ const SUBSCRIPTION: Subscription = {
 };
 
 async function openSubscriptionPage(): Promise<void> {
-  fireEvent.press(screen.getByLabelText("Settings"));
-  await flushUpdates();
+  await pressTab("Settings");
   await pressButton(/Subscription/);
 }
 

@@ -1,6 +1,3 @@
-import { StyleSheet } from "react-native";
-
-import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
 import { FooterButton } from "../../../components/FooterButton";
 import { Skeleton } from "../../../components/Skeleton";
@@ -10,10 +7,10 @@ import { useFeedback } from "../../../context/FeedbackProvider";
 import { usePaywall } from "../../../context/PaywallProvider";
 import { useShop } from "../../../context/ShopProvider";
 import { useSubscription } from "../../../hooks/useBilling";
-import { spacing } from "../../../theme/tokens";
 import { getErrorMessage } from "../../../utils/errorMessages";
 import { LegalLinks } from "../../paywall/LegalLinks";
 import { ProFeatureList } from "../../paywall/ProFeatureList";
+import { SettingsHeading } from "../SettingsHeading";
 import { SettingsPage } from "../SettingsPage";
 import { PlanCard } from "./PlanCard";
 import { SubscriptionDetails } from "./SubscriptionDetails";
@@ -68,24 +65,11 @@ export function SubscriptionPage() {
         </Banner>
       )}
       {subscription && <SubscriptionDetails subscription={subscription} />}
-      <AppText
-        role="heading"
-        variant="captionStrong"
-        color="muted"
-        style={styles.heading}
-      >
+      <SettingsHeading>
         {shop.plan === "pro" ? "Included in Pro" : "What Pro adds"}
-      </AppText>
+      </SettingsHeading>
       <ProFeatureList />
       <LegalLinks />
     </SettingsPage>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    marginTop: spacing.xs,
-    marginBottom: -spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
-});
