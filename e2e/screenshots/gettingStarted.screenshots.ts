@@ -28,8 +28,33 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `create-shop-${colorScheme}`);
     await getButton(page, "Create shop").click();
     await captureScreenshot(page, `create-shop-errors-${colorScheme}`);
+
+    await goOffline();
+    await getField(page, "Shop name").fill("Kerr Street Garage");
+    await getField(page, "Labour rate").fill("95");
+    await getButton(page, "Create shop").click();
+    await expect(page.getByText("Can’t reach Hoistbook")).toBeInViewport();
+    await captureScreenshot(page, `create-shop-offline-${colorScheme}`);
     await getButton(page, "Country: Australia").click();
     await captureScreenshot(page, `create-shop-country-${colorScheme}`);
+  });
+
+  test(`expired session, ${colorScheme}`, async ({ openDevice, freeShop }) => {
+    const { page, restartApp } = await openDevice(freeShop.admin, {
+      colorScheme,
+    });
+    await expectConnection(page, "Live");
+    await page.route("**/auth/account", (route) =>
+      route.continue({
+        headers: {
+          ...route.request().headers(),
+          authorization: "Bearer expired",
+        },
+      }),
+    );
+    await restartApp();
+    await expect(page.getByText("Please sign in again")).toBeVisible();
+    await captureScreenshot(page, `sign-in-expired-${colorScheme}`);
   });
 
   test(`free shop, ${colorScheme}`, async ({ openDevice, freeShop }) => {

@@ -16,6 +16,7 @@ const ROW_TITLES = {
   numbering: "Invoice numbers",
   payment: "Payment instructions",
   catalogue: "Parts catalogue",
+  sms: "Text reminders",
 };
 
 const DEVICES = {
@@ -90,9 +91,16 @@ for (const colorScheme of ["light", "dark"] as const) {
 
     await getButton(page, "Back").click();
     await getRow(page, "Rates and tax").click();
+    await page.getByRole("button", { name: /^Currency/ }).click();
+    await getRow(page, "NZD").click();
+    await captureScreenshot(page, `settings-currency-warning-${colorScheme}`);
     await getField(page, "Tax rate (%)").fill("110");
     await getButton(page, "Save").click();
     await captureScreenshot(page, `settings-rate-error-${colorScheme}`);
+
+    await getButton(page, "Back").click();
+    await getRow(page, "Rates and tax").click();
+    await captureScreenshot(page, `settings-draft-${colorScheme}`);
   });
 
   test(`free plan settings, ${colorScheme}`, async ({

@@ -32,6 +32,13 @@ for (const colorScheme of ["light", "dark"] as const) {
     await submitSheet(page, "Remove");
 
     await getRow(page, proShop.admin.name).click();
+    await captureScreenshot(page, `team-only-admin-${colorScheme}`);
+    await submitSheet(page, "OK");
+
+    await getRow(page, proShop.frontDesk.name).click();
+    await page.getByRole("radio", { name: /^Admin/ }).click();
+    await submitSheet(page, "Save role");
+    await getRow(page, proShop.admin.name).click();
     await page.getByRole("radio", { name: /^Mechanic/ }).click();
     await captureScreenshot(page, `team-demotion-${colorScheme}`);
     await submitSheet(page, "Close");
@@ -39,6 +46,11 @@ for (const colorScheme of ["light", "dark"] as const) {
     await goOffline();
     await expect(page.getByText("Connect to change the team.")).toBeVisible();
     await captureScreenshot(page, `team-offline-${colorScheme}`);
+
+    await getButton(page, "Back").click();
+    await getRow(page, "Profile").click();
+    await getButton(page, "Delete account").click();
+    await captureScreenshot(page, `account-delete-admin-${colorScheme}`);
   });
 
   test(`joining, ${colorScheme}`, async ({
@@ -68,7 +80,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `join-code-${colorScheme}`);
   });
 
-  test(`read-only team, ${colorScheme}`, async ({
+  test(`read-only admin, ${colorScheme}`, async ({
     devApi,
     openApi,
     openDevice,
@@ -79,11 +91,33 @@ for (const colorScheme of ["light", "dark"] as const) {
     await http.put(`/members/${demoShop.frontDesk.memberId}/role`, {
       role: "admin",
     });
+    await http.put("/catalogue", {
+      baseUrl: "https://parts.northside.example",
+      apiKey: "inv-key",
+    });
     await devApi.updateSubscription(demoShop.shopId, { status: "expired" });
     const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
     await openTeam(page);
     await expect(getButton(page, "Invite someone")).toBeHidden();
     await captureScreenshot(page, `team-read-only-${colorScheme}`);
+
+    await getButton(page, "Back").click();
+    await getRow(page, "Rates and tax").click();
+    await captureScreenshot(page, `settings-read-only-${colorScheme}`);
+    await getButton(page, "Back").click();
+    await getRow(page, "Parts catalogue").click();
+    await captureScreenshot(page, `catalogue-read-only-${colorScheme}`);
+  });
+
+  test(`downgraded team, ${colorScheme}`, async ({
+    devApi,
+    openDevice,
+    proShop,
+  }) => {
+    await devApi.updateSubscription(proShop.shopId, { status: "expired" });
+    const { page } = await openDevice(proShop.admin, { colorScheme });
+    await openTeam(page);
+    await captureScreenshot(page, `team-downgraded-${colorScheme}`);
   });
 
   test(`only member, ${colorScheme}`, async ({ openDevice, freeShop }) => {
@@ -96,6 +130,10 @@ for (const colorScheme of ["light", "dark"] as const) {
     await getButton(page, "Edit name").click();
     await captureScreenshot(page, `account-name-${colorScheme}`);
     await submitSheet(page, "Save");
+
+    await getButton(page, "Sign out").click();
+    await captureScreenshot(page, `account-sign-out-${colorScheme}`);
+    await submitSheet(page, "Cancel");
 
     await getButton(page, "Delete account").click();
     await getField(page, "Shop name").fill("Kerr Street Garage");
@@ -111,5 +149,23 @@ for (const viewport of ["smallPhone", "tablet"] as const) {
     await openTeam(page);
     await sendInvite(page, "alexandra.papadopoulos@example.com", "Front desk");
     await captureScreenshot(page, `team-${viewport}`);
+  });
+
+  test(`joining, ${viewport}`, async ({
+    openApi,
+    openDevice,
+    proShop,
+    newUser,
+  }) => {
+    const { http } = await openApi(proShop.admin);
+    await http.post("/invites", { email: newUser.email, role: "front_desk" });
+    const { page, signIn } = await openDevice(null, { viewport });
+    await expect(getButton(page, "Sign in with Apple")).toBeInViewport();
+    await captureScreenshot(page, `sign-in-${viewport}`);
+
+    await signIn(newUser);
+    await captureScreenshot(page, `join-invite-${viewport}`);
+    await getRow(page, "Set up your own shop").click();
+    await captureScreenshot(page, `create-shop-${viewport}`);
   });
 }
