@@ -9,7 +9,7 @@ import {
   issueInvoice,
   openJobInTab,
 } from "../support/invoices";
-import { getButton, openJob } from "../support/jobCard";
+import { expectConnection, getButton, openJob } from "../support/jobCard";
 
 /** Adds the record of a photo whose file never arrives. */
 function pushPhoto(api: MemberApiClient, jobId: string): Promise<void> {
@@ -76,6 +76,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     const { page, goOffline } = await openDevice(demoShop.frontDesk, {
       colorScheme,
     });
+    await expectConnection(page, "Live");
     await goOffline();
     await openJob(page, "KTR482");
     await scrollToPhotos(page);

@@ -48,8 +48,8 @@ export function DynoRunRow({ run, firstRun, isEditable, onOpenSheet }: Props) {
           isTorqueInTitle && torque,
         )}
         subtitle={joinDetails(
-          !isTorqueInTitle && torque,
           run.atRpm !== null && `At ${formatNumber(run.atRpm)} rpm`,
+          !isTorqueInTitle && torque,
           run.note,
           changeLabel ?? (author && getFirstName(author.name)),
         )}

@@ -68,21 +68,19 @@ export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
             onError={() => setStatus("failed")}
           />
         )}
-        <View style={styles.overlay}>
-          {addedCount > 0 && (
-            <View style={styles.summary}>
-              <View style={styles.lastPhoto}>
-                {lastPhoto && <PhotoThumbnail photo={lastPhoto} />}
-              </View>
-              <Button
-                icon="checkmark"
-                label="Done"
-                onPress={onClose}
-                style={styles.doneButton}
-              />
+        {addedCount > 0 && (
+          <View style={styles.summary}>
+            <View style={styles.lastPhoto}>
+              {lastPhoto && <PhotoThumbnail photo={lastPhoto} />}
             </View>
-          )}
-        </View>
+            <Button
+              icon="checkmark"
+              label="Done"
+              onPress={onClose}
+              style={styles.doneButton}
+            />
+          </View>
+        )}
       </View>
       <CameraControls
         isCameraReady={status === "ready" && !unavailableReason}
@@ -100,14 +98,14 @@ export function CameraModal({ jobId, onSinglePhoto, onClose }: Props) {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     viewfinder: { flex: 1, overflow: "hidden", borderRadius: radii.sheet },
-    overlay: {
+    summary: {
       position: "absolute",
       left: spacing.lg,
       right: spacing.lg,
       bottom: spacing.lg,
-      gap: spacing.md,
+      flexDirection: "row",
+      justifyContent: "space-between",
     },
-    summary: { flexDirection: "row", justifyContent: "space-between" },
     lastPhoto: {
       width: sizes.mainAction,
       height: sizes.mainAction,

@@ -1,6 +1,6 @@
 import { MenuSheet } from "../../../components/sheet/MenuSheet";
 import { MAX_LIBRARY_SELECTION_COUNT } from "../../../domain/photos";
-import { usePhotoLibrary } from "./usePhotoLibrary";
+import { usePhotoLibrary } from "../../../hooks/usePhotoLibrary";
 
 interface Props {
   jobId: string;

@@ -21,6 +21,7 @@ import { FullScreenModal } from "./FullScreenModal";
 import { OverlayButton } from "./OverlayButton";
 import { PhotoCaption } from "./PhotoCaption";
 import { PhotoPager } from "./PhotoPager";
+import { ZoomSwitch } from "./ZoomSwitch";
 
 interface Props {
   job: Job;
@@ -110,12 +111,10 @@ export function PhotoViewer({ job, initialPhotoId, onClose }: Props) {
             disabled={index === 0}
             onPress={() => scrollToPhoto(index - 1)}
           />
-          <OverlayButton
-            icon="search"
-            label="Zoom"
-            role="switch"
-            aria-checked={isZoomed}
-            onPress={() => setIsZoomed(!isZoomed)}
+          <ZoomSwitch
+            photo={photo}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
           />
           <OverlayButton
             icon="chevron-forward"

@@ -23,6 +23,14 @@ test("a colleague's photo is a placeholder until its file arrives", async () => 
   expect(screen.getByText(/once the device that took it/)).toBeOnTheScreen();
 });
 
+test("a placeholder cannot be zoomed", async () => {
+  await renderJobCard(jobCard, { records });
+
+  await pressButton("Photo 1, Waiting");
+
+  expect(screen.getByRole("switch", { name: "Zoom" })).toBeDisabled();
+});
+
 test("the grid downloads only thumbnails", async () => {
   const { adapters, server } = await renderJobCard(jobCard, { records });
 

@@ -3,9 +3,9 @@ import { type RefObject, useState } from "react";
 import { useAdapters } from "../../../context/AdaptersContext";
 import { useFeedback } from "../../../context/FeedbackProvider";
 import { MAX_LIBRARY_SELECTION_COUNT } from "../../../domain/photos";
+import { usePhotoLibrary } from "../../../hooks/usePhotoLibrary";
 import { usePhotoActions } from "../../../hooks/usePhotos";
 import type { CameraHandle } from "../../../types/camera";
-import { usePhotoLibrary } from "./usePhotoLibrary";
 
 interface PhotoCapture {
   addedPhotoIds: string[];

@@ -1,7 +1,7 @@
-import { useAdapters } from "../../../context/AdaptersContext";
-import { useFeedback } from "../../../context/FeedbackProvider";
-import { usePhotoActions } from "../../../hooks/usePhotos";
-import { logUnexpectedError } from "../../../services/logUnexpectedError";
+import { useAdapters } from "../context/AdaptersContext";
+import { useFeedback } from "../context/FeedbackProvider";
+import { logUnexpectedError } from "../services/logUnexpectedError";
+import { usePhotoActions } from "./usePhotos";
 
 /**
  * Returns a function that opens the library and adds the selection to the job. It
