@@ -113,6 +113,27 @@ test("dragging in the day view reassigns the mechanic", async ({
   await expect(getBooking(page, /Tow-in.*Mia$/)).toBeVisible();
 });
 
+test("a draft moves to the slot that is tapped next", async ({
+  openDevice,
+  proShop,
+}) => {
+  const { page } = await openDevice(proShop.frontDesk);
+  await openCalendar(page, "Day");
+  await getButton(page, "Booking").click();
+  await page.getByLabel("Start time").fill("15:00");
+  await page.getByRole("radio", { name: "Mia T." }).click();
+  await getField(page, "Notes").fill("Tow-in");
+  await getButton(page, "Back").click();
+
+  const column = await getCenter(page.getByRole("heading", { name: "Sam" }));
+  await page.touchscreen.tap(column.x, column.y + 3.25 * HOUR_HEIGHT);
+  await getButton(page, "Save booking").click();
+
+  await expect(getBooking(page, /Tow-in/)).toHaveAccessibleName(
+    /10:00.am to 11:00.am, Sam$/,
+  );
+});
+
 test("a swipe shows the next week", async ({ openDevice, demoShop }) => {
   const { page } = await openDevice(demoShop.mechanic);
   await openCalendar(page, "Week");

@@ -60,6 +60,11 @@ export function getOccurrenceKey({
   return seriesId ? `${seriesId}/${originalDate}` : id;
 }
 
+/** `occurrenceKey` is null for a new booking. */
+export function getBookingDraftKey(occurrenceKey: string | null): string {
+  return `booking/${occurrenceKey ?? "new"}`;
+}
+
 /** The id of the occurrence's own row, which exists only once it is detached. */
 export function getOccurrenceId({
   id,

@@ -58,6 +58,19 @@ export function formatRecurrenceRule({
   return endDate ? `${rule};UNTIL=${endDate.replaceAll("-", "")}` : rule;
 }
 
+/** False if `edited` ends before `occurrenceDate`, which would drop that occurrence. */
+export function differsOnlyInEnd(
+  original: Recurrence,
+  edited: Recurrence,
+  occurrenceDate: LocalDate,
+): boolean {
+  return (
+    edited.frequency === original.frequency &&
+    edited.interval === original.interval &&
+    (!edited.endDate || edited.endDate >= occurrenceDate)
+  );
+}
+
 /** Lists the occurrences that start inside `window`. */
 export function expandRecurrence(
   { frequency, interval, occurrenceCount, endDate }: Recurrence,

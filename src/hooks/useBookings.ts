@@ -13,6 +13,7 @@ import {
   findBookingDetails,
   findJobBooking,
 } from "../services/bookings/bookingDetailsService";
+import { moveDraftToSlot } from "../services/bookings/bookingDraftService";
 import {
   convertToJob,
   convertToJobWithVehicle,
@@ -95,6 +96,7 @@ interface BookingActions {
   createBooking: Bound<typeof createBooking>;
   updateBooking: Bound<typeof updateBooking>;
   moveOccurrence: Bound<typeof moveOccurrence>;
+  moveDraftToSlot: Bound<typeof moveDraftToSlot>;
   deleteOccurrence: Bound<typeof deleteOccurrence>;
   deleteFollowingOccurrences: Bound<typeof deleteFollowingOccurrences>;
   convertToJob: Bound<typeof convertToJob>;
@@ -106,6 +108,7 @@ export function useBookingActions(): BookingActions {
     createBooking: useServiceFunction(createBooking),
     updateBooking: useServiceFunction(updateBooking),
     moveOccurrence: useServiceFunction(moveOccurrence),
+    moveDraftToSlot: useServiceFunction(moveDraftToSlot),
     deleteOccurrence: useServiceFunction(deleteOccurrence),
     deleteFollowingOccurrences: useServiceFunction(deleteFollowingOccurrences),
     convertToJob: useServiceFunction(convertToJob),

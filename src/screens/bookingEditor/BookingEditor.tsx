@@ -11,7 +11,7 @@ import { VehicleSection } from "../../components/form/VehicleSection";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
 import { HeaderBar, ScreenHeader } from "../../components/ScreenHeader";
 import { useShop } from "../../context/ShopProvider";
-import { getOccurrenceKey } from "../../domain/occurrences";
+import { getBookingDraftKey, getOccurrenceKey } from "../../domain/occurrences";
 import { convertToLocalTime } from "../../domain/timeZone";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import { useDraftForm } from "../../hooks/useDraftForm";
@@ -46,7 +46,7 @@ export function BookingEditor({ slot, details, onSave }: Props) {
   const originalRecurrence =
     details?.seriesPosition?.remainingRecurrence ?? null;
   const form = useDraftForm({
-    draftKey: `booking/${occurrenceKey ?? "new"}`,
+    draftKey: getBookingDraftKey(occurrenceKey),
     initialValues: buildBookingValues(slot, details, shop.timeZone),
     schema: createBookingSchema(shop, dayjs().year(), originalRecurrence),
     onSubmit: (output) => onSave(buildBookingInput(output)),

@@ -2,11 +2,10 @@ import { useFormikContext } from "formik";
 
 import { Banner } from "../../components/Banner";
 import { useShop } from "../../context/ShopProvider";
-import type { Recurrence } from "../../domain/recurrence";
+import { differsOnlyInEnd, type Recurrence } from "../../domain/recurrence";
 import { getLocalDate } from "../../domain/timeZone";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
-import { differsOnlyInEnd } from "../../services/bookings/bookingService";
 import { pickChangedFields } from "../../utils/changedFields";
 import { describeRecurrence } from "../../utils/formatBooking";
 import { type BookingValues, hasOccurrenceEdits } from "./bookingForm";
@@ -30,7 +29,8 @@ function describeSaveEffect(
   original: BookingDetails | null,
 ): SaveEffect {
   if (!original?.seriesPosition) return { seriesStart: values.start };
-  const { series, remainingRecurrence, timeZone } = original.seriesPosition;
+  const { series, remainingRecurrence, originalDate, timeZone } =
+    original.seriesPosition;
   if (!pickChangedFields(remainingRecurrence, recurrence)) {
     return {
       seriesStart: series.start,
@@ -38,7 +38,7 @@ function describeSaveEffect(
     };
   }
   if (
-    differsOnlyInEnd(original.seriesPosition, recurrence) &&
+    differsOnlyInEnd(remainingRecurrence, recurrence, originalDate) &&
     !hasOccurrenceEdits(values, original, timeZone)
   ) {
     return {

@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import { FloatingButton } from "../../components/FloatingButton";
 import { Screen } from "../../components/Screen";
+import { useFeedback } from "../../context/FeedbackProvider";
 import { usePaywall } from "../../context/PaywallProvider";
 import { useCurrentMember, useShop } from "../../context/ShopProvider";
 import {
@@ -18,6 +19,7 @@ import {
 } from "../../domain/occurrences";
 import { canChangeBookings } from "../../domain/permissions";
 import { convertToTimestamp } from "../../domain/timeZone";
+import { useBookingActions } from "../../hooks/useBookings";
 import { useShopClock, useToday } from "../../hooks/useShopTime";
 import type { BookingSlot } from "../../services/bookings/bookingService";
 import { Agenda } from "./agenda/Agenda";
@@ -38,6 +40,8 @@ export function Calendar({ initialView, onViewChange }: Props) {
   const navigation = useNavigation();
   const { plan, timeZone } = useShop();
   const { requirePro } = usePaywall();
+  const { showError } = useFeedback();
+  const { moveDraftToSlot } = useBookingActions();
   const canBook = canChangeBookings(useCurrentMember());
   const getLocalTime = useShopClock();
   const [view, setView] = useState(initialView);
@@ -65,6 +69,11 @@ export function Calendar({ initialView, onViewChange }: Props) {
 
   function startBooking(slot: BookingSlot): void {
     requirePro("calendar", () => navigation.navigate("NewBooking", slot));
+  }
+
+  /** A restored draft would otherwise override the tapped time. */
+  function startBookingAtTappedSlot(slot: BookingSlot): void {
+    moveDraftToSlot(slot).then(() => startBooking(slot), showError);
   }
 
   function startDefaultBooking(): void {
@@ -109,7 +118,7 @@ export function Calendar({ initialView, onViewChange }: Props) {
               canDrag={canBook && plan === "pro"}
               onDraggingChange={setIsDragging}
               onOpenBooking={openBooking}
-              onPressSlot={canBook ? startBooking : undefined}
+              onPressSlot={canBook ? startBookingAtTappedSlot : undefined}
             />
           )}
         </View>

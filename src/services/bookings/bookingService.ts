@@ -4,7 +4,11 @@ import {
   type OccurrenceFields,
   type OccurrenceReference,
 } from "../../domain/occurrences";
-import { formatRecurrenceRule, type Recurrence } from "../../domain/recurrence";
+import {
+  differsOnlyInEnd,
+  formatRecurrenceRule,
+  type Recurrence,
+} from "../../domain/recurrence";
 import type { MutationInput } from "../../types/api";
 import { pickChangedFields } from "../../utils/changedFields";
 import { type CustomerSelection, resolveCustomer } from "../customerService";
@@ -134,7 +138,10 @@ export async function updateBooking(
     );
   } else if (!pickChangedFields(tail.remainingRecurrence, recurrence)) {
     mutations.push(...buildUpdateMutations(occurrence, changes));
-  } else if (!changes && differsOnlyInEnd(tail, recurrence)) {
+  } else if (
+    !changes &&
+    differsOnlyInEnd(tail.remainingRecurrence, recurrence, tail.originalDate)
+  ) {
     // Keeping the series keeps its moved and cancelled occurrences.
     const occurrenceCount =
       recurrence.occurrenceCount && recurrence.occurrenceCount + tail.index;
@@ -149,17 +156,6 @@ export async function updateBooking(
   if (mutations.length > 0)
     await services.replica.enqueueMutations(...mutations);
   return reference;
-}
-
-export function differsOnlyInEnd(
-  { remainingRecurrence, originalDate }: SeriesPosition,
-  { frequency, interval, endDate }: Recurrence,
-): boolean {
-  return (
-    frequency === remainingRecurrence.frequency &&
-    interval === remainingRecurrence.interval &&
-    (!endDate || endDate >= originalDate)
-  );
 }
 
 export async function moveOccurrence(
