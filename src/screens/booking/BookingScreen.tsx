@@ -91,7 +91,7 @@ function BookingContent({ details }: { details: BookingDetails }) {
                 getLocalDate(occurrence.start, timeZone),
               )}
             </AppText>
-            <AppText color="onBrand">
+            <AppText variant="detail" color="onBrand">
               {joinDetails(
                 formatTimeRange(
                   getBookingWindow(occurrence),

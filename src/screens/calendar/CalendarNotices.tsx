@@ -42,5 +42,9 @@ function DowngradeBanner() {
 }
 
 const styles = StyleSheet.create({
-  notices: { padding: spacing.sm, gap: spacing.sm },
+  notices: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+  },
 });

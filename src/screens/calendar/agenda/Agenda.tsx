@@ -95,10 +95,16 @@ function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
     );
   }
 
-  return <QueryContent query={query}>{renderDays}</QueryContent>;
+  return (
+    <View style={[styles.page, query.isPending && styles.skeleton]}>
+      <QueryContent query={query}>{renderDays}</QueryContent>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
+  skeleton: { padding: spacing.lg },
   list: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   day: {
     width: "100%",

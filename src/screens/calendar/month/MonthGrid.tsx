@@ -15,6 +15,7 @@ import {
 import { useCalendarDays } from "../../../hooks/useBookings";
 import { useCalendarFormatters } from "../../../hooks/useCalendarFormatters";
 import { useToday } from "../../../hooks/useShopTime";
+import { spacing } from "../../../theme/tokens";
 import { groupBy } from "../../../utils/groupBy";
 import {
   type CalendarViewProps,
@@ -77,10 +78,12 @@ function MonthPage({ anchorDate, memberId, height, onOpenDay }: PageProps) {
   const query = useCalendarDays(period, memberId);
   const cellHeight = height / (period.dayCount / DAYS_PER_WEEK);
   return (
-    <QueryContent query={query}>
-      {(days) =>
-        [...groupBy(days, ({ date }) => getWeekStart(date, firstWeekday))].map(
-          ([weekStart, weekDays]) => (
+    <View style={[styles.page, query.isPending && styles.skeleton]}>
+      <QueryContent query={query}>
+        {(days) =>
+          [
+            ...groupBy(days, ({ date }) => getWeekStart(date, firstWeekday)),
+          ].map(([weekStart, weekDays]) => (
             <View key={weekStart} style={styles.week}>
               {weekDays.map((day) => (
                 <MonthCell
@@ -95,10 +98,10 @@ function MonthPage({ anchorDate, memberId, height, onOpenDay }: PageProps) {
                 />
               ))}
             </View>
-          ),
-        )
-      }
-    </QueryContent>
+          ))
+        }
+      </QueryContent>
+    </View>
   );
 }
 
@@ -111,6 +114,8 @@ const useStyles = createStylesHook((colors) =>
     },
     weekday: { flex: 1, textAlign: "center" },
     weeks: { flex: 1, backgroundColor: colors.surface },
+    page: { flex: 1 },
+    skeleton: { padding: spacing.lg, backgroundColor: colors.background },
     week: {
       flex: 1,
       flexDirection: "row",

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { FadeIn, type SharedValue } from "react-native-reanimated";
 
 import { Touchable } from "../../../components/Touchable";
 import type { DaySegment } from "../../../domain/calendarLayout";
@@ -11,11 +11,13 @@ import { useBookingColors } from "../useBookingColors";
 import { useSegmentDescription } from "../useSegmentDescription";
 import { BookingTile } from "./BookingTile";
 import type { Frame } from "./gridGeometry";
+import { StickyTileContent } from "./StickyTileContent";
 import type { BookingDrag } from "./useBookingDrag";
 
 interface Props {
   segment: DaySegment;
   frame: Frame;
+  scrollOffset: SharedValue<number>;
   /** The column's heading names the mechanic, so the block shows its time instead. */
   isInMemberColumn: boolean;
   drag: BookingDrag;
@@ -25,6 +27,7 @@ interface Props {
 export function BookingBlock({
   segment,
   frame,
+  scrollOffset,
   isInMemberColumn,
   drag,
   onPress,
@@ -51,15 +54,23 @@ export function BookingBlock({
           onPress={isDragged ? undefined : onPress}
           style={styles.touchTarget}
         >
-          <BookingTile
-            title={title}
-            subtitle={subtitle}
-            caption={changeLabel ?? (isInMemberColumn ? startTime : memberName)}
-            icon={icon}
-            width={frame.width}
-            height={frame.height}
-            colors={colors}
-          />
+          <StickyTileContent
+            frame={frame}
+            scrollOffset={scrollOffset}
+            backgroundColor={colors.background}
+          >
+            <BookingTile
+              title={title}
+              subtitle={subtitle}
+              caption={
+                changeLabel ?? (isInMemberColumn ? startTime : memberName)
+              }
+              icon={icon}
+              width={frame.width}
+              height={frame.height}
+              colors={colors}
+            />
+          </StickyTileContent>
         </Touchable>
         {(changeLabel || isDragged) && (
           <View

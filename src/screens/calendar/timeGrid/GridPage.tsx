@@ -25,6 +25,7 @@ const MAX_TAP_DISTANCE = 10;
 
 interface Props extends GridPageOptions {
   columnOffset: SharedValue<number>;
+  scrollOffset: SharedValue<number>;
   drag: BookingDrag;
   onOpenBooking(occurrence: Occurrence): void;
   onPressSlot?(slot: BookingSlot): void;
@@ -33,6 +34,7 @@ interface Props extends GridPageOptions {
 /** The columns and bookings of one period. */
 export function GridPage({
   columnOffset,
+  scrollOffset,
   drag,
   onOpenBooking,
   onPressSlot,
@@ -73,6 +75,7 @@ export function GridPage({
             key={getSegmentKey(segment)}
             segment={segment}
             frame={getSegmentFrame(segment, columnIndex, columnWidth)}
+            scrollOffset={scrollOffset}
             isInMemberColumn={isDayView}
             drag={drag}
             onPress={() => onOpenBooking(segment.occurrence)}

@@ -138,6 +138,7 @@ export function TimeGrid({
                 {...pageOptions}
                 anchorDate={anchorDate}
                 columnOffset={columnOffset}
+                scrollOffset={scrollOffset}
                 drag={drag}
                 onOpenBooking={onOpenBooking}
                 onPressSlot={onPressSlot}

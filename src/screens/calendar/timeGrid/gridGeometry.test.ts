@@ -3,7 +3,12 @@ import {
   type GridColumn,
   layOutDateColumn,
 } from "../../../domain/calendarLayout";
-import { calculateColumnWidth, getDropCell, HOUR_HEIGHT } from "./gridGeometry";
+import {
+  calculateColumnWidth,
+  calculateLabelOffset,
+  getDropCell,
+  HOUR_HEIGHT,
+} from "./gridGeometry";
 
 const DATE = "2026-03-10";
 const PAGE_WIDTH = 350;
@@ -55,4 +60,18 @@ test("a drop accounts for both scroll offsets", () => {
     columnIndex: 2,
     minuteOfDay: 480,
   });
+});
+
+test.each([
+  {
+    name: "stays at the top of a block in view",
+    scrollOffset: 50,
+    expected: 0,
+  },
+  { name: "follows the scroll position", scrollOffset: 180, expected: 80 },
+  { name: "stops before its block's end", scrollOffset: 900, expected: 240 },
+])("a label $name", ({ scrollOffset, expected }) => {
+  expect(calculateLabelOffset({ top: 100, height: 300 }, scrollOffset)).toBe(
+    expected,
+  );
 });

@@ -14,6 +14,7 @@ export const GUTTER_WIDTH = 46;
 const DRAG_STEP_MINUTES = 15;
 const TAP_STEP_MINUTES = 30;
 const BLOCK_GAP = 2;
+const MIN_LABEL_HEIGHT = 60;
 const MIN_MEMBER_COLUMN_WIDTH = 80;
 const MIN_MEMBER_LANE_WIDTH = 24;
 
@@ -71,6 +72,15 @@ export function getSegmentFrame(
     width: laneWidth - BLOCK_GAP,
     height: minuteCount * MINUTE_HEIGHT - BLOCK_GAP,
   };
+}
+
+/** Returns how far below its block's top a label must start to be in view. */
+export function calculateLabelOffset(
+  { top, height }: Pick<Frame, "top" | "height">,
+  scrollOffset: number,
+): number {
+  "worklet";
+  return Math.max(0, Math.min(scrollOffset - top, height - MIN_LABEL_HEIGHT));
 }
 
 export function getTappedCell(
