@@ -7,6 +7,7 @@ import {
   expect,
   test,
 } from "../support";
+import { captureFailedQuery } from "../support/captureFailedQuery";
 import {
   addMechanics,
   createBooking,
@@ -76,9 +77,11 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await goOffline();
     await touch.endTouch();
     await getButton(page, "Undo").click();
+    const booking = getBooking(page, /Fleet check, Wednesday.*11:00/);
+    await booking.waitFor();
     await captureScreenshot(page, `calendar-offline-${name}`);
 
-    await getBooking(page, /Fleet check, Wednesday.*11:00/).click();
+    await booking.click();
     await getButton(page, "Edit").waitFor();
     await captureScreenshot(page, `booking-${name}`);
     await getButton(page, "Delete booking").click();
@@ -113,6 +116,34 @@ for (const colorScheme of ["light", "dark"] as const) {
     const { page } = await openDevice(freeShop.admin, { colorScheme });
     await openCalendar(page);
     await captureScreenshot(page, `calendar-free-${colorScheme}`);
+  });
+
+  test(`calendar states, ${colorScheme}`, async ({
+    devApi,
+    openApi,
+    openDevice,
+    proShop,
+  }) => {
+    const api = await openApi(proShop.admin);
+    await createBooking(api, { notes: "Engine rebuild", durationMin: 52 * 60 });
+    const { page } = await openDevice(proShop.admin, { colorScheme });
+    await openCalendar(page);
+    await captureScreenshot(page, `calendar-multi-day-${colorScheme}`);
+
+    await captureFailedQuery(page, {
+      name: `calendar-${colorScheme}`,
+      failingSqlText: "durationMin",
+      openScreen: () => selectCalendarView(page, "Agenda"),
+    });
+    await devApi.updateSubscription(proShop.shopId, { status: "expired" });
+    await getButton(page, "See Pro").waitFor();
+    await captureScreenshot(page, `calendar-downgraded-${colorScheme}`);
+
+    await getButton(page, "Mechanic: Everyone").click();
+    await captureScreenshot(page, `calendar-filter-${colorScheme}`);
+    await getButton(page, "Sam Kowalski").click();
+    await selectCalendarView(page, "3 days");
+    await captureScreenshot(page, `calendar-no-result-${colorScheme}`);
   });
 }
 

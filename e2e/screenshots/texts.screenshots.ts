@@ -1,7 +1,7 @@
 import { captureScreenshot, type DeviceOptions, test } from "../support";
+import { captureFailedQuery } from "../support/captureFailedQuery";
 import { openInbox, openThread, sendReply } from "../support/inbox";
 import { getButton } from "../support/jobCard";
-import { assignTestOverrides } from "../support/TestDevice";
 
 const VIEWPORTS: Record<string, DeviceOptions["viewport"]> = {
   small: "smallPhone",
@@ -65,25 +65,17 @@ for (const colorScheme of ["light", "dark"] as const) {
     demoShop,
   }) => {
     const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
-
-    async function captureFailedQuery(
-      name: string,
-      openScreen: () => Promise<void>,
-    ): Promise<void> {
-      await page.evaluate(assignTestOverrides, {
-        failingSqlText: "customerPhone",
-      });
-      await openScreen();
-      await captureScreenshot(page, `${name}-loading-${colorScheme}`);
-      await getButton(page, "Try again").waitFor();
-      await captureScreenshot(page, `${name}-error-${colorScheme}`);
-      await page.evaluate(assignTestOverrides, { failingSqlText: undefined });
-      await getButton(page, "Try again").click();
-    }
-
     await page.getByRole("tab", { name: /^Inbox, \d+ unread/ }).waitFor();
-    await captureFailedQuery("inbox", () => openInbox(page));
-    await captureFailedQuery("thread", () => openThread(page, "Ines Moreau"));
+    await captureFailedQuery(page, {
+      name: `inbox-${colorScheme}`,
+      failingSqlText: "customerPhone",
+      openScreen: () => openInbox(page),
+    });
+    await captureFailedQuery(page, {
+      name: `thread-${colorScheme}`,
+      failingSqlText: "customerPhone",
+      openScreen: () => openThread(page, "Ines Moreau"),
+    });
   });
 
   test(`free inbox, ${colorScheme}`, async ({ openDevice, freeShop }) => {

@@ -1,5 +1,6 @@
 import { captureScreenshot, test } from "../support";
-import { getButton, getRow } from "../support/jobCard";
+import { captureFailedQuery } from "../support/captureFailedQuery";
+import { getButton, getField, getRow } from "../support/jobCard";
 
 const SHEET_LABELS = {
   "edit-vehicle": "Edit vehicle",
@@ -31,6 +32,34 @@ for (const colorScheme of ["light", "dark"] as const) {
       .getByText("omar.haddad@example.com")
       .evaluate((element) => element.scrollIntoView());
     await captureScreenshot(page, `vehicle-owner-${colorScheme}`);
+
+    await getButton(page, "Edit").click();
+    await captureScreenshot(page, `vehicle-edit-menu-${colorScheme}`);
+    await getRow(page, "Edit vehicle").click();
+    await getField(page, "Registration").fill("KTR482");
+    await getButton(page, "Save and join histories").waitFor();
+    await captureScreenshot(page, `vehicle-duplicate-${colorScheme}`);
+  });
+
+  test(`failed vehicle queries, ${colorScheme}`, async ({
+    openApi,
+    openDevice,
+    proShop,
+  }) => {
+    const api = await openApi(proShop.frontDesk);
+    await api.createJob({ registration: "AB12CD" });
+    const { page } = await openDevice(proShop.frontDesk, { colorScheme });
+    await getRow(page, "AB12CD").waitFor();
+    await captureFailedQuery(page, {
+      name: `vehicles-${colorScheme}`,
+      failingSqlText: "candidates",
+      openScreen: () => page.getByRole("tab", { name: "Vehicles" }).click(),
+    });
+    await captureFailedQuery(page, {
+      name: `vehicle-history-${colorScheme}`,
+      failingSqlText: "candidates",
+      openScreen: () => getRow(page, "AB12CD").click(),
+    });
   });
 
   test(`no vehicles, ${colorScheme}`, async ({ openDevice, freeShop }) => {
