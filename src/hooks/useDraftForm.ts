@@ -26,6 +26,8 @@ export interface DraftForm<
   hasRestoredDraft: boolean;
   /** Returns the form to `initialValues`. */
   discardDraft(): void;
+  /** Replaces `initialValues`. Only the fields that the user has not edited change. */
+  rebaseDraft(initialValues: Values): void;
 }
 
 /** A validated form whose unsent edits survive closing it and restarting the app. */
@@ -35,7 +37,7 @@ export function useDraftForm<
 >(options: DraftFormOptions<Values, Output>): DraftForm<Values> {
   const { draftKey } = options;
   const { drafts } = useServices();
-  const [originalValues] = useState(options.initialValues);
+  const [originalValues, setOriginalValues] = useState(options.initialValues);
   const [restoredDraft, setRestoredDraft] = useState(() =>
     drafts.getDraft(draftKey),
   );
@@ -68,9 +70,17 @@ export function useDraftForm<
     resetForm({ values: originalValues });
   }
 
+  function rebaseDraft(initialValues: Values): void {
+    const draft = drafts.getDraft(draftKey);
+    if (!draft) setRestoredDraft(undefined);
+    setOriginalValues(initialValues);
+    resetForm({ values: { ...initialValues, ...draft } });
+  }
+
   return {
     ...form,
     hasRestoredDraft: restoredDraft !== undefined,
     discardDraft,
+    rebaseDraft,
   };
 }

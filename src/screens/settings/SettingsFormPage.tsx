@@ -1,5 +1,5 @@
 import { FormikProvider, type FormikValues } from "formik";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { Keyboard } from "react-native";
 
 import { FooterButton } from "../../components/FooterButton";
@@ -7,17 +7,16 @@ import { DraftNotice } from "../../components/form/DraftNotice";
 import { SubmitError } from "../../components/form/SubmitError";
 import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { useFeedback } from "../../context/FeedbackProvider";
-import { useServices } from "../../context/ServicesProvider";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useIsReadOnly } from "../../hooks/useIsReadOnly";
 import type { FormSchema } from "../../hooks/useValidatedForm";
-import { pickChangedFields } from "../../utils/changedFields";
 import { useSettingsNavigation } from "./SettingsNavigationContext";
 import { SettingsPage } from "./SettingsPage";
 
 interface Props<Values, Output> {
   title: string;
   draftKey: string;
+  /** The shop's current values. Unedited fields follow their changes. */
   initialValues: Values;
   schema: FormSchema<Output>;
   isSaveDisabled?: boolean;
@@ -31,45 +30,15 @@ interface Props<Values, Output> {
 export function SettingsFormPage<
   Values extends FormikValues,
   Output extends object,
->(props: Props<Values, Output>) {
-  const { closePage } = useSettingsNavigation();
-  const { showToast } = useFeedback();
-  const { drafts } = useServices();
-  const [savedValues, setSavedValues] = useState(props.initialValues);
-  const [syncedValues, setSyncedValues] = useState(props.initialValues);
-
-  // A page can stay open for hours, so an unedited form follows synced changes.
-  if (pickChangedFields(syncedValues, props.initialValues)) {
-    setSyncedValues(props.initialValues);
-    if (!drafts.getDraft(props.draftKey)) setSavedValues(props.initialValues);
-  }
-
-  function handleSaved(values: Values): void {
-    Keyboard.dismiss();
-    showToast({ message: `${props.title} saved` });
-    if (closePage) return closePage();
-    // The page stays open beside the list, so later edits are relative to this save.
-    setSavedValues(values);
-  }
-
-  return (
-    <SettingsForm
-      key={JSON.stringify(savedValues)}
-      {...props}
-      initialValues={savedValues}
-      onSaved={handleSaved}
-    />
-  );
-}
-
-function SettingsForm<Values extends FormikValues, Output extends object>({
+>({
   title,
   isSaveDisabled,
   onSave,
-  onSaved,
   children,
   ...formOptions
-}: Props<Values, Output> & { onSaved(values: Values): void }) {
+}: Props<Values, Output>) {
+  const { closePage } = useSettingsNavigation();
+  const { showToast } = useFeedback();
   const isReadOnly = useIsReadOnly();
   const form = useDraftForm({
     ...formOptions,
@@ -78,8 +47,19 @@ function SettingsForm<Values extends FormikValues, Output extends object>({
     },
   });
 
+  const applySyncedValues = useEffectEvent(() =>
+    form.rebaseDraft(formOptions.initialValues),
+  );
+  const syncedValuesJson = JSON.stringify(formOptions.initialValues);
+  useEffect(() => applySyncedValues(), [syncedValuesJson]);
+
   async function handleSubmit(): Promise<void> {
-    if (await form.submitForm()) onSaved(form.formik.values);
+    if (!(await form.submitForm())) return;
+    Keyboard.dismiss();
+    showToast({ message: `${title} saved` });
+    if (closePage) return closePage();
+    // The page stays open beside the list, so later edits are relative to this save.
+    form.rebaseDraft(form.formik.values);
   }
 
   return (
