@@ -11,14 +11,16 @@ import {
 } from "../services/shopServices";
 import { deleteFormerShopData } from "../services/shopStorage";
 
+// A database must be closed before it is deleted or opened again. The mutex outlives
+// the component, because Android remounts the app when the font size changes.
+const mutex = new Mutex();
+
 /** Opens the services of the session's membership, and closes them when that ends. */
 export function useShopServicesLifecycle(
   session: SignedInState | null,
   deletedUserId?: string,
 ): ShopServices | null {
   const adapters = useAdapters();
-  // A database must be closed before it is deleted or opened again.
-  const [mutex] = useState(() => new Mutex());
   const [services, setServices] = useState<ShopServices | null>(null);
   const [error, setError] = useState<unknown>(null);
   const http = session?.http;
@@ -47,7 +49,7 @@ export function useShopServicesLifecycle(
         .runExclusive(() => openedServices && closeShopServices(openedServices))
         .catch(logUnexpectedError);
     };
-  }, [adapters, mutex, http, userId, shopId, memberId]);
+  }, [adapters, http, userId, shopId, memberId]);
 
   useEffect(() => {
     if (!deletedUserId) return;
@@ -56,7 +58,7 @@ export function useShopServicesLifecycle(
         deleteFormerShopData(adapters, deletedUserId, undefined),
       )
       .catch(logUnexpectedError);
-  }, [adapters, mutex, deletedUserId]);
+  }, [adapters, deletedUserId]);
 
   if (error) throw error;
   return services?.http === http && services?.memberId === memberId
