@@ -52,9 +52,4 @@ def download_image(
     if content is None:
         message = f"storage_key={storage_key} does not exist in this shop"
         raise ApiError(ErrorCode.NOT_FOUND, message)
-    return Response(
-        content,
-        media_type=get_content_type(storage_key),
-        # The app keeps its own copy, which it deletes when the membership ends.
-        headers={"Cache-Control": "no-store"},
-    )
+    return Response(content, media_type=get_content_type(storage_key))
