@@ -40,9 +40,12 @@ const TAXES: Record<string, { name: string; percent: string | null }> = {
 
 const IMPERIAL_UNIT_COUNTRIES = ["GB", "US"];
 
+// `localeCompare` would create a collator for each comparison.
+const NAME_COLLATOR = new Intl.Collator("en");
+
 export const COUNTRIES = getCountryDataList()
   .filter((country) => country.currency.length > 0)
-  .sort((left, right) => left.name.localeCompare(right.name));
+  .sort((left, right) => NAME_COLLATOR.compare(left.name, right.name));
 
 export const CURRENCY_CODES = [
   ...new Set(COUNTRIES.flatMap((country) => country.currency)),
