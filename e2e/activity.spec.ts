@@ -1,5 +1,6 @@
 import { expect, test } from "./support";
-import { addPart, expectConnection, openJob } from "./support/jobCard";
+import { expectConnection } from "./support/controls";
+import { addPart, openJob } from "./support/jobCard";
 
 test("a colleague's change appears in the activity of an open card", async ({
   openDevice,

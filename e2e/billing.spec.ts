@@ -10,7 +10,7 @@ import {
   getButton,
   getRow,
   getVisibleText,
-} from "./support/jobCard";
+} from "./support/controls";
 
 const JOB_LIMIT_TITLE = "All 5 free job slots are in use";
 

@@ -10,7 +10,7 @@ import {
   startBookingDrag,
   swipeLeft,
 } from "./support/calendar";
-import { expectConnection, getButton, getField } from "./support/jobCard";
+import { expectConnection, getButton, getField } from "./support/controls";
 
 // The demo shop's weekly series, which starts on the current week's Wednesday.
 const ORIGINAL_OCCURRENCE = /Fleet check, Wednesday.*11:00.am to 12:30.pm, Sam/;

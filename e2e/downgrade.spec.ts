@@ -2,7 +2,8 @@ import { expect, test } from "./support";
 import { createJobs } from "./support/billing";
 import { getBooking, openCalendar } from "./support/calendar";
 import { createPricedJob, issueInvoice, sharePdf } from "./support/invoices";
-import { getButton, getVisibleText, openJob } from "./support/jobCard";
+import { getButton, getVisibleText } from "./support/controls";
+import { openJob } from "./support/jobCard";
 import { openSettingsPage } from "./support/settings";
 
 const READ_ONLY_TITLE = "View only on the free plan";

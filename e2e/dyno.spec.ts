@@ -1,6 +1,7 @@
 import { expect, test } from "./support";
 import { addDynoRun } from "./support/dyno";
-import { getRow, openJob } from "./support/jobCard";
+import { getRow } from "./support/controls";
+import { openJob } from "./support/jobCard";
 
 test("runs logged offline on two devices get different numbers on the free plan", async ({
   openDevice,

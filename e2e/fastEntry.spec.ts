@@ -1,7 +1,8 @@
 import type { Locator } from "@playwright/test";
 
 import { expect, test } from "./support";
-import { getButton, getField, getRow, openJob } from "./support/jobCard";
+import { getButton, getField, getRow } from "./support/controls";
+import { openJob } from "./support/jobCard";
 import { pushPartLine } from "./support/pushPartLine";
 
 /** Fails if `control` is off screen, because a scroll would be one more gesture. */

@@ -6,7 +6,7 @@ import {
   getRow,
   getVisibleText,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
 
 test(
   "an empty shop shows the empty message and 0 of 5",

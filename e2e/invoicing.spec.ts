@@ -13,14 +13,13 @@ import {
   sharePdf,
 } from "./support/invoices";
 import {
-  addPart,
   getButton,
   getField,
   getRow,
   getVisibleText,
-  openJob,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
+import { addPart, openJob } from "./support/jobCard";
 
 const test = base.extend<{
   pricedJob: { jobId: string; customerId: string };

@@ -1,15 +1,13 @@
 import { expect, test } from "./support";
 import {
-  addPart,
   expectConnection,
   getButton,
   getField,
   getRow,
   getVisibleText,
-  openJob,
-  setUnitPrice,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
+import { addPart, openJob, setUnitPrice } from "./support/jobCard";
 
 const MINUTE_MS = 60_000;
 

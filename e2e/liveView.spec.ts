@@ -4,8 +4,8 @@ import {
   getField,
   getRow,
   getVisibleText,
-  openJob,
-} from "./support/jobCard";
+} from "./support/controls";
+import { openJob } from "./support/jobCard";
 import { pushPartLine } from "./support/pushPartLine";
 
 test("a tablet names a change's author in the list and on the card beside it", async ({

@@ -4,7 +4,12 @@ import {
   type SentNotification,
 } from "../dev/push/listSentNotifications";
 import { type DeviceOptions, expect, test } from "./support";
-import { getButton, getField, getRow, getVisibleText } from "./support/jobCard";
+import {
+  getButton,
+  getField,
+  getRow,
+  getVisibleText,
+} from "./support/controls";
 import { enableNotifications } from "./support/notifications";
 import { assignTestOverrides } from "./support/TestDevice";
 

@@ -4,7 +4,8 @@ import type { Locator, Page } from "@playwright/test";
 import { expect, test } from "./support";
 import { createJobs, submitPurchase } from "./support/billing";
 import { createPricedJob, issueInvoice } from "./support/invoices";
-import { getButton, getField, openJob } from "./support/jobCard";
+import { getButton, getField } from "./support/controls";
+import { openJob } from "./support/jobCard";
 import { openSettingsPage, openTab } from "./support/settings";
 import { openTeam } from "./support/team";
 

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support";
-import { getButton, openJob } from "./support/jobCard";
+import { getButton } from "./support/controls";
+import { openJob } from "./support/jobCard";
 
 async function expectLoadedTile(page: Page, name: string): Promise<void> {
   const image = getButton(page, name).locator("img").last();

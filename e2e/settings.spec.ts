@@ -4,9 +4,9 @@ import {
   getButton,
   getField,
   getRow,
-  openJob,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
+import { openJob } from "./support/jobCard";
 import {
   chooseLogo,
   connectCatalogue,

@@ -2,15 +2,14 @@ import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support";
 import {
-  addNote,
   expectConnection,
   getButton,
   getField,
   getRow,
   getVisibleText,
-  openJob,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
+import { addNote, openJob } from "./support/jobCard";
 import { openTeam, sendInvite, waitForInviteCode } from "./support/team";
 
 async function confirmProfileAction(page: Page, label: string): Promise<void> {

@@ -7,7 +7,7 @@ import { simulateSmsReply } from "../dev/backend/simulateSmsReply";
 import { normalisePhoneNumber } from "../src/domain/phoneNumber";
 import { expect, test } from "./support";
 import { openInbox, openThread, sendReply } from "./support/inbox";
-import { getButton, getRow, getVisibleText } from "./support/jobCard";
+import { getButton, getRow, getVisibleText } from "./support/controls";
 
 // Several periods of the worker's scans.
 const WORKER_TIMEOUT_MS = 45_000;

@@ -1,7 +1,8 @@
 import type { Locator } from "@playwright/test";
 
 import { expect, test } from "./support";
-import { deleteJob, getButton, getRow, openJob } from "./support/jobCard";
+import { getButton, getRow } from "./support/controls";
+import { deleteJob, openJob } from "./support/jobCard";
 
 /** Returns the distance from the bottom of `upper` to the top of `lower`. */
 async function measureGap(upper: Locator, lower: Locator): Promise<number> {

@@ -1,15 +1,12 @@
 import { expect, test } from "./support";
 import {
-  addNote,
-  addPart,
   expectConnection,
   getField,
   getRow,
   getVisibleText,
-  openJob,
-  setUnitPrice,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
+import { addNote, addPart, openJob, setUnitPrice } from "./support/jobCard";
 
 test("a part reaches the front desk through MQTT alone", async ({
   openDevice,

@@ -1,5 +1,5 @@
 import { expect, test } from "./support";
-import { getRow } from "./support/jobCard";
+import { getRow } from "./support/controls";
 
 test(
   "a registration prefix finds the vehicle and its three jobs, offline",

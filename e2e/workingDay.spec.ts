@@ -10,17 +10,14 @@ import { getBooking, getShopDate, openCalendar } from "./support/calendar";
 import { openInbox, openThread, sendReply } from "./support/inbox";
 import { confirmInvoice } from "./support/invoices";
 import {
-  addNote,
-  addPart,
   expectConnection,
   getButton,
   getField,
   getRow,
   getVisibleText,
-  openJob,
-  setUnitPrice,
   submitSheet,
-} from "./support/jobCard";
+} from "./support/controls";
+import { addNote, addPart, openJob, setUnitPrice } from "./support/jobCard";
 import { chooseLogo, openSettingsPage, openTab } from "./support/settings";
 import { openTeam, sendInvite } from "./support/team";
 

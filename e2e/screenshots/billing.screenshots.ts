@@ -4,7 +4,8 @@ import {
   openRejectedJob,
   submitPurchase,
 } from "../support/billing";
-import { getButton, getRow, getVisibleText, openJob } from "../support/jobCard";
+import { getButton, getRow, getVisibleText } from "../support/controls";
+import { openJob } from "../support/jobCard";
 import { openSettingsPage, openTab } from "../support/settings";
 
 for (const colorScheme of ["light", "dark"] as const) {

@@ -7,7 +7,7 @@ import {
   getButton,
   getField,
   getRow,
-} from "../support/jobCard";
+} from "../support/controls";
 
 const DEVICES: Record<string, DeviceOptions> = {
   small: { viewport: "smallPhone" },

@@ -17,7 +17,7 @@ import {
   selectCalendarView,
   startBookingDrag,
 } from "../support/calendar";
-import { getButton, getField } from "../support/jobCard";
+import { getButton, getField } from "../support/controls";
 
 const VIEW_LABELS = ["Day", "3 days", "Work week", "Week", "Month", "Agenda"];
 const DEVICES: Record<string, DeviceOptions> = {

@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { captureScreenshot, type DeviceOptions, test } from "../support";
 import { addDynoRun } from "../support/dyno";
-import { getButton, getField, openJob } from "../support/jobCard";
+import { getButton, getField } from "../support/controls";
+import { openJob } from "../support/jobCard";
 
 const DEVICES: Record<string, DeviceOptions> = {
   light: { colorScheme: "light" },

@@ -4,8 +4,8 @@ import {
   getButton,
   getField,
   getRow,
-  openJob,
-} from "../support/jobCard";
+} from "../support/controls";
+import { openJob } from "../support/jobCard";
 
 for (const colorScheme of ["light", "dark"] as const) {
   test(`sign-in and shop creation, ${colorScheme}`, async ({

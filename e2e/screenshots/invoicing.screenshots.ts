@@ -22,9 +22,9 @@ import {
   getField,
   getRow,
   getVisibleText,
-  openJob,
   submitSheet,
-} from "../support/jobCard";
+} from "../support/controls";
+import { openJob } from "../support/jobCard";
 
 const LONG_TIMER_DURATION_MS = 62 * 60 * 60 * 1000;
 

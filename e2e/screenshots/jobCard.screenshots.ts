@@ -1,13 +1,11 @@
 import { captureScreenshot, expect, test } from "../support";
 import {
-  addPart,
   expectConnection,
   getButton,
   getField,
   getRow,
-  openJob,
-  setUnitPrice,
-} from "../support/jobCard";
+} from "../support/controls";
+import { addPart, openJob, setUnitPrice } from "../support/jobCard";
 
 const HOUR_MS = 3_600_000;
 

@@ -1,11 +1,6 @@
 import { captureScreenshot, expect, test } from "../support";
-import {
-  deleteJob,
-  getButton,
-  getField,
-  getRow,
-  openJob,
-} from "../support/jobCard";
+import { getButton, getField, getRow } from "../support/controls";
+import { deleteJob, openJob } from "../support/jobCard";
 import { openTab } from "../support/settings";
 
 for (const colorScheme of ["light", "dark"] as const) {

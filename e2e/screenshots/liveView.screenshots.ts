@@ -4,7 +4,8 @@ import {
   expect,
   test,
 } from "../support";
-import { getButton, getField, getRow, openJob } from "../support/jobCard";
+import { getButton, getField, getRow } from "../support/controls";
+import { openJob } from "../support/jobCard";
 import { pushPartLine } from "../support/pushPartLine";
 
 const DESCRIPTION = "Brake fluid DOT 4, 1 L";

@@ -7,7 +7,8 @@ import { captureScreenshot, test } from "../support";
 import { createBooking, getBooking, openCalendar } from "../support/calendar";
 import { openInbox, openThread } from "../support/inbox";
 import { confirmInvoice } from "../support/invoices";
-import { getButton, getRow, getVisibleText, openJob } from "../support/jobCard";
+import { getButton, getRow, getVisibleText } from "../support/controls";
+import { openJob } from "../support/jobCard";
 import { openTab } from "../support/settings";
 
 const REGISTRATION = "WORKHORSE1";

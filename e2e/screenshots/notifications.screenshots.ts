@@ -1,5 +1,5 @@
 import { captureScreenshot, type DeviceOptions, test } from "../support";
-import { getButton, getRow, getVisibleText } from "../support/jobCard";
+import { getButton, getRow, getVisibleText } from "../support/controls";
 
 const DEVICES: Record<string, DeviceOptions> = {
   light: { colorScheme: "light" },

@@ -9,7 +9,8 @@ import {
   issueInvoice,
   openJobInTab,
 } from "../support/invoices";
-import { expectConnection, getButton, openJob } from "../support/jobCard";
+import { expectConnection, getButton } from "../support/controls";
+import { openJob } from "../support/jobCard";
 
 /** Adds the record of a photo whose file never arrives. */
 function pushPhoto(api: MemberApiClient, jobId: string): Promise<void> {

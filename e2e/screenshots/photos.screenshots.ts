@@ -1,5 +1,6 @@
 import { captureScreenshot, expect, test } from "../support";
-import { getButton, openJob } from "../support/jobCard";
+import { getButton } from "../support/controls";
+import { openJob } from "../support/jobCard";
 import type { DeviceOptions } from "../support/TestDevice";
 
 const DEVICES: Record<string, DeviceOptions> = {

@@ -1,5 +1,6 @@
 import { captureScreenshot, expect, test } from "../support";
-import { getButton, getField, getRow, openJob } from "../support/jobCard";
+import { getButton, getField, getRow } from "../support/controls";
+import { openJob } from "../support/jobCard";
 import {
   chooseLogo,
   connectCatalogue,

@@ -1,5 +1,5 @@
 import { captureScreenshot, expect, test } from "../support";
-import { getButton, getField, getRow, submitSheet } from "../support/jobCard";
+import { getButton, getField, getRow, submitSheet } from "../support/controls";
 import { openTeam, sendInvite } from "../support/team";
 
 const INVITE_EMAIL = "lee.park@example.com";

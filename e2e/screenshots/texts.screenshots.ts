@@ -1,7 +1,7 @@
 import { captureScreenshot, type DeviceOptions, test } from "../support";
 import { captureFailedQuery } from "../support/captureFailedQuery";
 import { openInbox, openThread, sendReply } from "../support/inbox";
-import { getButton } from "../support/jobCard";
+import { getButton } from "../support/controls";
 
 const VIEWPORTS: Record<string, DeviceOptions["viewport"]> = {
   small: "smallPhone",

@@ -1,6 +1,6 @@
 import { captureScreenshot, test } from "../support";
 import { captureFailedQuery } from "../support/captureFailedQuery";
-import { getButton, getField, getRow } from "../support/jobCard";
+import { getButton, getField, getRow } from "../support/controls";
 
 const SHEET_LABELS = {
   "edit-vehicle": "Edit vehicle",

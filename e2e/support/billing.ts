@@ -1,13 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
-import {
-  addPart,
-  expectConnection,
-  getButton,
-  getField,
-  getRow,
-} from "./jobCard";
+import { expectConnection, getButton, getField, getRow } from "./controls";
+import { addPart } from "./jobCard";
 import type { TestDevice } from "./TestDevice";
 
 export async function createJobs(

@@ -10,7 +10,7 @@ import {
   convertToTimestamp,
 } from "../../src/domain/timeZone";
 import type { Member, Schemas } from "../../src/types/api";
-import { getButton } from "./jobCard";
+import { getButton } from "./controls";
 
 const MOVE_STEP_COUNT = 8;
 const SHOP_TIME_ZONE = "Australia/Melbourne";

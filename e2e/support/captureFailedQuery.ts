@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { captureScreenshot } from "./captureScreenshot";
-import { getButton } from "./jobCard";
+import { getButton } from "./controls";
 import { assignTestOverrides } from "./TestDevice";
 
 interface FailedQueryOptions {

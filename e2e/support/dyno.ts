@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getField, submitSheet } from "./jobCard";
+import { getButton, getField, submitSheet } from "./controls";
 
 export async function addDynoRun(
   page: Page,

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getField } from "./jobCard";
+import { getButton, getField } from "./controls";
 
 export async function openInbox(page: Page): Promise<void> {
   await page.getByRole("tab", { name: /^Inbox/ }).click();

@@ -6,7 +6,8 @@ import { extractText } from "unpdf";
 
 import type { MemberApiClient } from "../../dev/backend/MemberApiClient";
 import type { FreeShop } from "../../dev/DevApiClient";
-import { getButton, openJob, submitSheet } from "./jobCard";
+import { getButton, submitSheet } from "./controls";
+import { openJob } from "./jobCard";
 
 export const REGISTRATION = "TAX198";
 

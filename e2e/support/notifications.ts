@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton } from "./jobCard";
+import { getButton } from "./controls";
 
 /** Accepts the prompt on the Jobs tab, and returns the token that the server stored. */
 export async function enableNotifications(page: Page): Promise<string> {

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { getButton, getField, getRow } from "./jobCard";
+import { getButton, getField, getRow } from "./controls";
 
 /** Runs in the page. Returns a base64 PNG of a hexagon on a transparent background. */
 function drawLogo(): string {

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { findInviteCode } from "../../dev/backend/findInviteCode";
-import { getButton, getField, submitSheet } from "./jobCard";
+import { getButton, getField, submitSheet } from "./controls";
 import { openSettingsPage } from "./settings";
 
 export async function openTeam(page: Page): Promise<void> {
