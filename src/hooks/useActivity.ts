@@ -22,7 +22,7 @@ interface Activity {
 export function useActivity(job: Job, limit: number): Activity {
   const services = useServices();
   const isOffline = useSyncStatus("connection") === "offline";
-  const { data: storedPage } = useLocalQuery({
+  const storedQuery = useLocalQuery({
     queryKey: ["storedActivity", job.id],
     tableNames: ["jobActivity"],
     queryFn: () => findStoredActivity(services, job.id),
@@ -34,9 +34,14 @@ export function useActivity(job: Job, limit: number): Activity {
     enabled: !isOffline && job.version > 0,
     gcTime: 0,
   });
-  const entries = storedPage?.entries ?? [];
+  // A refresh succeeds before storedQuery has read the entries that it stored.
+  const page = storedQuery.data?.entries.length
+    ? storedQuery.data
+    : refreshQuery.data;
+  const entries = page?.entries ?? [];
 
   function getStatus(): Activity["status"] {
+    if (storedQuery.isPending) return "loading";
     if (isOffline) return "offline";
     if (refreshQuery.isPending) return "loading";
     return refreshQuery.isError ? "failed" : "current";
@@ -45,7 +50,7 @@ export function useActivity(job: Job, limit: number): Activity {
   return {
     entries: entries.slice(0, limit),
     hasMoreEntries:
-      entries.length > limit || (!isOffline && Boolean(storedPage?.nextCursor)),
+      entries.length > limit || (!isOffline && Boolean(page?.nextCursor)),
     status: getStatus(),
     retryRefresh: () => void refreshQuery.refetch(),
   };

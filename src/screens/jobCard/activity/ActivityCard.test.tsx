@@ -29,6 +29,19 @@ test("the activity refreshes when the job's version changes", async () => {
   expect(screen.getAllByText("Added a note")).toHaveLength(2);
 });
 
+test("fetched entries are shown before their stored copy is read", async () => {
+  const { adapters, server } = await renderApp({ records });
+  // From the request on, the stored copy cannot be read back.
+  jest.spyOn(server.activityByJobId, "get").mockImplementation(() => {
+    adapters.sqlite.failurePattern = /^select .* from "jobActivity"/;
+    return buildNoteActivity(1);
+  });
+
+  await pressButton(/AB12CD/);
+
+  expect(screen.getByText("Added a note")).toBeOnTheScreen();
+});
+
 test("an entry says Just now for its first minute", async () => {
   await renderJobList(1);
   await pressButton(/AB12CD/);
