@@ -2,6 +2,7 @@ import type { FormikValues } from "formik";
 import { useEffect, useState } from "react";
 
 import { useServices } from "../context/ServicesProvider";
+import type { DraftStore } from "../services/DraftStore";
 import { logUnexpectedError } from "../services/logUnexpectedError";
 import { pickChangedFields } from "../utils/changedFields";
 import {
@@ -35,8 +36,18 @@ export function useDraftForm<
   Values extends FormikValues,
   Output extends object,
 >(options: DraftFormOptions<Values, Output>): DraftForm<Values> {
+  return useDraftFormWithStore(useServices().drafts, options);
+}
+
+/** `useDraftForm` with an explicit store, which a form outside `ServicesProvider` needs. */
+export function useDraftFormWithStore<
+  Values extends FormikValues,
+  Output extends object,
+>(
+  drafts: DraftStore,
+  options: DraftFormOptions<Values, Output>,
+): DraftForm<Values> {
   const { draftKey } = options;
-  const { drafts } = useServices();
   const [originalValues, setOriginalValues] = useState(options.initialValues);
   const [restoredDraft, setRestoredDraft] = useState(() =>
     drafts.getDraft(draftKey),

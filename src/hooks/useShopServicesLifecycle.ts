@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 
 import { useAdapters } from "../context/AdaptersContext";
 import { logUnexpectedError } from "../services/logUnexpectedError";
+import { deleteOnboardingDrafts } from "../services/onboardingDraftService";
 import type { SignedInState } from "../services/SessionManager";
 import {
   closeShopServices,
@@ -35,6 +36,7 @@ export function useShopServicesLifecycle(
       .runExclusive(async () => {
         await deleteFormerShopData(adapters, userId, memberId);
         if (!shopId || !memberId) return;
+        await deleteOnboardingDrafts(adapters, userId);
         openedServices = await openShopServices(adapters, http, {
           userId,
           shopId,
@@ -54,9 +56,10 @@ export function useShopServicesLifecycle(
   useEffect(() => {
     if (!deletedUserId) return;
     mutex
-      .runExclusive(() =>
-        deleteFormerShopData(adapters, deletedUserId, undefined),
-      )
+      .runExclusive(async () => {
+        await deleteFormerShopData(adapters, deletedUserId, undefined);
+        await deleteOnboardingDrafts(adapters, deletedUserId);
+      })
       .catch(logUnexpectedError);
   }, [adapters, deletedUserId]);
 

@@ -2,15 +2,18 @@ import { useEffect, useState } from "react";
 import { BackHandler, Platform } from "react-native";
 
 import { useInviteRefresh } from "../hooks/useJoinShop";
+import { useOnboardingDrafts } from "../hooks/useOnboardingDrafts";
 import { CreateShopScreen } from "../screens/createShop/CreateShopScreen";
 import { JoinShopScreen } from "../screens/joinShop/JoinShopScreen";
+import { LaunchScreen } from "../screens/launch/LaunchScreen";
 import type { SignedInState } from "../services/SessionManager";
 
 type ScreenName = "createShop" | "joinShop";
 
 /** Holds a user who has no shop until they join or create one. */
 export function MembershipGate({ session }: { session: SignedInState }) {
-  const { invites, formerShopName } = session.account;
+  const { invites, formerShopName, userId } = session.account;
+  const drafts = useOnboardingDrafts(userId);
   const defaultScreen =
     invites.length > 0 || formerShopName ? "joinShop" : "createShop";
   const [selectedScreen, setSelectedScreen] = useState<ScreenName | null>(null);
@@ -29,6 +32,7 @@ export function MembershipGate({ session }: { session: SignedInState }) {
     return () => subscription.remove();
   }, [screenName, defaultScreen]);
 
+  if (!drafts) return <LaunchScreen />;
   return screenName === "joinShop" ? (
     <JoinShopScreen
       session={session}
@@ -37,6 +41,7 @@ export function MembershipGate({ session }: { session: SignedInState }) {
   ) : (
     <CreateShopScreen
       session={session}
+      drafts={drafts}
       onJoinShop={() => setSelectedScreen("joinShop")}
     />
   );

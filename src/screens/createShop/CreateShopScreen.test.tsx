@@ -59,3 +59,32 @@ test("a failed request keeps what was typed", async () => {
   expect(screen.getByText(/Can’t reach Hoistbook/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Shop name")).toHaveDisplayValue("Bayside Auto");
 });
+
+test("a draft survives a restart", async () => {
+  const { restartApp } = await signInWithoutShop();
+  await fillField("Shop name", "Bayside Auto");
+
+  await restartApp();
+
+  expect(screen.getByLabelText("Shop name")).toHaveDisplayValue("Bayside Auto");
+});
+
+test("a restored draft can be discarded", async () => {
+  const { restartApp } = await signInWithoutShop();
+  await fillField("Shop name", "Bayside Auto");
+  await restartApp();
+
+  await pressButton("Discard draft");
+
+  expect(screen.getByLabelText("Shop name")).toHaveDisplayValue("");
+});
+
+test("deleting the account deletes its draft", async () => {
+  const { adapters } = await signInWithoutShop();
+  await fillField("Shop name", "Bayside Auto");
+
+  await pressButton("Delete account");
+  await pressButton("Delete account");
+
+  expect(await adapters.keyValueStore.getAllKeys()).toEqual([]);
+});

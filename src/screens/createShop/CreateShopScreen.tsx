@@ -7,6 +7,7 @@ import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { DisclosureIcon } from "../../components/DisclosureIcon";
 import { FooterButton } from "../../components/FooterButton";
+import { DraftNotice } from "../../components/form/DraftNotice";
 import { FieldRow } from "../../components/form/FieldLayout";
 import { SelectField } from "../../components/form/SelectField";
 import { SubmitError } from "../../components/form/SubmitError";
@@ -19,7 +20,8 @@ import { useAdapters } from "../../context/AdaptersContext";
 import { getCountryDefaults } from "../../domain/countries";
 import { FREE_JOB_LIMIT } from "../../domain/planLimits";
 import { useCreateShop } from "../../hooks/useCreateShop";
-import { useValidatedForm } from "../../hooks/useValidatedForm";
+import { useDraftFormWithStore } from "../../hooks/useDraftForm";
+import type { DraftStore } from "../../services/DraftStore";
 import type { SignedInState } from "../../services/SessionManager";
 import { COUNTRY_OPTIONS, CURRENCY_OPTIONS } from "../../utils/regionOptions";
 import { DeleteAccountButton } from "../account/DeleteAccountButton";
@@ -33,18 +35,21 @@ import {
 
 interface Props {
   session: SignedInState;
+  drafts: DraftStore;
   onJoinShop(): void;
 }
 
-export function CreateShopScreen({ session, onJoinShop }: Props) {
+export function CreateShopScreen({ session, drafts, onJoinShop }: Props) {
   const { device } = useAdapters();
   const createShop = useCreateShop(session);
-  const { formik, submitForm } = useValidatedForm({
-    initialValues: getInitialValues(session.account, device),
-    schema: createShopSchema(device.locale),
-    onSubmit: (output) =>
-      createShop(buildCreateShopRequest(output, device.timeZone)),
-  });
+  const { formik, submitForm, hasRestoredDraft, discardDraft } =
+    useDraftFormWithStore(drafts, {
+      draftKey: "shop/new",
+      initialValues: getInitialValues(session.account, device),
+      schema: createShopSchema(device.locale),
+      onSubmit: (output) =>
+        createShop(buildCreateShopRequest(output, device.timeZone)),
+    });
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   // The form is taller than a phone, so its submit error can be out of view.
@@ -66,6 +71,7 @@ export function CreateShopScreen({ session, onJoinShop }: Props) {
       <WelcomeHeader title="Your new shop" />
       <FormikProvider value={formik}>
         <ScreenContent ref={scrollViewRef}>
+          {hasRestoredDraft && <DraftNotice onDiscard={discardDraft} />}
           <SubmitError />
           <Card>
             <ListRow
