@@ -5,10 +5,7 @@ import {
 } from "@tanstack/react-query";
 
 import { useServices } from "../context/ServicesProvider";
-import {
-  pickAndUploadLogo,
-  resolveMediaUri,
-} from "../services/media/mediaService";
+import { resolveMediaUri, uploadLogo } from "../services/media/mediaService";
 import { type Bound, useServiceFunction } from "./useServiceFunction";
 
 const DOWNLOAD_RETRY_INTERVAL_MS = 5000;
@@ -33,9 +30,9 @@ export function useMediaUri(storageKey: string | null): UseQueryResult<string> {
 }
 
 interface LogoActions {
-  pickAndUploadLogo: Bound<typeof pickAndUploadLogo>;
+  uploadLogo: Bound<typeof uploadLogo>;
 }
 
 export function useLogoActions(): LogoActions {
-  return { pickAndUploadLogo: useServiceFunction(pickAndUploadLogo) };
+  return { uploadLogo: useServiceFunction(uploadLogo) };
 }

@@ -1,6 +1,5 @@
-import { useAdapters } from "../context/AdaptersContext";
 import { useFeedback } from "../context/FeedbackProvider";
-import { logUnexpectedError } from "../services/logUnexpectedError";
+import { useImagePicker } from "./useImagePicker";
 import { usePhotoActions } from "./usePhotos";
 
 /**
@@ -11,30 +10,13 @@ export function usePhotoLibrary(
   jobId: string,
   onAdded?: (photoId: string) => void,
 ): (maxCount: number) => Promise<void> {
-  const { camera, images } = useAdapters();
-  const { showError, showToast } = useFeedback();
+  const { showError } = useFeedback();
   const { addLibraryPhoto } = usePhotoActions();
-
-  // The system picker has no permission to query, so any failure may be a restriction.
-  function showAccessHelp(): void {
-    showToast({
-      message:
-        "Hoistbook couldn’t open your photos. Check that photo access is allowed.",
-      action: {
-        label: "Open Settings",
-        onPress: () => camera.openSystemSettings().catch(showError),
-      },
-    });
-  }
+  const pickImages = useImagePicker();
 
   return async (maxCount) => {
-    try {
-      for (const image of await images.pickImages(maxCount)) {
-        addLibraryPhoto(jobId, image).then(onAdded, showError);
-      }
-    } catch (error) {
-      logUnexpectedError(error);
-      showAccessHelp();
+    for (const image of await pickImages(maxCount)) {
+      addLibraryPhoto(jobId, image).then(onAdded, showError);
     }
   };
 }

@@ -36,6 +36,7 @@ export function AppTextInput({
         styles.box,
         styles.text,
         inputProps.multiline && styles.multiline,
+        inputProps.readOnly && styles.readOnly,
         style,
         isFocused && styles.focused,
         isInvalid && styles.invalid,

@@ -6,7 +6,9 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { type Option, OptionSheet } from "../sheet/OptionSheet";
 import { Touchable } from "../Touchable";
+import { AppTextInput } from "./AppTextInput";
 import { FieldLayout } from "./FieldLayout";
+import { useIsFormReadOnly } from "./ReadOnlyFormContext";
 import { useInputStyles } from "./useInputStyles";
 
 interface Props {
@@ -21,6 +23,7 @@ interface Props {
 export function SelectField({ name, label, options, onSelect }: Props) {
   const styles = useInputStyles();
   const [{ value }, meta, { setValue }] = useField<string>(name);
+  const isReadOnly = useIsFormReadOnly();
   const [isOpen, setIsOpen] = useState(false);
   const error = meta.touched ? meta.error : undefined;
   const selectedLabel = options.find((option) => option.value === value)?.label;
@@ -30,6 +33,16 @@ export function SelectField({ name, label, options, onSelect }: Props) {
     setIsOpen(true);
   }
 
+  if (isReadOnly)
+    return (
+      <FieldLayout label={label}>
+        <AppTextInput
+          readOnly
+          accessibilityLabel={label}
+          value={selectedLabel}
+        />
+      </FieldLayout>
+    );
   return (
     <FieldLayout label={label} error={error}>
       <Touchable

@@ -4,6 +4,7 @@ import type { TextInput } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
 import { FieldLayout } from "./FieldLayout";
+import { useIsFormReadOnly } from "./ReadOnlyFormContext";
 
 export interface TextFieldProps extends Omit<AppTextInputProps, "ref"> {
   /** The Formik field that it edits. */
@@ -24,6 +25,7 @@ export function TextField({
   const { values, errors, isSubmitting, submitCount } =
     useFormikContext<Record<string, unknown>>();
   const [{ value }, meta, { setValue }] = useField<string>(name);
+  const isReadOnly = useIsFormReadOnly();
   const fallbackRef = useRef<TextInput>(null);
   const inputRef = ref ?? fallbackRef;
   const error = meta.touched ? meta.error : undefined;
@@ -44,6 +46,7 @@ export function TextField({
         accessibilityLabel={label}
         value={value}
         onChangeText={setValue}
+        readOnly={isReadOnly}
         isInvalid={error !== undefined}
         {...inputProps}
       />

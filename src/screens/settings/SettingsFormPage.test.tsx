@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildFounder } from "../../../test/builders/members";
 import { buildShop } from "../../../test/builders/shops";
 import {
   getServerShop,
@@ -41,4 +42,31 @@ test("a synced change does not close an open option list", async () => {
   await flushUpdates();
 
   expect(screen.getByLabelText("Search options")).toHaveDisplayValue("zeal");
+});
+
+test.each([
+  { rowName: /Shop details/, label: "Shop name" },
+  { rowName: /Time zone and units/, label: "Country" },
+  { rowName: /Time zone and units/, label: "Odometer" },
+])("a read-only admin cannot edit $label", async ({ rowName, label }) => {
+  await renderSettingsPage(rowName, {
+    shop: { plan: "free" },
+    records: { members: [buildFounder()] },
+  });
+
+  expect(screen.getByLabelText(label)).toHaveProp("readOnly", true);
+});
+
+test.each([
+  { rowName: /Branding/, label: "Yellow" },
+  { rowName: /Branding/, label: "Choose logo" },
+])("becoming read-only disables $label", async ({ rowName, label }) => {
+  const { server } = await renderSettingsPage(rowName, {
+    records: { members: [buildFounder()] },
+  });
+
+  server.records.saveRecord("shops", buildShop({ plan: "free" }));
+  await flushUpdates();
+
+  expect(screen.getByLabelText(label)).toBeDisabled();
 });

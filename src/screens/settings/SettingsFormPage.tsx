@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 
 import { FooterButton } from "../../components/FooterButton";
 import { DraftNotice } from "../../components/form/DraftNotice";
+import { ReadOnlyFormContext } from "../../components/form/ReadOnlyFormContext";
 import { SubmitError } from "../../components/form/SubmitError";
 import { ReadOnlyBanner } from "../../components/ReadOnlyBanner";
 import { useFeedback } from "../../context/FeedbackProvider";
@@ -78,7 +79,7 @@ export function SettingsFormPage<
         {form.hasRestoredDraft && <DraftNotice onDiscard={form.discardDraft} />}
         <ReadOnlyBanner />
         <SubmitError />
-        {children}
+        <ReadOnlyFormContext value={isReadOnly}>{children}</ReadOnlyFormContext>
       </SettingsPage>
     </FormikProvider>
   );

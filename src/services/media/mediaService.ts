@@ -34,7 +34,7 @@ export async function resolveMediaDataUri(
   return `data:${getContentType(storageKey)};base64,${base64}`;
 }
 
-async function uploadLogo(
+async function resizeAndUploadLogo(
   { adapters: { fileStore, images }, http, memberId }: ShopServices,
   image: LocalImage,
 ): Promise<string> {
@@ -50,16 +50,14 @@ async function uploadLogo(
   }
 }
 
-/** Resolves to the key to save as the shop's `logoKey`, or null if the user cancels. */
-export async function pickAndUploadLogo(
+/** Resolves to the key to save as the shop's `logoKey`. Deletes the temporary file of `image`. */
+export async function uploadLogo(
   services: ShopServices,
-): Promise<string | null> {
-  const { fileStore, images } = services.adapters;
-  const [image] = await images.pickImages(1);
-  if (!image) return null;
+  image: LocalImage,
+): Promise<string> {
   try {
-    return await uploadLogo(services, image);
+    return await resizeAndUploadLogo(services, image);
   } finally {
-    await fileStore.deleteTemporaryFile(image.uri);
+    await services.adapters.fileStore.deleteTemporaryFile(image.uri);
   }
 }

@@ -95,3 +95,16 @@ test("a failed upload is explained", async () => {
 
   expect(screen.getByText("Your logo wasn’t uploaded")).toBeOnTheScreen();
 });
+
+test("a library that cannot be opened links to system settings", async () => {
+  const { adapters } = await renderSettingsPage(/Branding/);
+  jest
+    .spyOn(adapters.images, "pickImages")
+    .mockRejectedValue(new Error("Access denied"));
+  jest.spyOn(console, "error").mockImplementationOnce(() => {});
+  await pressButton("Choose logo");
+
+  await pressButton("Open Settings");
+
+  expect(adapters.camera.openSystemSettings).toHaveBeenCalled();
+});

@@ -2,6 +2,7 @@ import { useField } from "formik";
 import { StyleSheet, View } from "react-native";
 
 import { FieldLayout } from "../../../components/form/FieldLayout";
+import { useIsFormReadOnly } from "../../../components/form/ReadOnlyFormContext";
 import { Touchable } from "../../../components/Touchable";
 import { createStylesHook } from "../../../context/BrandThemeProvider";
 import { parseHexColor } from "../../../domain/hexColor";
@@ -13,6 +14,7 @@ import { ColorDot } from "./ColorDot";
 export function ColorSwatches() {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
+  const isReadOnly = useIsFormReadOnly();
   const [{ value }, , { setValue }] = useField<string>("brandColor");
   const selectedColor = parseHexColor(value);
   return (
@@ -28,6 +30,7 @@ export function ColorSwatches() {
             role="radio"
             accessibilityLabel={name}
             aria-checked={color === selectedColor}
+            disabled={isReadOnly}
             onPress={() => setValue(color)}
             style={[styles.cell, isNarrow && styles.narrowCell]}
           >

@@ -3,6 +3,7 @@ import { LinearGradient, type LinearGradientProps } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
+import { useIsFormReadOnly } from "../../../components/form/ReadOnlyFormContext";
 import {
   createStylesHook,
   useBrandTheme,
@@ -28,6 +29,7 @@ export function GradientSlider({
 }: Props) {
   const styles = useStyles();
   const { colors } = useBrandTheme();
+  const isReadOnly = useIsFormReadOnly();
   return (
     <View style={styles.row}>
       <AppText
@@ -53,6 +55,7 @@ export function GradientSlider({
           value={value}
           maximumValue={maxValue}
           step={1}
+          disabled={isReadOnly}
           tapToSeek
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"

@@ -4,11 +4,13 @@ import { ActivityIndicator } from "react-native";
 
 import { Card } from "../../../components/Card";
 import { ErrorBanner } from "../../../components/ErrorBanner";
+import { useIsFormReadOnly } from "../../../components/form/ReadOnlyFormContext";
 import { IconButton } from "../../../components/IconButton";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { TextButton } from "../../../components/TextButton";
 import { useBrandTheme } from "../../../context/BrandThemeProvider";
+import { useImagePicker } from "../../../hooks/useImagePicker";
 import { useLogoActions } from "../../../hooks/useMedia";
 import { getErrorMessage } from "../../../utils/errorMessages";
 
@@ -19,10 +21,15 @@ export function LogoField() {
   const [{ value: logoKey }, , { setValue }] = useField<string | null>(
     "logoKey",
   );
-  const { pickAndUploadLogo } = useLogoActions();
+  const isReadOnly = useIsFormReadOnly();
+  const pickImages = useImagePicker();
+  const { uploadLogo } = useLogoActions();
   const upload = useMutation({
     mutationKey: LOGO_UPLOAD_KEY,
-    mutationFn: () => pickAndUploadLogo(),
+    async mutationFn() {
+      const [image] = await pickImages(1);
+      return image ? uploadLogo(image) : null;
+    },
     onSuccess: (uploadedKey) => uploadedKey && setValue(uploadedKey),
   });
   const buttons = (
@@ -30,6 +37,7 @@ export function LogoField() {
       <TextButton
         label={logoKey ? "Change" : "Choose"}
         accessibilityLabel={logoKey ? "Change logo" : "Choose logo"}
+        disabled={isReadOnly}
         onPress={() => upload.mutate()}
       />
       {logoKey && (
@@ -38,6 +46,7 @@ export function LogoField() {
           size={20}
           color="danger"
           accessibilityLabel="Remove logo"
+          disabled={isReadOnly}
           onPress={() => setValue(null)}
         />
       )}

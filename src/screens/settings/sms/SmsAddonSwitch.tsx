@@ -2,6 +2,7 @@ import { useField } from "formik";
 import { Switch } from "react-native";
 
 import { Card } from "../../../components/Card";
+import { useIsFormReadOnly } from "../../../components/form/ReadOnlyFormContext";
 import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { useBrandTheme } from "../../../context/BrandThemeProvider";
@@ -11,6 +12,7 @@ const LABEL = "Text customers";
 export function SmsAddonSwitch() {
   const { colors } = useBrandTheme();
   const [{ value }, , { setValue }] = useField<boolean>("smsAddon");
+  const isReadOnly = useIsFormReadOnly();
 
   function toggleAddon(): void {
     void setValue(!value);
@@ -22,11 +24,12 @@ export function SmsAddonSwitch() {
         leading={<IconTile icon="chatbubbles" />}
         title={LABEL}
         subtitle="Booking reminders and replies"
-        onPress={toggleAddon}
+        onPress={isReadOnly ? undefined : toggleAddon}
         control={
           <Switch
             accessibilityLabel={LABEL}
             value={value}
+            disabled={isReadOnly}
             onValueChange={toggleAddon}
             trackColor={{ false: colors.muted, true: colors.brand }}
             thumbColor={colors.white}
