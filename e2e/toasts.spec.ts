@@ -46,3 +46,22 @@ test("a toast is above a footer that the timer bar has raised", async ({
     .poll(() => measureGap(getButton(page, "Undo"), getButton(page, "Part")))
     .toBeGreaterThan(0);
 });
+
+test("a toast is above a footer that has grown taller", async ({
+  openDevice,
+  demoShop,
+}) => {
+  const { page } = await openDevice(demoShop.mechanic);
+  await openJob(page, "KTR482");
+  // A browser has no system text size, so this sets the height that wrapping would cause.
+  await getButton(page, "Part").evaluate((button) => {
+    button.style.minHeight = "180px";
+  });
+  await getRow(page, "Front brake rotor").click();
+
+  await getButton(page, "Delete part").click();
+
+  await expect
+    .poll(() => measureGap(getButton(page, "Undo"), getButton(page, "Part")))
+    .toBeGreaterThan(0);
+});

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { createContext, type ReactNode, type Ref, use } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { createContext, type ReactNode, type Ref, use, useState } from "react";
 import { type ScrollViewProps, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -9,6 +10,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStylesHook } from "../context/BrandThemeProvider";
+import { useToastClearance } from "../hooks/useToastClearance";
 import { sizes, spacing } from "../theme/tokens";
 import { FooterRow } from "./FooterButton";
 
@@ -55,15 +57,31 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
   const maxWidth = use(MaxContentWidthContext);
   // Inside a tab, the keyboard covers the tab bar before it reaches the footer.
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
+  const isInNavigator = use(NavigationContext) !== undefined;
+  const [rowHeight, setRowHeight] = useState<number>(sizes.mainAction);
   return (
     <KeyboardStickyView
       offset={{ opened: tabBarHeight + paddingBottom - spacing.md }}
     >
       <View style={[styles.footer, { paddingBottom }]}>
-        <FooterRow style={[styles.column, { maxWidth }]}>{children}</FooterRow>
+        <FooterRow
+          onLayout={({ nativeEvent }) =>
+            setRowHeight(Math.round(nativeEvent.layout.height))
+          }
+          style={[styles.column, { maxWidth }]}
+        >
+          {children}
+        </FooterRow>
       </View>
+      {isInNavigator && <FooterToastClearance rowHeight={rowHeight} />}
     </KeyboardStickyView>
   );
+}
+
+/** Toasts already clear one line of buttons. This adds the height of wrapped lines. */
+function FooterToastClearance({ rowHeight }: { rowHeight: number }) {
+  useToastClearance(Math.max(rowHeight - sizes.mainAction, 0));
+  return null;
 }
 
 const useStyles = createStylesHook((colors) =>
