@@ -43,7 +43,7 @@ export function InvoiceTotals({ content }: { content: FormattedInvoice }) {
         <AmountRow key={subtotal.label} {...subtotal} />
       ))}
       <View accessible style={[styles.row, styles.total]}>
-        <AppText variant="subheading" color="onBrand" style={styles.label}>
+        <AppText variant="subheading" color="onBrand" style={styles.totalLabel}>
           {content.total.label}
         </AppText>
         <AppText variant="heading" color="onBrand" isTabular>
@@ -56,7 +56,7 @@ export function InvoiceTotals({ content }: { content: FormattedInvoice }) {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+    row: { flexDirection: "row", alignItems: "center", columnGap: spacing.md },
     label: { flex: 1 },
     lines: {
       marginTop: spacing.xs,
@@ -69,12 +69,16 @@ const useStyles = createStylesHook((colors) =>
       borderColor: colors.border,
     },
     totals: { gap: spacing.sm },
+    // An amount that does not fit moves under the label, which stays on one line.
     total: {
+      flexWrap: "wrap",
+      justifyContent: "flex-end",
       marginTop: spacing.xs,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
       borderRadius: radii.field,
       backgroundColor: colors.brand,
     },
+    totalLabel: { flexGrow: 1, flexShrink: 1 },
   }),
 );

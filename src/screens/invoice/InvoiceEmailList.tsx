@@ -40,8 +40,16 @@ export function InvoiceEmailList({ invoiceId }: { invoiceId: string }) {
               <Badge {...BADGES[mailStatus]} />
             </View>
             <AppText variant="detail" color="muted">
-              {joinDetails(recipient, HINTS[mailStatus])}
+              {recipient}
             </AppText>
+            {HINTS[mailStatus] && (
+              <AppText
+                variant="captionStrong"
+                color={mailStatus === "failed" ? "danger" : "muted"}
+              >
+                {HINTS[mailStatus]}
+              </AppText>
+            )}
           </View>
         ))}
       </DividedList>
