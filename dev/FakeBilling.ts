@@ -12,6 +12,7 @@ import type {
 import { EventChannel } from "../src/utils/EventChannel";
 import type { DevApiClient, SubscriptionUpdate } from "./DevApiClient";
 import type { PromptController } from "./PromptController";
+import { getTestOverrides } from "./testOverrides";
 
 export const PRO_OFFER: PlanOffer = {
   displayPrice: "$49.00",
@@ -47,6 +48,10 @@ export class FakeBilling implements Billing {
   ) {}
 
   async getOffer(): Promise<PlanOffer> {
+    const { offerStatus } = getTestOverrides();
+    if (offerStatus === "pending") return new Promise(() => {});
+    if (offerStatus === "failed")
+      throw new Error("The fake store has offerStatus=failed");
     return PRO_OFFER;
   }
 

@@ -8,6 +8,10 @@ export interface TestOverrides {
   /** SQL statements that contain this text fail. */
   failingSqlText?: string;
   isCameraDenied?: boolean;
+  isCameraFailing?: boolean;
+  isImagePickerFailing?: boolean;
+  /** Makes the store's price request stay pending, or fail. */
+  offerStatus?: "pending" | "failed";
   pdfServerUrl?: string;
   isPeriodicPullEnabled?: boolean;
   /** The notification whose tap launched the app. */

@@ -5,6 +5,7 @@ import { FakeFileStore } from "./FakeFileStore";
 import { FakePdf } from "./FakePdf";
 import { FakeSecureStore } from "./FakeSecureStore";
 import { getFirstWeekday } from "./getFirstWeekday";
+import { injectPickerFailures } from "./injectPickerFailures";
 import { injectQueryFailures } from "./injectQueryFailures";
 import { limitDatabaseCount } from "./limitDatabaseCount";
 
@@ -20,6 +21,7 @@ export function createBrowserAdapters(adapters: Adapters): Adapters {
     },
     fileStore: new FakeFileStore(),
     haptics: { playFeedback: () => {} },
+    images: injectPickerFailures(adapters.images),
     pdf: new FakePdf(),
     secureStore: new FakeSecureStore(),
     sqlite: injectQueryFailures(limitDatabaseCount(adapters.sqlite)),

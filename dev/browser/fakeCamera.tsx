@@ -30,14 +30,19 @@ function drawScene(isTorchOn: boolean): string {
   return `data:image/svg+xml;base64,${btoa(svg)}`;
 }
 
-function FakeCameraPreview({ ref, isTorchOn, onReady }: CameraPreviewProps) {
+function FakeCameraPreview({
+  ref,
+  isTorchOn,
+  onReady,
+  onError,
+}: CameraPreviewProps) {
   const uri = drawScene(isTorchOn);
   useImperativeHandle(ref, () => ({ takePicture: async () => uri }));
   return (
     <Image
       accessibilityLabel="Camera preview"
       source={{ uri }}
-      onLoad={onReady}
+      onLoad={getTestOverrides().isCameraFailing ? onError : onReady}
       style={StyleSheet.absoluteFill}
     />
   );

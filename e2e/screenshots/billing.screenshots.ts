@@ -7,6 +7,7 @@ import {
 import { getButton, getRow, getVisibleText } from "../support/controls";
 import { openJob } from "../support/jobCard";
 import { openSettingsPage, openTab } from "../support/settings";
+import { assignTestOverrides } from "../support/TestDevice";
 
 for (const colorScheme of ["light", "dark"] as const) {
   test(`paywall and subscription, ${colorScheme}`, async ({
@@ -52,6 +53,40 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureState("subscription-offline", "Billing details didn’t load");
     await getButton(page, "Go Pro").click();
     await captureState("paywall-offline", "You’re offline");
+  });
+
+  test(`paywall without a price, ${colorScheme}`, async ({
+    freeShop,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(freeShop.admin, { colorScheme });
+    await page.evaluate(assignTestOverrides, {
+      offerStatus: "failed",
+    } as const);
+    await openSettingsPage(page, "Subscription");
+    await getButton(page, "Go Pro").click();
+    await expect(getVisibleText(page, "The store didn’t answer")).toBeVisible();
+    await captureScreenshot(page, `paywall-price-failed-${colorScheme}`);
+
+    await page.evaluate(assignTestOverrides, {
+      offerStatus: "pending",
+    } as const);
+    await getButton(page, "Try again").click();
+    await expect(getButton(page, "Getting the price…")).toBeVisible();
+    await captureScreenshot(page, `paywall-price-loading-${colorScheme}`);
+  });
+
+  test(`unconfirmed purchase, ${colorScheme}`, async ({
+    freeShop,
+    openDevice,
+  }) => {
+    const { page } = await openDevice(freeShop.admin, { colorScheme });
+    await page.route("**/billing/purchases", (route) => route.abort());
+    await openSettingsPage(page, "Subscription");
+    await getButton(page, "Go Pro").click();
+    await submitPurchase(page, "Subscribe");
+    await expect(getButton(page, "Confirm purchase")).toBeVisible();
+    await captureScreenshot(page, `paywall-unconfirmed-${colorScheme}`);
   });
 
   test(`read-only member, ${colorScheme}`, async ({

@@ -1,5 +1,11 @@
 import { captureScreenshot, expect, test } from "../support";
-import { getButton, getField, getRow } from "../support/controls";
+import { captureFailedQuery } from "../support/captureFailedQuery";
+import {
+  expectConnection,
+  getButton,
+  getField,
+  getRow,
+} from "../support/controls";
 import { deleteJob, openJob } from "../support/jobCard";
 import { openTab } from "../support/settings";
 
@@ -47,6 +53,25 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `job-card-completed-${colorScheme}`);
     await getButton(page, "Back").click();
     await captureScreenshot(page, `jobs-none-open-${colorScheme}`);
+  });
+
+  test(`failed job queries, ${colorScheme}`, async ({
+    openDevice,
+    demoShop,
+  }) => {
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+    await getRow(page, "KTR482").waitFor();
+    await expectConnection(page, "Live");
+    await captureFailedQuery(page, {
+      name: `jobs-${colorScheme}`,
+      failingSqlText: '"jobs"."completedAt" desc',
+      openScreen: () => openTab(page, "Complete"),
+    });
+    await captureFailedQuery(page, {
+      name: `job-card-${colorScheme}`,
+      failingSqlText: 'select * from "jobs"',
+      openScreen: () => getRow(page, "CLM731").click(),
+    });
   });
 
   test(`review, ${colorScheme}`, async ({ openDevice, demoShop }) => {

@@ -11,6 +11,7 @@ import {
 } from "../support/invoices";
 import { expectConnection, getButton } from "../support/controls";
 import { openJob } from "../support/jobCard";
+import { assignTestOverrides } from "../support/TestDevice";
 
 /** Adds the record of a photo whose file never arrives. */
 function pushPhoto(api: MemberApiClient, jobId: string): Promise<void> {
@@ -84,6 +85,36 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `photos-offline-${colorScheme}`);
     await getButton(page, "Photo 1").click();
     await captureScreenshot(page, `photo-viewer-offline-${colorScheme}`);
+  });
+
+  test(`camera start failure, ${colorScheme}`, async ({
+    openDevice,
+    demoShop,
+  }) => {
+    const { page } = await openDevice(demoShop.mechanic, { colorScheme });
+    await page.evaluate(assignTestOverrides, { isCameraFailing: true });
+    await openJob(page, "KTR482");
+    await getButton(page, "Photo").click();
+    await expect(page.getByText("The camera didn’t start")).toBeVisible();
+    await captureScreenshot(page, `camera-failed-${colorScheme}`);
+  });
+
+  test(`library failure, ${colorScheme}`, async ({
+    appErrors,
+    openDevice,
+    demoShop,
+  }) => {
+    const { page } = await openDevice(demoShop.mechanic, { colorScheme });
+    await page.evaluate(assignTestOverrides, { isImagePickerFailing: true });
+    await openJob(page, "KTR482");
+    await getButton(page, "Add photo").click();
+    await getButton(page, "Choose from library").click();
+    await expect(getButton(page, "Open Settings")).toBeVisible();
+    await captureScreenshot(page, `photo-library-failed-${colorScheme}`);
+    // The app logs the injected error, which would otherwise fail the test.
+    expect(appErrors.splice(0)).toEqual([
+      expect.stringContaining("isImagePickerFailing"),
+    ]);
   });
 
   test(`locked photos, ${colorScheme}`, async ({

@@ -105,6 +105,9 @@ for (const colorScheme of ["light", "dark"] as const) {
     await getRow(page, "Rates and tax").click();
     await captureScreenshot(page, `settings-read-only-${colorScheme}`);
     await getButton(page, "Back").click();
+    await getRow(page, "Time zone and units").click();
+    await captureScreenshot(page, `region-read-only-${colorScheme}`);
+    await getButton(page, "Back").click();
     await getRow(page, "Parts catalogue").click();
     await captureScreenshot(page, `catalogue-read-only-${colorScheme}`);
   });
