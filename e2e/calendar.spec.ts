@@ -8,6 +8,7 @@ import {
   getCenter,
   openCalendar,
   startBookingDrag,
+  startLeftSwipe,
   swipeLeft,
 } from "./support/calendar";
 import { expectConnection, getButton, getField } from "./support/controls";
@@ -141,6 +142,18 @@ test("a swipe shows the next week", async ({ openDevice, demoShop }) => {
   await swipeLeft(page);
 
   await expect(getBooking(page, /Site safety check/)).toBeVisible();
+});
+
+test("the next week's bookings show before the swipe ends", async ({
+  openDevice,
+  demoShop,
+}) => {
+  const { page } = await openDevice(demoShop.mechanic);
+  await openCalendar(page, "Week");
+
+  await startLeftSwipe(page);
+
+  await expect(page.getByLabel(/Site safety check/)).toBeInViewport();
 });
 
 test("weeks start on Sunday in the United States", async ({

@@ -157,11 +157,16 @@ export async function addMechanics(
   }
 }
 
-/** Swipes across the whole grid of a phone. */
-export async function swipeLeft(page: Page): Promise<void> {
+/** Swipes across the whole grid of a phone, leaving the touch in progress. */
+export async function startLeftSwipe(page: Page): Promise<Touch> {
   // Waits until no closing sheet covers the screen.
   await getButton(page, "Today").click({ trial: true });
   const touch = await startTouch(page, { x: 370, y: 500 });
   await touch.moveTo({ x: 50, y: 500 });
+  return touch;
+}
+
+export async function swipeLeft(page: Page): Promise<void> {
+  const touch = await startLeftSwipe(page);
   await touch.endTouch();
 }

@@ -26,6 +26,18 @@ export interface CalendarFormatters {
   formatTimeOfDay: TimeFormatter;
 }
 
+/** The bookings on screen share a few dates and times, and each `Intl` call is slow. */
+function memoizeFormatter<Value>(
+  formatValue: (value: Value) => string,
+): (value: Value) => string {
+  const textsByValue = new Map<Value, string>();
+  return (value) => {
+    const text = textsByValue.get(value) ?? formatValue(value);
+    textsByValue.set(value, text);
+    return text;
+  };
+}
+
 /** Formats wall-clock values. They have no time zone, so each is treated as UTC. */
 export function createCalendarFormatters(locale: string): CalendarFormatters {
   function createDateFormatter(
@@ -37,7 +49,7 @@ export function createCalendarFormatters(locale: string): CalendarFormatters {
       calendar: "gregory",
       timeZone: "UTC",
     });
-    return (date) => format.format(new Date(date));
+    return memoizeFormatter((date) => format.format(new Date(date)));
   }
 
   function createTimeFormatter(
@@ -47,7 +59,9 @@ export function createCalendarFormatters(locale: string): CalendarFormatters {
       ...options,
       timeZone: "UTC",
     });
-    return (minuteOfDay) => format.format(new Date(minuteOfDay * MINUTE_MS));
+    return memoizeFormatter((minuteOfDay) =>
+      format.format(new Date(minuteOfDay * MINUTE_MS)),
+    );
   }
 
   return {

@@ -70,6 +70,16 @@ test("Today returns from a later period", async () => {
   expect(queryBookings()).toHaveLength(1);
 });
 
+test("the bookings of a period that is off screen are not rendered", async () => {
+  await renderCalendar({ records });
+
+  await selectCalendarView("Week");
+
+  expect(
+    screen.getAllByLabelText(/^Fleet check,/, { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
+
 test("a day in the month opens the day view", async () => {
   await renderCalendar({ records });
   await selectCalendarView("Month");

@@ -1,9 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   type SharedValue,
+  useAnimatedReaction,
   useAnimatedStyle,
 } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import type { LocalDate } from "../../domain/localDate";
 import type { PeriodPager } from "./usePeriodPager";
@@ -13,7 +15,8 @@ interface Props {
   pageWidth: number;
   /** A page that stays mounted at any distance, because it owns the active gesture. */
   pinnedPageIndex?: number;
-  renderPage(anchorDate: LocalDate): ReactNode;
+  /** While `isVisible` is false, the page should load its bookings but not render them. */
+  renderPage(anchorDate: LocalDate, isVisible: boolean): ReactNode;
 }
 
 /** Renders the current page and its neighbours, positioned by the pager. */
@@ -37,7 +40,12 @@ export function PeriodPages({
           position={pager.position}
           isCurrent={index === pageIndex}
         >
-          {renderPage(pager.getAnchorDate(index))}
+          {(isInViewport) =>
+            renderPage(
+              pager.getAnchorDate(index),
+              isInViewport || index === pageIndex || index === pinnedPageIndex,
+            )
+          }
         </Page>
       ))}
     </View>
@@ -49,10 +57,20 @@ interface PageProps {
   width: number;
   position: SharedValue<number>;
   isCurrent: boolean;
-  children: ReactNode;
+  children(isInViewport: boolean): ReactNode;
 }
 
 function Page({ index, width, position, isCurrent, children }: PageProps) {
+  // A neighbour mounts after the current page, so that the current page's query runs first.
+  const isMounted = useDeferredValue(true, isCurrent);
+  const [isInViewport, setIsInViewport] = useState(isCurrent);
+  useAnimatedReaction(
+    () => Math.abs(index - position.get()) < 1,
+    (isOverlapping, wasOverlapping) => {
+      if (isOverlapping !== wasOverlapping)
+        scheduleOnRN(setIsInViewport, isOverlapping);
+    },
+  );
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * width }],
   }));
@@ -61,7 +79,7 @@ function Page({ index, width, position, isCurrent, children }: PageProps) {
       aria-hidden={!isCurrent}
       style={[StyleSheet.absoluteFill, offsetStyle]}
     >
-      {children}
+      {(isCurrent || isMounted) && children(isInViewport)}
     </Animated.View>
   );
 }

@@ -29,8 +29,13 @@ export function Agenda({ pager, ...pageProps }: CalendarViewProps) {
     <PeriodPages
       pager={pager}
       pageWidth={width}
-      renderPage={(anchorDate) => (
-        <AgendaPage key={anchorDate} {...pageProps} anchorDate={anchorDate} />
+      renderPage={(anchorDate, isVisible) => (
+        <AgendaPage
+          key={anchorDate}
+          {...pageProps}
+          anchorDate={anchorDate}
+          isVisible={isVisible}
+        />
       )}
     />
   );
@@ -38,9 +43,15 @@ export function Agenda({ pager, ...pageProps }: CalendarViewProps) {
 
 interface PageProps extends Omit<CalendarViewProps, "pager"> {
   anchorDate: LocalDate;
+  isVisible: boolean;
 }
 
-function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
+function AgendaPage({
+  anchorDate,
+  memberId,
+  isVisible,
+  onOpenBooking,
+}: PageProps) {
   const { formatLongDate } = useCalendarFormatters();
   const today = useToday();
   const emptyTitle = useEmptyPeriodTitle(memberId);
@@ -95,6 +106,7 @@ function AgendaPage({ anchorDate, memberId, onOpenBooking }: PageProps) {
     );
   }
 
+  if (!isVisible) return null;
   return (
     <View style={[styles.page, query.isPending && styles.skeleton]}>
       <QueryContent query={query}>{renderDays}</QueryContent>

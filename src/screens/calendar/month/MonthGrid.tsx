@@ -56,8 +56,13 @@ export function MonthGrid({ pager, ...pageProps }: Props) {
         <PeriodPages
           pager={pager}
           pageWidth={width}
-          renderPage={(anchorDate) => (
-            <MonthPage {...pageProps} anchorDate={anchorDate} height={height} />
+          renderPage={(anchorDate, isVisible) => (
+            <MonthPage
+              {...pageProps}
+              anchorDate={anchorDate}
+              height={height}
+              isVisible={isVisible}
+            />
           )}
         />
       </View>
@@ -68,15 +73,23 @@ export function MonthGrid({ pager, ...pageProps }: Props) {
 interface PageProps extends Omit<Props, "pager"> {
   anchorDate: LocalDate;
   height: number;
+  isVisible: boolean;
 }
 
-function MonthPage({ anchorDate, memberId, height, onOpenDay }: PageProps) {
+function MonthPage({
+  anchorDate,
+  memberId,
+  height,
+  isVisible,
+  onOpenDay,
+}: PageProps) {
   const styles = useStyles();
   const today = useToday();
   const { firstWeekday } = useAdapters().device;
   const period = getCalendarPeriod("month", anchorDate, firstWeekday);
   const query = useCalendarDays(period, memberId);
   const cellHeight = height / (period.dayCount / DAYS_PER_WEEK);
+  if (!isVisible) return null;
   return (
     <View style={[styles.page, query.isPending && styles.skeleton]}>
       <QueryContent query={query}>

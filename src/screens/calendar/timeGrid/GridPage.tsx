@@ -24,6 +24,7 @@ import { type GridPageOptions, useGridColumns } from "./useGridColumns";
 const MAX_TAP_DISTANCE = 10;
 
 interface Props extends GridPageOptions {
+  isVisible: boolean;
   columnOffset: SharedValue<number>;
   scrollOffset: SharedValue<number>;
   drag: BookingDrag;
@@ -33,6 +34,7 @@ interface Props extends GridPageOptions {
 
 /** The columns and bookings of one period. */
 export function GridPage({
+  isVisible,
   columnOffset,
   scrollOffset,
   drag,
@@ -69,19 +71,20 @@ export function GridPage({
           ))}
         </View>
       </GestureDetector>
-      {columns.flatMap(({ segments }, columnIndex) =>
-        segments.map((segment) => (
-          <BookingBlock
-            key={getSegmentKey(segment)}
-            segment={segment}
-            frame={getSegmentFrame(segment, columnIndex, columnWidth)}
-            scrollOffset={scrollOffset}
-            isInMemberColumn={isDayView}
-            drag={drag}
-            onPress={() => onOpenBooking(segment.occurrence)}
-          />
-        )),
-      )}
+      {isVisible &&
+        columns.flatMap(({ segments }, columnIndex) =>
+          segments.map((segment) => (
+            <BookingBlock
+              key={getSegmentKey(segment)}
+              segment={segment}
+              frame={getSegmentFrame(segment, columnIndex, columnWidth)}
+              scrollOffset={scrollOffset}
+              isInMemberColumn={isDayView}
+              drag={drag}
+              onPress={() => onOpenBooking(segment.occurrence)}
+            />
+          )),
+        )}
       {todayIndex >= 0 && (
         <CurrentTimeLine
           left={todayIndex * columnWidth}

@@ -7,7 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { spacing } from "../../../theme/tokens";
-import { calculateLabelOffset, type Frame } from "./gridGeometry";
+import { calculateLabelOffset, type Frame, HOUR_HEIGHT } from "./gridGeometry";
 
 interface Props {
   frame: Frame;
@@ -17,7 +17,13 @@ interface Props {
 }
 
 /** Keeps a block's label in view while the block's top is scrolled out of it. */
-export function StickyTileContent({
+export function StickyTileContent(props: Props) {
+  // A short block has no room to move its label, so it needs no animated style.
+  if (props.frame.height <= HOUR_HEIGHT) return props.children;
+  return <AnimatedTileContent {...props} />;
+}
+
+function AnimatedTileContent({
   frame,
   scrollOffset,
   backgroundColor,

@@ -24,6 +24,7 @@ import {
   HOUR_HEIGHT,
 } from "./gridGeometry";
 import { GridPage } from "./GridPage";
+import { GridSkeleton } from "./GridSkeleton";
 import { HourLines } from "./HourLines";
 import { useBookingDrag } from "./useBookingDrag";
 import { useGridColumns } from "./useGridColumns";
@@ -133,10 +134,11 @@ export function TimeGrid({
             pager={pager}
             pageWidth={pageWidth}
             pinnedPageIndex={drag.source?.pageIndex}
-            renderPage={(anchorDate) => (
+            renderPage={(anchorDate, isVisible) => (
               <GridPage
                 {...pageOptions}
                 anchorDate={anchorDate}
+                isVisible={isVisible}
                 columnOffset={columnOffset}
                 scrollOffset={scrollOffset}
                 drag={drag}
@@ -146,6 +148,11 @@ export function TimeGrid({
             )}
           />
         </Animated.ScrollView>
+        <GridSkeleton
+          isLoading={query.isPending}
+          columnCount={columns.length}
+          columnWidth={columnWidth}
+        />
         {isEmpty && !isDragging && (
           <EmptyPeriodHint memberId={memberId} canBook={canDrag} />
         )}

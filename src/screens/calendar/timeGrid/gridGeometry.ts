@@ -13,7 +13,7 @@ export const GUTTER_WIDTH = 46;
 
 const DRAG_STEP_MINUTES = 15;
 const TAP_STEP_MINUTES = 30;
-const BLOCK_GAP = 2;
+export const BLOCK_GAP = 2;
 const MIN_LABEL_HEIGHT = 60;
 const MIN_MEMBER_COLUMN_WIDTH = 80;
 const MIN_MEMBER_LANE_WIDTH = 24;
