@@ -91,9 +91,24 @@ for (const [name, options] of Object.entries(DEVICES)) {
     await captureScreenshot(page, `booking-editor-${name}`);
     await getField(page, "Duration (hours)").fill("5");
     await page
-      .getByText("Saving changes this booking only.")
+      .getByText("When you save, choose this one or all following.")
       .scrollIntoViewIfNeeded();
     await captureScreenshot(page, `booking-editor-clash-${name}`);
+    await getButton(page, "Save booking").click();
+    await captureScreenshot(page, `booking-editor-scope-${name}`);
+    await getButton(page, "Close").click();
+
+    await page.getByRole("button", { name: /^Repeats:/ }).click();
+    await getButton(page, "Doesn’t repeat").click();
+    await page
+      .getByText("This will be the last visit")
+      .scrollIntoViewIfNeeded();
+    await captureScreenshot(page, `booking-editor-last-visit-${name}`);
+
+    await getButton(page, "Change customer").click();
+    await getField(page, "Customer name").fill("Noor Abadi");
+    await page.getByText(/^It moves from/).scrollIntoViewIfNeeded();
+    await captureScreenshot(page, `booking-editor-owner-${name}`);
   });
 }
 
@@ -130,6 +145,11 @@ for (const colorScheme of ["light", "dark"] as const) {
     await openCalendar(page);
     await captureScreenshot(page, `calendar-multi-day-${colorScheme}`);
 
+    await captureFailedQuery(page, {
+      name: `calendar-grid-${colorScheme}`,
+      failingSqlText: "durationMin",
+      openScreen: () => selectCalendarView(page, "Work week"),
+    });
     await captureFailedQuery(page, {
       name: `calendar-${colorScheme}`,
       failingSqlText: "durationMin",

@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 
 import { CustomerSection } from "../../components/form/CustomerSection";
 import { buildCustomerSelection } from "../../components/form/customerSelectionForm";
+import { OwnerChangeNotice } from "../../components/form/OwnerChangeNotice";
 import { VehicleSection } from "../../components/form/VehicleSection";
 import { FormSheet } from "../../components/sheet/FormSheet";
 import { useShop } from "../../context/ShopProvider";
@@ -49,6 +50,7 @@ export function JobVehicleSheet({ details, onCreated, onClose }: Props) {
     >
       <VehicleSection isInSheet />
       <CustomerSection isInSheet />
+      <OwnerChangeNotice />
     </FormSheet>
   );
 }

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildBooking, WEEKLY_RULE } from "../../../test/builders/bookings";
+import { buildCustomer } from "../../../test/builders/customers";
 import { MEMBERS } from "../../../test/builders/members";
+import { buildVehicle } from "../../../test/builders/vehicles";
 import { renderCalendar } from "../../../test/renderCalendar";
 import {
   fillField,
@@ -19,14 +21,18 @@ async function openNewBooking(bookings: Booking[] = []) {
   return app;
 }
 
-async function saveBookingOnDate(date: string): Promise<void> {
-  await openNewBooking();
+async function selectDate(date: string): Promise<void> {
   fireEvent(
     screen.getByLabelText("Date"),
     "change",
     new Date(`${date}T04:00:00Z`),
   );
   await flushUpdates();
+}
+
+async function saveBookingOnDate(date: string): Promise<void> {
+  await openNewBooking();
+  await selectDate(date);
   await pressButton("Save booking");
 }
 
@@ -175,5 +181,104 @@ describe("a new end on an occurrence moved from Tuesday to Wednesday", () => {
     expect(
       screen.getByText("Every week on Wednesday, 6 times"),
     ).toBeOnTheScreen();
+  });
+});
+
+describe("saving an edited occurrence", () => {
+  async function openOccurrenceEditor(recurrenceRule = WEEKLY_RULE) {
+    const series = buildBooking({ recurrenceRule });
+    const { server } = await renderCalendar({
+      records: { bookings: [series] },
+    });
+    await pressButton(/Fleet check,/);
+    await pressButton("Edit");
+    const listBookings = () =>
+      server.records
+        .listRecords("bookings")
+        .filter(({ deletedAt }) => !deletedAt);
+    return { listBookings };
+  }
+
+  test("This one leaves the series unchanged", async () => {
+    const { listBookings } = await openOccurrenceEditor();
+    await fillField("Duration (hours)", "2");
+
+    await pressButton("Save booking");
+    await pressButton(/^This one/);
+
+    expect(listBookings()).toMatchObject([
+      { recurrenceRule: WEEKLY_RULE, durationMin: 60 },
+      { originalDate: "2026-03-10", durationMin: 120 },
+    ]);
+  });
+
+  test("All following replaces the series", async () => {
+    const { listBookings } = await openOccurrenceEditor();
+    await fillField("Duration (hours)", "2");
+
+    await pressButton("Save booking");
+    await pressButton(/^All following/);
+
+    expect(listBookings()).toMatchObject([
+      { recurrenceRule: WEEKLY_RULE, durationMin: 120 },
+    ]);
+  });
+
+  test("a start after the end date changes only that occurrence", async () => {
+    const { listBookings } = await openOccurrenceEditor(
+      `${WEEKLY_RULE};UNTIL=20260317`,
+    );
+    await selectDate("2026-03-20");
+
+    await pressButton("Save booking");
+
+    expect(listBookings()).toMatchObject([
+      { start: "2026-03-10T01:00:00.000Z" },
+      { originalDate: "2026-03-10", start: "2026-03-20T04:00:00.000Z" },
+    ]);
+  });
+});
+
+describe("the notice of an owner change", () => {
+  const NOTICE_TITLE = "This changes the owner of AB12CD";
+  const owner = buildCustomer({ name: "Priya Shah" });
+  const previousOwner = buildCustomer({ name: "Omar Haddad" });
+  const vehicle = buildVehicle(owner, { registration: "AB12CD" });
+
+  async function openEditorForCustomer(customerId: string): Promise<void> {
+    await renderCalendar({
+      records: {
+        customers: [owner, previousOwner],
+        vehicles: [vehicle],
+        bookings: [buildBooking({ vehicleId: vehicle.id, customerId })],
+      },
+    });
+    await pressButton(/Fleet check,/);
+    await pressButton("Edit");
+  }
+
+  test("shows when another customer is entered", async () => {
+    await openEditorForCustomer(owner.id);
+
+    await pressButton("Change customer");
+    await fillField("Customer name", "Tom Reid");
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  test("is absent when the current owner is chosen", async () => {
+    await openEditorForCustomer(previousOwner.id);
+
+    await pressButton("Change customer");
+    await fillField("Customer name", "Priya");
+    await pressButton(/^Priya Shah/);
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  });
+
+  test("is absent from a booking that predates the current owner", async () => {
+    await openEditorForCustomer(previousOwner.id);
+
+    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
   });
 });

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { FormikProvider } from "formik";
+import { useRef, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { FooterButton } from "../../components/FooterButton";
 import { CustomerSection } from "../../components/form/CustomerSection";
 import { DraftNotice } from "../../components/form/DraftNotice";
+import { OwnerChangeNotice } from "../../components/form/OwnerChangeNotice";
 import { SubmitError } from "../../components/form/SubmitError";
 import { VehicleSection } from "../../components/form/VehicleSection";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
@@ -20,13 +23,17 @@ import {
   type BookingInput,
   type BookingSlot,
   canChangeRecurrence,
+  type EditScope,
 } from "../../services/bookings/bookingService";
 import { formatLocalTime } from "../../utils/formatBooking";
 import {
   buildBookingInput,
   buildBookingValues,
+  canChooseEditScope,
   createBookingSchema,
 } from "./bookingForm";
+import { EditScopeSheet } from "./EditScopeSheet";
+import { buildRecurrence } from "./recurrenceForm";
 import { RecurrenceSection } from "./RecurrenceSection";
 import { TimeSection } from "./TimeSection";
 import { WorkSection } from "./WorkSection";
@@ -35,7 +42,7 @@ interface Props {
   slot: BookingSlot;
   /** Null for a new booking. */
   details: BookingDetails | null;
-  onSave(input: BookingInput): Promise<void>;
+  onSave(input: BookingInput, scope: EditScope): Promise<void>;
 }
 
 export function BookingEditor({ slot, details, onSave }: Props) {
@@ -45,16 +52,40 @@ export function BookingEditor({ slot, details, onSave }: Props) {
   const occurrenceKey = details && getOccurrenceKey(details.occurrence);
   const originalRecurrence =
     details?.seriesPosition?.remainingRecurrence ?? null;
+  const schema = createBookingSchema(shop, dayjs().year(), originalRecurrence);
+  const [isScopeSheetOpen, setIsScopeSheetOpen] = useState(false);
+  // Not a form value, because a draft must not keep it.
+  const scopeRef = useRef<EditScope>("occurrence");
   const form = useDraftForm({
     draftKey: getBookingDraftKey(occurrenceKey),
     initialValues: buildBookingValues(slot, details, shop.timeZone),
-    schema: createBookingSchema(shop, dayjs().year(), originalRecurrence),
-    onSubmit: (output) => onSave(buildBookingInput(output)),
+    schema,
+    onSubmit: (output) => onSave(buildBookingInput(output), scopeRef.current),
   });
+  const { values } = form.formik;
+  // Saving these again leaves the vehicle's owner as it is, even if it has changed since.
+  const hasOriginalVehicleAndCustomer =
+    values.registration === details?.vehicle?.registration &&
+    values.customerId === details.occurrence.customerId;
   const localStart = convertToLocalTime(
-    Date.parse(form.formik.values.start),
+    Date.parse(values.start),
     shop.timeZone,
   );
+
+  function submitWithScope(scope: EditScope): void {
+    scopeRef.current = scope;
+    setIsScopeSheetOpen(false);
+    void form.submitForm();
+  }
+
+  function handleSavePress(): void {
+    const needsScope =
+      schema.isValidSync(values) &&
+      canChooseEditScope(values, buildRecurrence(schema.cast(values)), details);
+    if (!needsScope) return submitWithScope("occurrence");
+    Keyboard.dismiss();
+    setIsScopeSheetOpen(true);
+  }
 
   return (
     <Screen>
@@ -79,6 +110,7 @@ export function BookingEditor({ slot, details, onSave }: Props) {
           )}
           <VehicleSection />
           <CustomerSection />
+          {!hasOriginalVehicleAndCustomer && <OwnerChangeNotice />}
           <TimeSection />
           <WorkSection occurrenceKey={occurrenceKey} />
           {(!details || canChangeRecurrence(details)) && (
@@ -91,9 +123,17 @@ export function BookingEditor({ slot, details, onSave }: Props) {
         <FooterButton
           label="Save booking"
           isLoading={form.formik.isSubmitting}
-          onPress={form.submitForm}
+          onPress={handleSavePress}
         />
       </ScreenFooter>
+      {isScopeSheetOpen && originalRecurrence && (
+        <EditScopeSheet
+          recurrence={originalRecurrence}
+          startDate={localStart.date}
+          onSelect={submitWithScope}
+          onClose={() => setIsScopeSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,10 @@ import { useState } from "react";
 
 import { useBookingActions } from "../../hooks/useBookings";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
-import type { BookingInput } from "../../services/bookings/bookingService";
+import type {
+  BookingInput,
+  EditScope,
+} from "../../services/bookings/bookingService";
 import type { ScreenProps } from "../../types/navigation";
 import { BookingLoader } from "../booking/BookingLoader";
 import { BookingEditor } from "./BookingEditor";
@@ -22,8 +25,11 @@ function ExistingBookingEditor({ details }: { details: BookingDetails }) {
   // Comparing with the booking as it was opened preserves a colleague's concurrent edits.
   const [original] = useState(details);
 
-  async function saveBooking(input: BookingInput): Promise<void> {
-    const reference = await updateBooking(original, input);
+  async function saveBooking(
+    input: BookingInput,
+    scope: EditScope,
+  ): Promise<void> {
+    const reference = await updateBooking(original, input, scope);
     navigation.navigate("Booking", reference, { pop: true });
   }
 

@@ -8,7 +8,11 @@ import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
 import { pickChangedFields } from "../../utils/changedFields";
 import { describeRecurrence } from "../../utils/formatBooking";
-import { type BookingValues, hasOccurrenceEdits } from "./bookingForm";
+import {
+  type BookingValues,
+  canChooseEditScope,
+  hasOccurrenceEdits,
+} from "./bookingForm";
 import { buildRecurrence, createRecurrenceSchema } from "./recurrenceForm";
 
 interface Props {
@@ -34,7 +38,9 @@ function describeSaveEffect(
   if (!pickChangedFields(remainingRecurrence, recurrence)) {
     return {
       seriesStart: series.start,
-      message: "Saving changes this booking only.",
+      message: canChooseEditScope(values, recurrence, original)
+        ? "When you save, choose this one or all following."
+        : undefined,
     };
   }
   if (

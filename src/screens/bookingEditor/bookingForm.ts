@@ -18,9 +18,10 @@ import {
 import type { Recurrence, TimeWindow } from "../../domain/recurrence";
 import { getLocalDate } from "../../domain/timeZone";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
-import type {
-  BookingInput,
-  BookingSlot,
+import {
+  type BookingInput,
+  type BookingSlot,
+  canChangeRecurrence,
 } from "../../services/bookings/bookingService";
 import type { Shop } from "../../types/api";
 import { pickChangedFields } from "../../utils/changedFields";
@@ -81,6 +82,24 @@ export function hasOccurrenceEdits(
   );
   return Object.keys(changes ?? {}).some(
     (name) => !RECURRENCE_FIELD_NAMES.includes(name),
+  );
+}
+
+/** Returns whether the edit can apply either to one occurrence or to all following. */
+export function canChooseEditScope(
+  values: BookingValues,
+  recurrence: Recurrence | null,
+  original: BookingDetails | null,
+): boolean {
+  if (!recurrence || !original?.seriesPosition) return false;
+  const { remainingRecurrence, timeZone } = original.seriesPosition;
+  const { endDate } = recurrence;
+  return (
+    canChangeRecurrence(original) &&
+    hasOccurrenceEdits(values, original, timeZone) &&
+    !pickChangedFields(remainingRecurrence, recurrence) &&
+    // A series that starts after its end date would have no occurrence.
+    (!endDate || endDate >= getLocalDate(values.start, timeZone))
   );
 }
 

@@ -8,7 +8,7 @@ import {
   type OccurrenceFields,
   pickOccurrenceFields,
 } from "../../domain/occurrences";
-import { addDays } from "../../domain/localDate";
+import { addDays, type LocalDate } from "../../domain/localDate";
 import { formatRecurrenceRule, type Recurrence } from "../../domain/recurrence";
 import { getLocalDate } from "../../domain/timeZone";
 import type { Booking, MutationInput, Schemas } from "../../types/api";
@@ -18,6 +18,8 @@ import type { SeriesPosition } from "./bookingDetailsService";
 export interface SeriesTail extends SeriesPosition {
   /** The detached occurrences that are not deleted, from `originalDate` on. */
   detachedBookings: Booking[];
+  /** The original dates of the deleted occurrences, from `originalDate` on. */
+  deletedDates: LocalDate[];
 }
 
 /** Gives a generated occurrence its own row. Any other occurrence has one already. */
@@ -89,7 +91,10 @@ export function buildTruncateMutations(tail: SeriesTail): MutationInput[] {
   return buildRuleMutations(tail, tail.index === 0 ? null : recurrence);
 }
 
-/** Replaces `tail` with a new series, which skips the days of occurrences that have a job. */
+/**
+ * Replaces `tail` with a new series, which skips the days of occurrences that have a job
+ * and, after its own start, of those that were deleted.
+ */
 export function buildSplitMutations(
   tail: SeriesTail,
   newSeriesId: string,
@@ -102,16 +107,15 @@ export function buildSplitMutations(
     recurrenceRule: formatRecurrenceRule(recurrence),
   };
   const newSeries = { ...tail.series, ...fields, id: newSeriesId };
-  const duplicateOccurrences = tail.detachedBookings
-    .filter(({ jobId }) => jobId)
-    .flatMap(
-      ({ start }) =>
-        findSeriesOccurrence(
-          newSeries,
-          getLocalDate(start, timeZone),
-          timeZone,
-        ) ?? [],
-    )
+  const startDate = getLocalDate(fields.start, timeZone);
+  const skippedDates = new Set([
+    ...tail.detachedBookings
+      .filter(({ jobId }) => jobId)
+      .map(({ start }) => getLocalDate(start, timeZone)),
+    ...tail.deletedDates.filter((date) => date > startDate),
+  ]);
+  const skippedOccurrences = [...skippedDates]
+    .flatMap((date) => findSeriesOccurrence(newSeries, date, timeZone) ?? [])
     .map((occurrence) => buildGeneratedOccurrence(newSeries, occurrence));
   return [
     ...buildTruncateMutations(tail),
@@ -124,6 +128,6 @@ export function buildSplitMutations(
         tail.originalDate,
       ),
     },
-    ...duplicateOccurrences.flatMap(buildDeleteMutations),
+    ...skippedOccurrences.flatMap(buildDeleteMutations),
   ];
 }

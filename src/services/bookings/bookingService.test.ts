@@ -12,6 +12,7 @@ import {
   type BookingInput,
   deleteFollowingOccurrences,
   deleteOccurrence,
+  type EditScope,
   moveOccurrence,
   updateBooking,
 } from "./bookingService";
@@ -65,15 +66,24 @@ async function moveToDay(day: number, targetDay: number) {
   });
 }
 
-async function editOccurrence(day: number, changes: Partial<BookingInput>) {
+async function editOccurrence(
+  day: number,
+  changes: Partial<BookingInput>,
+  scope?: EditScope,
+) {
   const details = await loadDetails(day);
-  await updateBooking(services, details, {
-    ...details.occurrence,
-    customer: null,
-    vehicle: null,
-    recurrence: WEEKLY,
-    ...changes,
-  });
+  await updateBooking(
+    services,
+    details,
+    {
+      ...details.occurrence,
+      customer: null,
+      vehicle: null,
+      recurrence: WEEKLY,
+      ...changes,
+    },
+    scope,
+  );
 }
 
 async function deleteFromDay(day: number) {
@@ -175,6 +185,28 @@ test("a new interval does not duplicate an occurrence that has a job", async () 
   await editOccurrence(17, { recurrence: { ...WEEKLY, interval: 2 } });
 
   expect(await listBookedDays()).toEqual([10, 17, 31]);
+});
+
+test("a new start for all following leaves the earlier occurrences", async () => {
+  await editOccurrence(17, { start: "2026-03-16T01:00:00.000Z" }, "following");
+
+  expect(await listBookedDays()).toEqual([10, 16, 23, 30]);
+});
+
+test("an edit of all following keeps a deleted occurrence deleted", async () => {
+  await deleteOccurrence(services, (await loadDetails(24)).occurrence);
+
+  await editOccurrence(17, { durationMin: 120 }, "following");
+
+  expect(await listBookedDays()).toEqual([10, 17, 31]);
+});
+
+test("all following can start on the day of a deleted occurrence", async () => {
+  await deleteOccurrence(services, (await loadDetails(24)).occurrence);
+
+  await editOccurrence(17, { start: "2026-03-24T01:00:00.000Z" }, "following");
+
+  expect(await listBookedDays()).toEqual([10, 24, 31]);
 });
 
 test("changing only the count keeps moved occurrences", async () => {

@@ -36,6 +36,9 @@ export interface BookingInput extends Omit<
 
 export type BookingSlot = Pick<Occurrence, "start" | "memberId">;
 
+/** Whether an edit applies to one occurrence of a series, or also to the later ones. */
+export type EditScope = "occurrence" | "following";
+
 export type UndoAction = () => Promise<void>;
 
 /** Returns the booking's fields, and the mutations that save its customer and vehicle. */
@@ -73,14 +76,19 @@ async function loadSeriesTail(
   { database }: ShopServices,
   position: SeriesPosition,
 ): Promise<SeriesTail> {
-  const detachedBookings = await database
+  const bookings = await database
     .selectFrom("bookings")
     .selectAll()
     .where("originalDate", ">=", position.originalDate)
     .where("seriesId", "=", position.series.id)
-    .where("deletedAt", "is", null)
     .execute();
-  return { ...position, detachedBookings };
+  return {
+    ...position,
+    detachedBookings: bookings.filter(({ deletedAt }) => !deletedAt),
+    deletedDates: bookings
+      .filter(({ deletedAt }) => deletedAt)
+      .flatMap(({ originalDate }) => originalDate ?? []),
+  };
 }
 
 export async function createBooking(
@@ -107,12 +115,13 @@ export function canChangeRecurrence({
 
 /**
  * Saves what differs from `original`. A changed recurrence applies from this occurrence
- * on; otherwise only this occurrence changes. Resolves to its new reference.
+ * on, whatever `scope` is. Resolves to the occurrence's new reference.
  */
 export async function updateBooking(
   services: ShopServices,
   original: BookingDetails,
   input: BookingInput,
+  scope: EditScope = "occurrence",
 ): Promise<OccurrenceReference> {
   const { occurrence, seriesPosition } = original;
   const { recurrence } = input;
@@ -136,7 +145,10 @@ export async function updateBooking(
         endDate: tail.originalDate,
       }),
     );
-  } else if (!pickChangedFields(tail.remainingRecurrence, recurrence)) {
+  } else if (
+    scope === "occurrence" &&
+    !pickChangedFields(tail.remainingRecurrence, recurrence)
+  ) {
     mutations.push(...buildUpdateMutations(occurrence, changes));
   } else if (
     !changes &&
