@@ -36,6 +36,32 @@ for (const colorScheme of ["light", "dark"] as const) {
     await captureScreenshot(page, `inbox-no-result-${colorScheme}`);
   });
 
+  test(`failed reminder, ${colorScheme}`, async ({
+    openApi,
+    openDevice,
+    demoShop,
+  }) => {
+    const api = await openApi(demoShop.frontDesk);
+    const { smsMessages } = (await api.pullChanges()).changes;
+    const reminders = smsMessages.filter(
+      ({ direction, createdBy }) => direction === "out" && !createdBy,
+    );
+    for (const { id } of reminders) {
+      await api.http.post("/dev/sms-failures", {
+        shopId: demoShop.shopId,
+        messageId: id,
+      });
+    }
+    const { page } = await openDevice(demoShop.frontDesk, { colorScheme });
+    await openInbox(page);
+    await openThread(page, "Ines Moreau");
+    await page.getByRole("button", { name: /Open$/ }).click();
+    await page
+      .getByText("Check the number, or call them")
+      .scrollIntoViewIfNeeded();
+    await captureScreenshot(page, `booking-reminder-failed-${colorScheme}`);
+  });
+
   test(`text settings, ${colorScheme}`, async ({ openDevice, proShop }) => {
     const { page } = await openDevice(proShop.admin, { colorScheme });
     await openInbox(page);

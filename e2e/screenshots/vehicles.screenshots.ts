@@ -1,4 +1,5 @@
 import { captureScreenshot, test } from "../support";
+import { openCalendar } from "../support/calendar";
 import { captureFailedQuery } from "../support/captureFailedQuery";
 import { getButton, getField, getRow } from "../support/controls";
 
@@ -60,6 +61,29 @@ for (const colorScheme of ["light", "dark"] as const) {
       failingSqlText: "candidates",
       openScreen: () => getRow(page, "AB12CD").click(),
     });
+  });
+
+  test(`rejected vehicle, ${colorScheme}`, async ({
+    devApi,
+    openDevice,
+    proShop,
+  }) => {
+    const { page, goOffline, goOnline } = await openDevice(proShop.frontDesk, {
+      colorScheme,
+    });
+    await openCalendar(page);
+    await goOffline();
+    await getButton(page, "Booking").click();
+    await getField(page, "Registration").fill("TRD220");
+    await getField(page, "Customer name").fill("Tom Reid");
+    await getButton(page, "Save booking").click();
+    await page.getByRole("tab", { name: "Vehicles" }).click();
+    await getRow(page, "Tom Reid").click();
+
+    await devApi.updateSubscription(proShop.shopId, { status: "expired" });
+    await goOnline();
+    await page.getByText("This vehicle is no longer here").waitFor();
+    await captureScreenshot(page, `vehicle-rejected-${colorScheme}`);
   });
 
   test(`no vehicles, ${colorScheme}`, async ({ openDevice, freeShop }) => {

@@ -1,4 +1,4 @@
-"""Simulates a customer's reply, for `npm run dev:reply` and end-to-end tests."""
+"""Simulates the SMS gateway's calls, for `npm run dev:reply` and end-to-end tests."""
 
 from uuid import UUID
 
@@ -9,7 +9,9 @@ from hoistbook.dependencies import Context
 from hoistbook.errors import ApiError, ErrorCode
 from hoistbook.schemas import ApiModel, LongText, PhoneNumber
 from hoistbook.sms.inbound import InboundSms, store_inbound_message
-from hoistbook.sms.models import SenderAssignment
+from hoistbook.sms.models import SenderAssignment, SmsFailureReason, SmsMessage
+from hoistbook.sms.status import mark_message_failed
+from hoistbook.sync.transaction import open_shop_transaction
 
 router = APIRouter()
 
@@ -42,3 +44,17 @@ def simulate_reply(context: Context, request: SmsReplyRequest) -> None:
         sent_at=context.adapters.clock(),
     )
     store_inbound_message(context, inbound_sms)
+
+
+class SmsFailureRequest(ApiModel):
+    shop_id: UUID
+    message_id: UUID
+
+
+@router.post("/sms-failures")
+def simulate_delivery_failure(context: Context, request: SmsFailureRequest) -> None:
+    with open_shop_transaction(
+        context, shop_id=request.shop_id, actor_id=None
+    ) as transaction:
+        message = transaction.get_record(SmsMessage, request.message_id)
+        mark_message_failed(transaction, message, SmsFailureReason.UNDELIVERED)
