@@ -7,6 +7,7 @@ import { FooterButton } from "../../components/FooterButton";
 import { CustomerSection } from "../../components/form/CustomerSection";
 import { DraftNotice } from "../../components/form/DraftNotice";
 import { JobFields } from "../../components/form/JobFields";
+import { OwnerChangeNotice } from "../../components/form/OwnerChangeNotice";
 import { SubmitError } from "../../components/form/SubmitError";
 import { VehicleSection } from "../../components/form/VehicleSection";
 import { Screen, ScreenContent, ScreenFooter } from "../../components/Screen";
@@ -94,6 +95,7 @@ function NewJobForm({
           )}
           <VehicleSection />
           <CustomerSection />
+          <OwnerChangeNotice />
           <SectionCard icon="construct" title="Work">
             <SectionContent>
               <JobFields />
