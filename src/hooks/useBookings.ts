@@ -12,16 +12,19 @@ import {
   type BookingDetails,
   findBookingDetails,
   findJobBooking,
+  type SeriesPosition,
 } from "../services/bookings/bookingDetailsService";
 import { moveDraftToSlot } from "../services/bookings/bookingDraftService";
 import {
   convertToJob,
   convertToJobWithVehicle,
 } from "../services/bookings/bookingJobService";
+import type { SeriesTail } from "../services/bookings/bookingMutations";
 import {
   createBooking,
   deleteFollowingOccurrences,
   deleteOccurrence,
+  loadSeriesTail,
   moveOccurrence,
   updateBooking,
 } from "../services/bookings/bookingService";
@@ -82,6 +85,16 @@ export function useBookingDetails(
     tableNames: [...SUMMARY_TABLE_NAMES, "jobs"],
     queryFn: (services) => findBookingDetails(services, reference, timeZone),
   });
+}
+
+export function useSeriesTail(
+  position: SeriesPosition | null,
+): SeriesTail | null | undefined {
+  return useLocalQuery({
+    queryKey: ["seriesTail", position],
+    tableNames: ["bookings"],
+    queryFn: async (services) => position && loadSeriesTail(services, position),
+  }).data;
 }
 
 export function useJobBooking(jobId: string): Booking | null | undefined {

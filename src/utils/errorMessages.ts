@@ -1,5 +1,9 @@
 import { type FailureCode, HttpRequestError } from "../types/HttpRequestError";
 import { InvalidImageError } from "../types/InvalidImageError";
+import {
+  SeriesSplitError,
+  type SplitConflict,
+} from "../types/SeriesSplitError";
 import { UnconfirmedTimerError } from "../types/UnconfirmedTimerError";
 
 const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
@@ -75,6 +79,18 @@ const MESSAGES_BY_CODE: Record<FailureCode, string> = {
   unreachable: "Can’t reach Hoistbook. Check your connection and try again.",
 };
 
+const REBOOKING_HINT =
+  "To use other days, delete all following and book them again.";
+
+export const SPLIT_CONFLICT_MESSAGES: Record<SplitConflict, string> = {
+  clampedMonthDay:
+    "This month is too short for the usual day. Make the change from a visit on that day.",
+  convertedOccurrence: `A later visit has a job, and could be booked twice. ${REBOOKING_HINT}`,
+  deletedOccurrence: `A later visit was deleted, and could come back. ${REBOOKING_HINT}`,
+  earlierOccurrence:
+    "They would overlap earlier visits. Choose a date after the previous visit.",
+};
+
 /** A newer server may send a code that this version of the app does not know. */
 export function getFailureMessage(code: FailureCode): string {
   return MESSAGES_BY_CODE[code] ?? UNEXPECTED_ERROR_MESSAGE;
@@ -93,6 +109,8 @@ export function describeRejectionCauses(
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UnconfirmedTimerError)
     return "Your timer has run for more than 12 hours. Close this to check its time first.";
+  if (error instanceof SeriesSplitError)
+    return "Not saved, because the following bookings can’t change this way.";
   return error instanceof HttpRequestError || error instanceof InvalidImageError
     ? getFailureMessage(error.code)
     : UNEXPECTED_ERROR_MESSAGE;

@@ -1,3 +1,4 @@
+import type { ColorName } from "../../theme/createTheme";
 import { DividedList } from "../Divider";
 import type { IconName } from "../Icon";
 import { IconTile } from "../IconTile";
@@ -9,8 +10,13 @@ export interface MenuItem {
   label: string;
   description?: string;
   isDestructive?: boolean;
-  /** Must close or replace the menu. */
-  onPress(): void;
+  /** Must close or replace the menu. Without it, the item shows as unavailable. */
+  onPress?(): void;
+}
+
+function getLabelColor({ isDestructive, onPress }: MenuItem): ColorName {
+  if (!onPress) return "muted";
+  return isDestructive ? "danger" : "text";
 }
 
 export function MenuSheet({
@@ -25,14 +31,16 @@ export function MenuSheet({
   return (
     <Sheet title={title} onClose={onClose} isPadded={false}>
       <DividedList>
-        {items.map(({ icon, label, description, isDestructive, onPress }) => (
+        {items.map((item) => (
           <ListRow
-            key={label}
-            leading={<IconTile icon={icon} isDestructive={isDestructive} />}
-            title={label}
-            titleColor={isDestructive ? "danger" : "text"}
-            subtitle={description}
-            onPress={onPress}
+            key={item.label}
+            leading={
+              <IconTile icon={item.icon} isDestructive={item.isDestructive} />
+            }
+            title={item.label}
+            titleColor={getLabelColor(item)}
+            subtitle={item.description}
+            onPress={item.onPress}
           />
         ))}
       </DividedList>

@@ -239,6 +239,48 @@ describe("saving an edited occurrence", () => {
   });
 });
 
+describe("a series with a later deleted occurrence", () => {
+  const EXPLANATION = /^A later visit was deleted/;
+
+  beforeEach(async () => {
+    const series = buildBooking({ recurrenceRule: WEEKLY_RULE });
+    const deletedOccurrence = buildBooking({
+      id: deriveOccurrenceId(series.id, "2026-03-24"),
+      seriesId: series.id,
+      originalDate: "2026-03-24",
+      deletedAt: series.updatedAt,
+    });
+    await renderCalendar({
+      records: { bookings: [series, deletedOccurrence] },
+    });
+    await pressButton(/Fleet check,/);
+    await pressButton("Edit");
+  });
+
+  test("does not offer All following for another weekday", async () => {
+    await selectDate("2026-03-11");
+
+    await pressButton("Save booking");
+
+    expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^All following/ })).toBeNull();
+  });
+
+  test("explains why its frequency cannot change", async () => {
+    await selectOption(/^Repeats:/, "Every month");
+
+    expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
+  });
+
+  test("reports that a new frequency was not saved", async () => {
+    await selectOption(/^Repeats:/, "Every month");
+
+    await pressButton("Save booking");
+
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  });
+});
+
 describe("the notice of an owner change", () => {
   const NOTICE_TITLE = "This changes the owner of AB12CD";
   const owner = buildCustomer({ name: "Priya Shah" });

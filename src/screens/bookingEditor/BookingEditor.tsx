@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { FormikProvider } from "formik";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { AppText } from "../../components/AppText";
 import { FooterButton } from "../../components/FooterButton";
@@ -71,6 +72,14 @@ export function BookingEditor({ slot, details, onSave }: Props) {
     Date.parse(values.start),
     shop.timeZone,
   );
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The form is taller than a phone, so its submit error can be out of view.
+  useEffect(() => {
+    if (!form.formik.status) return;
+    Keyboard.dismiss();
+    scrollViewRef.current?.scrollToEnd();
+  }, [form.formik.status]);
 
   function submitWithScope(scope: EditScope): void {
     scopeRef.current = scope;
@@ -104,7 +113,7 @@ export function BookingEditor({ slot, details, onSave }: Props) {
         </HeaderBar>
       </ScreenHeader>
       <FormikProvider value={form.formik}>
-        <ScreenContent>
+        <ScreenContent ref={scrollViewRef}>
           {form.hasRestoredDraft && (
             <DraftNotice onDiscard={form.discardDraft} />
           )}
@@ -126,10 +135,10 @@ export function BookingEditor({ slot, details, onSave }: Props) {
           onPress={handleSavePress}
         />
       </ScreenFooter>
-      {isScopeSheetOpen && originalRecurrence && (
+      {isScopeSheetOpen && details?.seriesPosition && (
         <EditScopeSheet
-          recurrence={originalRecurrence}
-          startDate={localStart.date}
+          position={details.seriesPosition}
+          start={values.start}
           onSelect={submitWithScope}
           onClose={() => setIsScopeSheetOpen(false)}
         />

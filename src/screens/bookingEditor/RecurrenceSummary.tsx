@@ -7,6 +7,7 @@ import { getLocalDate } from "../../domain/timeZone";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
 import { pickChangedFields } from "../../utils/changedFields";
+import { SPLIT_CONFLICT_MESSAGES } from "../../utils/errorMessages";
 import { describeRecurrence } from "../../utils/formatBooking";
 import {
   type BookingValues,
@@ -14,6 +15,7 @@ import {
   hasOccurrenceEdits,
 } from "./bookingForm";
 import { buildRecurrence, createRecurrenceSchema } from "./recurrenceForm";
+import { useSplitConflict } from "./useSplitConflict";
 
 interface Props {
   /** Null for a new booking. */
@@ -24,6 +26,8 @@ interface SaveEffect {
   /** The start from which the series repeats once it is saved. */
   seriesStart: string;
   message?: string;
+  /** Whether saving starts a new series without asking for a scope. */
+  isSplit?: boolean;
 }
 
 /** Has the same cases as `updateBooking`. */
@@ -55,6 +59,7 @@ function describeSaveEffect(
   return {
     seriesStart: values.start,
     message: "Saving changes this and all following bookings.",
+    isSplit: true,
   };
 }
 
@@ -63,12 +68,14 @@ export function RecurrenceSummary({ original }: Props) {
   const { timeZone } = useShop();
   const formatters = useCalendarFormatters();
   const { values } = useFormikContext<BookingValues>();
-  const originalRecurrence =
-    original?.seriesPosition?.remainingRecurrence ?? null;
+  const position = original?.seriesPosition ?? null;
+  const originalRecurrence = position?.remainingRecurrence ?? null;
   const schema = createRecurrenceSchema(timeZone, originalRecurrence);
-  if (!schema.isValidSync(values)) return null;
+  const isValid = schema.isValidSync(values);
+  const recurrence = isValid ? buildRecurrence(schema.cast(values)) : null;
+  const conflict = useSplitConflict(position, values.start, recurrence);
+  if (!isValid) return null;
 
-  const recurrence = buildRecurrence(schema.cast(values));
   if (!recurrence) {
     return (
       originalRecurrence && (
@@ -81,11 +88,21 @@ export function RecurrenceSummary({ original }: Props) {
       )
     );
   }
-  const { seriesStart, message } = describeSaveEffect(
+  const { seriesStart, message, isSplit } = describeSaveEffect(
     values,
     recurrence,
     original,
   );
+  if (isSplit && conflict) {
+    return (
+      <Banner
+        tone="warning"
+        icon="repeat"
+        title="The following bookings can’t change"
+        message={SPLIT_CONFLICT_MESSAGES[conflict]}
+      />
+    );
+  }
   const firstDate = getLocalDate(seriesStart, timeZone);
   return (
     <Banner

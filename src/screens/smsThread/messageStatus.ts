@@ -8,7 +8,8 @@ export const FAILURE_MESSAGES: Record<Schemas["SmsFailureReason"], string> = {
     "No sending number is free for this customer. Call them instead.",
   opted_out: "The customer had opted out.",
   rejected: "The text service refused it.",
-  reminder_outdated: "The booking has passed, or it or the number has changed.",
+  reminder_outdated:
+    "The booking has passed, or its time or phone number changed.",
   undelivered: "It didn’t reach their phone. Check the number.",
   unknown_outcome: "It may have been sent. Retrying could send it twice.",
 };

@@ -20,6 +20,8 @@ export interface SeriesTail extends SeriesPosition {
   detachedBookings: Booking[];
   /** The original dates of the deleted occurrences, from `originalDate` on. */
   deletedDates: LocalDate[];
+  /** The original dates of the `detachedBookings` that have a job. */
+  convertedDates: LocalDate[];
 }
 
 /** Gives a generated occurrence its own row. Any other occurrence has one already. */
@@ -92,8 +94,8 @@ export function buildTruncateMutations(tail: SeriesTail): MutationInput[] {
 }
 
 /**
- * Replaces `tail` with a new series, which skips the days of occurrences that have a job
- * and, after its own start, of those that were deleted.
+ * Replaces `tail` with a new series, which skips the converted occurrences and, after its
+ * own start, the deleted ones. Check `findSplitConflict` first.
  */
 export function buildSplitMutations(
   tail: SeriesTail,
@@ -108,13 +110,11 @@ export function buildSplitMutations(
   };
   const newSeries = { ...tail.series, ...fields, id: newSeriesId };
   const startDate = getLocalDate(fields.start, timeZone);
-  const skippedDates = new Set([
-    ...tail.detachedBookings
-      .filter(({ jobId }) => jobId)
-      .map(({ start }) => getLocalDate(start, timeZone)),
+  const skippedDates = [
+    ...tail.convertedDates,
     ...tail.deletedDates.filter((date) => date > startDate),
-  ]);
-  const skippedOccurrences = [...skippedDates]
+  ];
+  const skippedOccurrences = skippedDates
     .flatMap((date) => findSeriesOccurrence(newSeries, date, timeZone) ?? [])
     .map((occurrence) => buildGeneratedOccurrence(newSeries, occurrence));
   return [

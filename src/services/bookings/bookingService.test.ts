@@ -209,6 +209,47 @@ test("all following can start on the day of a deleted occurrence", async () => {
   expect(await listBookedDays()).toEqual([10, 24, 31]);
 });
 
+test("an edit of all following does not duplicate a moved occurrence that has a job", async () => {
+  await moveToDay(24, 26);
+  await convertOccurrence(24);
+
+  await editOccurrence(17, { durationMin: 120 }, "following");
+
+  expect(await listBookedDays()).toEqual([10, 17, 26, 31]);
+});
+
+test("a new weekday for all following replaces a moved occurrence", async () => {
+  await moveToDay(24, 26);
+
+  await editOccurrence(17, { start: "2026-03-16T01:00:00.000Z" }, "following");
+
+  expect(await listBookedDays()).toEqual([10, 16, 23, 30]);
+});
+
+describe.each<[string, Partial<BookingInput>]>([
+  ["weekday", { start: "2026-03-16T01:00:00.000Z" }],
+  ["interval", { recurrence: { ...WEEKLY, interval: 3 } }],
+  ["frequency", { recurrence: { ...WEEKLY, frequency: "monthly" } }],
+])("a new %s for all following", (_, changes) => {
+  test("is refused if it cannot skip a deleted occurrence", async () => {
+    await deleteOccurrence(services, (await loadDetails(24)).occurrence);
+
+    await expect(
+      editOccurrence(17, changes, "following"),
+    ).rejects.toMatchObject({ conflict: "deletedOccurrence" });
+    expect(await listBookedDays()).toEqual([10, 17, 31]);
+  });
+
+  test("is refused if it cannot skip an occurrence that has a job", async () => {
+    await convertOccurrence(24);
+
+    await expect(
+      editOccurrence(17, changes, "following"),
+    ).rejects.toMatchObject({ conflict: "convertedOccurrence" });
+    expect(await listBookedDays()).toEqual([10, 17, 24, 31]);
+  });
+});
+
 test("changing only the count keeps moved occurrences", async () => {
   await moveToDay(24, 26);
 

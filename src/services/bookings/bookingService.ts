@@ -1,3 +1,4 @@
+import type { LocalDate } from "../../domain/localDate";
 import {
   getOccurrenceReference,
   type Occurrence,
@@ -9,7 +10,8 @@ import {
   formatRecurrenceRule,
   type Recurrence,
 } from "../../domain/recurrence";
-import type { MutationInput } from "../../types/api";
+import type { Booking, MutationInput } from "../../types/api";
+import { SeriesSplitError } from "../../types/SeriesSplitError";
 import { pickChangedFields } from "../../utils/changedFields";
 import { type CustomerSelection, resolveCustomer } from "../customerService";
 import type { ShopServices } from "../shopServices";
@@ -23,6 +25,7 @@ import {
   buildUpdateMutations,
   type SeriesTail,
 } from "./bookingMutations";
+import { findSplitConflict } from "./findSplitConflict";
 
 export interface BookingInput extends Omit<
   OccurrenceFields,
@@ -72,7 +75,11 @@ async function resolveFields(
   };
 }
 
-async function loadSeriesTail(
+function listOriginalDates(bookings: readonly Booking[]): LocalDate[] {
+  return bookings.flatMap(({ originalDate }) => originalDate ?? []);
+}
+
+export async function loadSeriesTail(
   { database }: ShopServices,
   position: SeriesPosition,
 ): Promise<SeriesTail> {
@@ -82,12 +89,16 @@ async function loadSeriesTail(
     .where("originalDate", ">=", position.originalDate)
     .where("seriesId", "=", position.series.id)
     .execute();
+  const detachedBookings = bookings.filter(({ deletedAt }) => !deletedAt);
   return {
     ...position,
-    detachedBookings: bookings.filter(({ deletedAt }) => !deletedAt),
-    deletedDates: bookings
-      .filter(({ deletedAt }) => deletedAt)
-      .flatMap(({ originalDate }) => originalDate ?? []),
+    detachedBookings,
+    deletedDates: listOriginalDates(
+      bookings.filter(({ deletedAt }) => deletedAt),
+    ),
+    convertedDates: listOriginalDates(
+      detachedBookings.filter(({ jobId }) => jobId),
+    ),
   };
 }
 
@@ -115,7 +126,8 @@ export function canChangeRecurrence({
 
 /**
  * Saves what differs from `original`. A changed recurrence applies from this occurrence
- * on, whatever `scope` is. Resolves to the occurrence's new reference.
+ * on, whatever `scope` is. Resolves to the occurrence's new reference, or rejects with
+ * `SeriesSplitError` and saves nothing.
  */
 export async function updateBooking(
   services: ShopServices,
@@ -161,6 +173,8 @@ export async function updateBooking(
       ...buildRuleMutations(tail, { ...recurrence, occurrenceCount }),
     );
   } else {
+    const conflict = findSplitConflict(tail, fields.start, recurrence);
+    if (conflict) throw new SeriesSplitError(conflict);
     const bookingId = services.adapters.device.generateUuid();
     mutations.push(...buildSplitMutations(tail, bookingId, fields, recurrence));
     reference = { bookingId, originalDate: null };
