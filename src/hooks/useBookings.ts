@@ -7,7 +7,7 @@ import type {
   OccurrenceReference,
   OccurrenceSummary,
 } from "../domain/occurrences";
-import type { TimeWindow } from "../domain/recurrence";
+import type { Recurrence, TimeWindow } from "../domain/recurrence";
 import {
   type BookingDetails,
   findBookingDetails,
@@ -19,7 +19,6 @@ import {
   convertToJob,
   convertToJobWithVehicle,
 } from "../services/bookings/bookingJobService";
-import type { SeriesTail } from "../services/bookings/bookingMutations";
 import {
   createBooking,
   deleteFollowingOccurrences,
@@ -33,7 +32,9 @@ import {
   listOccurrences,
   loadCalendarDays,
 } from "../services/bookings/calendarService";
+import { findSplitConflict } from "../services/bookings/findSplitConflict";
 import type { Booking } from "../types/api";
+import type { SplitConflict } from "../types/SeriesSplitError";
 import { useLocalQuery } from "./useLocalQuery";
 import { type Bound, useServiceFunction } from "./useServiceFunction";
 
@@ -87,14 +88,18 @@ export function useBookingDetails(
   });
 }
 
-export function useSeriesTail(
+/** Null while loading, which is safe because `updateBooking` repeats the check. */
+export function useSplitConflict(
   position: SeriesPosition | null,
-): SeriesTail | null | undefined {
-  return useLocalQuery({
+  start: string,
+  recurrence: Recurrence | null,
+): SplitConflict | null {
+  const { data: tail } = useLocalQuery({
     queryKey: ["seriesTail", position],
     tableNames: ["bookings"],
     queryFn: async (services) => position && loadSeriesTail(services, position),
-  }).data;
+  });
+  return tail && recurrence ? findSplitConflict(tail, start, recurrence) : null;
 }
 
 export function useJobBooking(jobId: string): Booking | null | undefined {

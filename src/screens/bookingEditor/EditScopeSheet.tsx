@@ -1,11 +1,11 @@
 import { type MenuItem, MenuSheet } from "../../components/sheet/MenuSheet";
 import { getLocalDate } from "../../domain/timeZone";
+import { useSplitConflict } from "../../hooks/useBookings";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { SeriesPosition } from "../../services/bookings/bookingDetailsService";
 import type { EditScope } from "../../services/bookings/bookingService";
 import { SPLIT_CONFLICT_MESSAGES } from "../../utils/errorMessages";
 import { describeRecurrence } from "../../utils/formatBooking";
-import { useSplitConflict } from "./useSplitConflict";
 
 interface Props {
   position: SeriesPosition;

@@ -4,6 +4,7 @@ import { Banner } from "../../components/Banner";
 import { useShop } from "../../context/ShopProvider";
 import { differsOnlyInEnd, type Recurrence } from "../../domain/recurrence";
 import { getLocalDate } from "../../domain/timeZone";
+import { useSplitConflict } from "../../hooks/useBookings";
 import { useCalendarFormatters } from "../../hooks/useCalendarFormatters";
 import type { BookingDetails } from "../../services/bookings/bookingDetailsService";
 import { pickChangedFields } from "../../utils/changedFields";
@@ -15,7 +16,6 @@ import {
   hasOccurrenceEdits,
 } from "./bookingForm";
 import { buildRecurrence, createRecurrenceSchema } from "./recurrenceForm";
-import { useSplitConflict } from "./useSplitConflict";
 
 interface Props {
   /** Null for a new booking. */
