@@ -44,6 +44,20 @@ def test_next_start_keeps_future_timers_duration(mechanic_client, start_timer, c
     assert pull_record(mechanic_client, future_timer.id).minutes == 20
 
 
+def test_early_mutation_timestamp_does_not_lengthen_timer(
+    mechanic_client, job, start_timer, clock
+):
+    mutation = build_start_timer(
+        job_id=job.id, started_at=clock(), updated_at=clock() - DAY
+    )
+    timer = commit_mutation(mechanic_client, mutation)
+    clock.advance_time(timedelta(minutes=20))
+
+    start_timer()
+
+    assert pull_record(mechanic_client, timer.id).minutes == 20
+
+
 @pytest.mark.usefixtures("ended_future_timer")
 def test_ended_future_timer_does_not_end_new_timer(start_timer):
     assert start_timer().ended_at is None
