@@ -35,7 +35,8 @@ def start_timer(
     transaction.add_record(timer)
     # A clock correction can date the mutation before the start. `estimate_start`
     # would then mistake a start in the past for a future-dated one.
-    timer.created_at = timer.updated_at = min(timer.started_at, transaction.now)
+    clamped_start = min(timer.started_at, transaction.now)
+    timer.created_at = timer.updated_at = max(timer.created_at, clamped_start)
     for adjacent_timer in filter(None, find_adjacent_timers(transaction, timer)):
         earlier, later = sorted(
             [timer, adjacent_timer],
