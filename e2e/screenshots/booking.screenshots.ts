@@ -1,7 +1,12 @@
 import { addDays } from "../../src/domain/localDate";
 import { captureScreenshot, type DeviceOptions, test } from "../support";
 import { captureFailedQuery } from "../support/captureFailedQuery";
-import { getBooking, getShopDate, openCalendar } from "../support/calendar";
+import {
+  createBooking,
+  getBooking,
+  getShopDate,
+  openCalendar,
+} from "../support/calendar";
 import {
   expectConnection,
   getButton,
@@ -80,5 +85,39 @@ for (const [name, options] of Object.entries(DEVICES)) {
     );
     await getButton(page, "Go back").waitFor();
     await captureScreenshot(page, `booking-deleted-${name}`);
+  });
+}
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`series with a later deleted occurrence, ${colorScheme}`, async ({
+    openApi,
+    openDevice,
+    proShop,
+  }) => {
+    await createBooking(await openApi(proShop.frontDesk), {
+      recurrenceRule: "FREQ=WEEKLY;INTERVAL=1",
+    });
+    const { page } = await openDevice(proShop.frontDesk, { colorScheme });
+    const booking = getBooking(page, /Logbook service/);
+    await openCalendar(page, "Agenda");
+    await booking.nth(1).click();
+    await getButton(page, "Delete booking").click();
+    await getRow(page, "This one").click();
+    await getButton(page, "Undo").waitFor();
+    await getButton(page, "Undo").waitFor({ state: "hidden" });
+    await booking.first().click();
+    await getButton(page, "Edit").click();
+
+    await page
+      .getByLabel("Date", { exact: true })
+      .fill(addDays(getShopDate(), 1));
+    await getButton(page, "Save booking").click();
+    await captureScreenshot(page, `booking-editor-scope-locked-${colorScheme}`);
+    await getButton(page, "Close").click();
+
+    await page.getByRole("button", { name: /^Repeats:/ }).click();
+    await getButton(page, "Every month").click();
+    await page.getByText(/^A later visit was deleted/).scrollIntoViewIfNeeded();
+    await captureScreenshot(page, `booking-editor-rule-refused-${colorScheme}`);
   });
 }
