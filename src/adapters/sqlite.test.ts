@@ -22,12 +22,10 @@ async function openConnection() {
       },
     };
   }
-  jest
-    .mocked(openDatabaseAsync)
-    .mockResolvedValue({
-      prepareAsync,
-      closeAsync: jest.fn(),
-    } as unknown as SQLiteDatabase);
+  jest.mocked(openDatabaseAsync).mockResolvedValue({
+    prepareAsync,
+    closeAsync: jest.fn(),
+  } as unknown as SQLiteDatabase);
   const connection = await sqlite.openDatabase("test.db");
   return { connection, preparedSql, finalisedSql };
 }
