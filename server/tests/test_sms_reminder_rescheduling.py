@@ -29,6 +29,10 @@ def reminded_series(book_customer, context):
     return series
 
 
+def pull_claims_by_id(client):
+    return {claim.id: claim for claim in pull_page(client).changes.booking_reminders}
+
+
 def update_booking(client, booking, **fields):
     commit_mutation(client, build_mutation("booking.update", booking.id, **fields))
 
@@ -157,11 +161,11 @@ def test_booking_that_becomes_series_after_failed_reminder_is_reminded(
 
 def test_second_edit_of_series_adds_no_claim(sms_client, reminded_booking):
     update_booking(sms_client, reminded_booking, recurrence_rule=WEEKLY_RULE)
-    expected_count = len(pull_page(sms_client).changes.booking_reminders)
+    expected_claims = pull_claims_by_id(sms_client)
 
     update_booking(sms_client, reminded_booking, notes="Brake check")
 
-    assert len(pull_page(sms_client).changes.booking_reminders) == expected_count
+    assert pull_claims_by_id(sms_client) == expected_claims
 
 
 def test_failed_reminder_is_sent_once_to_corrected_number(
